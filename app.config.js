@@ -1,0 +1,45 @@
+const { version } = require("./package.json");
+const { themes } = require("./src/styles/palette");
+
+const IDENTIFIER = "app.sagepause.journal";
+const GROUND = themes.light.band;
+
+// A debug build fetches its code from Metro, so it alone may use the network.
+const isDevelopmentBuild = process.env.APP_VARIANT === "development";
+
+const blockedPermissions = [
+  ...(isDevelopmentBuild ? [] : ["INTERNET"]),
+  "READ_EXTERNAL_STORAGE",
+  "WRITE_EXTERNAL_STORAGE",
+  "SYSTEM_ALERT_WINDOW",
+].map((name) => `android.permission.${name}`);
+
+module.exports = {
+  // The name and the icon say nothing about anger to someone who glances at the phone.
+  name: "Sage",
+  slug: "anger-management-tracker",
+  version,
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  backgroundColor: GROUND,
+  updates: { enabled: false },
+  ios: { bundleIdentifier: IDENTIFIER, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: IDENTIFIER,
+    allowBackup: false,
+    permissions: ["android.permission.VIBRATE"],
+    blockedPermissions,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark.png",
+      backgroundColor: GROUND,
+    },
+  },
+  web: { output: "single", favicon: "./assets/icon.png" },
+  plugins: [
+    ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: GROUND }],
+    "./plugins/withNoBackup",
+    "./plugins/withPrivateRecents",
+  ],
+};

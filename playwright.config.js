@@ -1,0 +1,16 @@
+const { availableParallelism } = require("node:os");
+const { launchOptions } = require("./scripts/chromium");
+const { PHONE } = require("./__tests__/browser/support/site");
+
+module.exports = {
+  testDir: "__tests__/browser",
+  globalSetup: "./__tests__/browser/support/globalSetup.js",
+  outputDir: "test-results/browser",
+  reporter: [["list"], ["json", { outputFile: "test-results/browser.json" }]],
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: Math.min(4, availableParallelism()),
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 15_000 },
+};

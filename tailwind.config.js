@@ -1,0 +1,28 @@
+const { themes } = require("./src/styles/palette");
+
+const inEach = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
+const textSize = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+
+module.exports = {
+  content: ["./App.js", "./src/**/*.js"],
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    colors: { transparent: "transparent", ...inEach(Object.keys(themes.light), (role) => `var(--${role})`) },
+    // Type is in rem and space in px, so a browser's large text behaves as a phone's does.
+    fontSize: {
+      small: textSize(14, 20),
+      compact: textSize(16, 20),
+      body: textSize(17, 24),
+      lead: textSize(20, 26),
+      title: textSize(26, 32),
+      cue: textSize(32, 40),
+      // Titles that never scroll away stay as they are, or a small phone would have no room for the page.
+      band: ["24px", "30px"],
+      pinned: ["17px", "24px"],
+    },
+    spacing: inEach([0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 16, 18, 24], (step) => `${step * 4}px`),
+    borderRadius: { mark: "6px", control: "16px", card: "20px", sheet: "28px", full: "9999px" },
+    extend: { maxWidth: { page: "560px" } },
+  },
+};
