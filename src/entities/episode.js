@@ -1,0 +1,69 @@
+import { z } from "zod";
+import { LEVELS } from "./intensity";
+import { dayOf, isSameMoment, MINUTE_MS, momentAt, timeOfDay, yesterdayAt } from "./moment";
+import { problemWith } from "./refusal";
+import { findTechnique } from "./technique";
+import { excessMessage, withoutNul } from "./text";
+
+export const NOTES_LIMIT = 2000;
+const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
+const YEARS_BACK = 10;
+
+export const TIMINGS = {
+  before: { name: "Before", meaning: "I feel it building", notesHint: "What is building, and what might help?" },
+  during: { name: "During", meaning: "I am in it now", notesHint: "What is going on right now?" },
+  after: { name: "After", meaning: "It has passed", notesHint: "What happened, and what did you do?" },
+};
+
+const shapes = {
+  intensity: z
+    .any()
+    .refine((level) => level != null, "Choose an intensity from 1 to 10.")
+    .refine((level) => LEVELS.includes(level), "Intensity must be a whole number from 1 to 10."),
+  timing: z.enum(Object.keys(TIMINGS), { message: "Timing must be before, during or after." }),
+  moment: z.custom(
+    (moment) => Number.isInteger(moment?.at) && Number.isInteger(moment.offset),
+    "Enter a complete date and time.",
+  ),
+  techniques: z.record(
+    z.string().refine(findTechnique, "That technique does not exist."),
+    z.enum(["used", "helped"], { message: "A technique is either used or helped." }),
+  ),
+  notes: z.string({ message: "Notes must be text." }),
+};
+
+const isTooFarAhead = (moment, now) => moment.at > now + FUTURE_ALLOWANCE_MS;
+
+// A stored time that was not touched always passes, so a clock set back never blocks an edit.
+export function timeProblem(moment, storedMoment, now) {
+  const shapeProblem = problemWith(shapes.moment, moment);
+  if (shapeProblem || isSameMoment(moment, storedMoment)) return shapeProblem;
+  if (isTooFarAhead(moment, now)) return "That time is in the future. Choose a time up to now.";
+  const earliest = new Date(now);
+  earliest.setUTCFullYear(earliest.getUTCFullYear() - YEARS_BACK);
+  return moment.at < earliest.getTime() ? "That is more than ten years ago. Check the year." : null;
+}
+
+// Someone who picks 23:30 at ten past midnight means yesterday.
+export function probablyMeant(moment, now) {
+  if (!moment || !isTooFarAhead(moment, now) || dayOf(moment) !== dayOf(momentAt(now))) return null;
+  return yesterdayAt(timeOfDay(moment), now);
+}
+
+export const intensityProblem = (level) => problemWith(shapes.intensity, level);
+
+export const notesProblem = (notes) =>
+  problemWith(shapes.notes, notes) ?? excessMessage("The notes are", withoutNul(notes), NOTES_LIMIT);
+
+// The first thing wrong, in the order of the form, as `{ field, message }`.
+export function firstProblemIn(episode, storedMoment, now) {
+  const problems = {
+    intensity: intensityProblem(episode.intensity),
+    timing: problemWith(shapes.timing, episode.timing),
+    moment: timeProblem(episode.moment, storedMoment, now),
+    techniques: problemWith(shapes.techniques, episode.techniques),
+    notes: notesProblem(episode.notes),
+  };
+  const field = Object.keys(problems).find((name) => problems[name]);
+  return field ? { field, message: problems[field] } : null;
+}

@@ -1,0 +1,70 @@
+import { mondayOf, shiftDay } from "./calendar";
+import { techniques } from "./technique";
+import { countOf } from "./text";
+import { compareNames } from "./trigger";
+
+export const MIN_EPISODES = 3;
+const MIN_USES = 2;
+const TOP_TRIGGER_COUNT = 5;
+
+// In whole numbers, because toFixed turns 87 / 20 into 4.3.
+const roundHalfUp = (numerator, denominator) => Math.floor((2 * numerator + denominator) / (2 * denominator));
+
+const percentOf = (part, whole) => roundHalfUp(100 * part, whole);
+
+const averageOf = (sum, count) => (count > 0 ? roundHalfUp(10 * sum, count) / 10 : null);
+
+// The first and last day of the present week and those before it. No week count means all time.
+export function rangeOf(weekCount, today) {
+  if (!weekCount) return { from: "0000-01-01", to: "9999-12-31", isOpen: true };
+  const monday = mondayOf(today);
+  return { from: shiftDay(monday, -7 * (weekCount - 1)), to: shiftDay(monday, 6), isOpen: false };
+}
+
+function weeksOf(days, range, today) {
+  const firstDay = range.isOpen ? (days[0]?.day ?? today) : range.from;
+  const lastDay = [today, days.at(-1)?.day ?? today].sort().at(-1);
+  const weeks = [];
+  let index = 0;
+  for (let monday = mondayOf(firstDay); monday <= lastDay;) {
+    const nextMonday = shiftDay(monday, 7);
+    let count = 0;
+    let sum = 0;
+    for (; index < days.length && days[index].day < nextMonday; index++) {
+      count += days[index].count;
+      sum += days[index].intensitySum;
+    }
+    weeks.push({ monday, count, average: averageOf(sum, count) });
+    monday = nextMonday;
+  }
+  return weeks;
+}
+
+function effectsOf(uses, feelings) {
+  const rows = techniques.flatMap(({ id, name }) => {
+    const { used = 0, helped } = uses.find((row) => row.techniqueId === id) ?? {};
+    const { count = 0, sum } = feelings.find((row) => row.techniqueId === id) ?? {};
+    if (used < MIN_USES) return [];
+    return { id, name, used, helped, percent: percentOf(helped, used), feelingAfter: averageOf(sum, count) };
+  });
+  return rows.sort((a, b) => b.helped * a.used - a.helped * b.used || b.used - a.used);
+}
+
+// Turns the repository's tallies for a range into the figures on the screen.
+export function buildInsights({ days, triggers, uses, feelings }, range, today) {
+  const episodeCount = days.reduce((sum, day) => sum + day.count, 0);
+  return {
+    episodeCount,
+    weeks: weeksOf(days, range, today),
+    topTriggers: [...triggers]
+      .sort((a, b) => b.count - a.count || compareNames(a, b))
+      .slice(0, TOP_TRIGGER_COUNT)
+      .map((trigger) => ({ ...trigger, percent: percentOf(trigger.count, episodeCount) })),
+    effects: effectsOf(uses, feelings),
+  };
+}
+
+export const formatAverage = (average) => average.toFixed(1);
+
+export const describeWeek = ({ count, average }) =>
+  count > 0 ? `${countOf(count, "episode")}, average ${formatAverage(average)}` : countOf(0, "episode");

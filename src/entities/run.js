@@ -1,0 +1,89 @@
+import { defaultLengthOf, isTimed } from "./technique";
+import { buildTimeline, stepAt } from "./timeline";
+
+// A run is a position on a timeline and the monotonic time `since` which it has had its status.
+// Every function here takes that clock's reading as `now`, and none has a side effect.
+
+const CUE_EXPIRES_AFTER_MS = 500;
+
+export function startRun(technique, now) {
+  const length = defaultLengthOf(technique);
+  return { technique, length, timeline: buildTimeline(technique, length), status: "running", position: 0, since: now };
+}
+
+export const isOver = (run) => run.status === "finished" || run.status === "ended";
+
+export const isAdvancing = (run) => run.status === "running" && isTimed(run.technique);
+
+export const positionAt = (run, now) =>
+  isAdvancing(run) ? Math.min(run.position + (now - run.since), run.timeline.total) : run.position;
+
+export const currentStep = (run, now) => stepAt(run.timeline, positionAt(run, now));
+
+const timeOf = (run, position) => run.since + (position - run.position);
+
+const finish = (run, at) => ({ ...run, status: "finished", position: run.timeline.total, since: at });
+
+const seek = (run, position, now) =>
+  position >= run.timeline.total ? finish(run, now) : { ...run, position, since: now };
+
+// Finishes a run whose time is up, as of the moment when it was up.
+export const catchUp = (run, now) =>
+  isAdvancing(run) && positionAt(run, now) >= run.timeline.total ? finish(run, timeOf(run, run.timeline.total)) : run;
+
+const whileUnderway =
+  (change) =>
+  (run, now, ...details) => {
+    const present = catchUp(run, now);
+    return isOver(present) ? present : change(present, now, ...details);
+  };
+
+const stopAs = (status) =>
+  whileUnderway((run, now) => ({ ...run, status, position: positionAt(run, now), since: now }));
+
+export const pauseRun = stopAs("paused");
+
+export const endRun = stopAs("ended");
+
+export const resumeRun = whileUnderway((run, now) => {
+  if (run.status !== "paused") return run;
+  const breathStart = run.technique.guide === "breath" ? currentStep(run, now).cycleStart : null;
+  return seek({ ...run, status: "running" }, breathStart ?? run.position, now);
+});
+
+export const skipIntro = whileUnderway((run, now) =>
+  positionAt(run, now) < run.timeline.introEnd ? seek(run, run.timeline.introEnd, now) : run,
+);
+
+// Next and Back in an untimed exercise. Either one also lifts a pause.
+export const moveBySteps = whileUnderway((run, now, count) => {
+  const target = run.timeline.steps[Math.max(0, currentStep(run, now).index + count)];
+  return seek({ ...run, status: "running" }, target?.start ?? run.timeline.total, now);
+});
+
+export const changeLength = whileUnderway((run, now, length) => {
+  const changed = { ...run, length, timeline: buildTimeline(run.technique, length, currentStep(run, now).cycle) };
+  return positionAt(run, now) >= changed.timeline.total ? finish(changed, now) : changed;
+});
+
+// The cue that has just fallen due, if any. One that was missed is gone for good.
+export function dueCue(run, now) {
+  const step = currentStep(run, now);
+  let cue = null;
+  if (run.status === "finished") cue = { phase: "finish", at: run.since };
+  if (run.status === "running" && step.start >= run.position) cue = { phase: step.phase, at: timeOf(run, step.start) };
+  return cue && now - cue.at < CUE_EXPIRES_AFTER_MS ? cue : null;
+}
+
+export function readRun(run, now) {
+  const position = positionAt(run, now);
+  const step = stepAt(run.timeline, position);
+  const msLeft = run.timeline.total - position;
+  const stepMsLeft = step.end - position;
+  return {
+    step,
+    secondsLeft: Math.ceil(msLeft / 1000),
+    stepSecondsLeft: Math.ceil(stepMsLeft / 1000),
+    msToNextReading: Math.min(msLeft % 1000 || 1000, stepMsLeft % 1000 || 1000),
+  };
+}

@@ -1,0 +1,33 @@
+import { z } from "zod";
+import { LEVELS } from "./intensity";
+import { momentAt } from "./moment";
+import { problemWith } from "./refusal";
+import { findTechnique } from "./technique";
+
+export const newSession = (id, techniqueId, now) => ({
+  id,
+  techniqueId,
+  started: momentAt(now),
+  endedAt: null,
+  completed: false,
+  feelingAfter: null,
+});
+
+// A clock that was set back must not make a session end before it began.
+export const closeSession = (session, completed, now) => ({
+  ...session,
+  completed,
+  endedAt: Math.max(now, session.started.at),
+});
+
+export const sessionProblem = (session) =>
+  problemWith(
+    z.object({
+      techniqueId: z.string().refine(findTechnique, "That technique does not exist."),
+      feelingAfter: z.custom((level) => level === null || LEVELS.includes(level), "A feeling must be from 1 to 10."),
+    }),
+    session,
+  );
+
+export const describeSession = ({ techniqueId, completed }) =>
+  `${findTechnique(techniqueId).name}, ${completed ? "finished" : "ended early"}`;
