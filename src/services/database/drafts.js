@@ -1,0 +1,32 @@
+import { fromIso, toIso } from "./columns";
+
+export const deleteDraft = (db, id) => db.runAsync("DELETE FROM drafts WHERE id = ?", id);
+
+export const createDrafts = ({ read, write }) => ({
+  list: () =>
+    read(async (db) => {
+      const rows = await db.getAllAsync(
+        `SELECT id, updatedAt, EXISTS (SELECT 1 FROM episodes WHERE episodes.id = drafts.id) AS isEdit
+         FROM drafts ORDER BY updatedAt DESC`,
+      );
+      return rows.map((row) => ({ id: row.id, updatedAt: fromIso(row.updatedAt), isEdit: row.isEdit === 1 }));
+    }),
+
+  find: (id) =>
+    read(async (db) => {
+      const row = await db.getFirstAsync("SELECT body FROM drafts WHERE id = ?", id);
+      return row && JSON.parse(row.body);
+    }),
+
+  // A draft is kept as it is, rules broken or not: nothing typed may be lost.
+  save: (draft) =>
+    write(["drafts"], (db) =>
+      db.runAsync("REPLACE INTO drafts (id, updatedAt, body) VALUES (?, ?, ?)", [
+        draft.id,
+        toIso(Date.now()),
+        JSON.stringify(draft),
+      ]),
+    ),
+
+  remove: (id) => write(["drafts"], (db) => deleteDraft(db, id)),
+});

@@ -1,0 +1,64 @@
+// Entry N takes a file from schemaVersion N to N + 1. A released entry never changes: add another.
+export const migrations = [
+  [
+    `CREATE TABLE settings (
+      id INTEGER PRIMARY KEY CHECK (id = 1),
+      hapticsEnabled INTEGER NOT NULL DEFAULT 1 CHECK (hapticsEnabled IN (0, 1)),
+      theme TEXT NOT NULL DEFAULT 'system' CHECK (theme IN ('system', 'light', 'dark')),
+      disclaimerAcknowledged INTEGER NOT NULL DEFAULT 0 CHECK (disclaimerAcknowledged IN (0, 1)),
+      schemaVersion INTEGER NOT NULL
+    ) STRICT`,
+    `INSERT INTO settings (id, schemaVersion) VALUES (1, 0)`,
+    `CREATE TABLE triggers (
+      id TEXT PRIMARY KEY,
+      name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 30),
+      nameKey TEXT NOT NULL UNIQUE,
+      isPreset INTEGER NOT NULL CHECK (isPreset IN (0, 1)),
+      archived INTEGER NOT NULL DEFAULT 0 CHECK (archived IN (0, 1)),
+      sortOrder INTEGER NOT NULL
+    ) STRICT`,
+    `CREATE TABLE sessions (
+      id TEXT PRIMARY KEY,
+      techniqueId TEXT NOT NULL,
+      startedAt TEXT NOT NULL,
+      utcOffsetMinutes INTEGER NOT NULL,
+      localDate TEXT NOT NULL AS (date(startedAt, utcOffsetMinutes || ' minutes')) STORED,
+      endedAt TEXT CHECK (endedAt >= startedAt),
+      completed INTEGER NOT NULL CHECK (completed IN (0, 1)),
+      feelingAfter INTEGER CHECK (feelingAfter BETWEEN 1 AND 10)
+    ) STRICT`,
+    `CREATE INDEX sessionsByDate ON sessions (localDate)`,
+    `CREATE TABLE episodes (
+      id TEXT PRIMARY KEY,
+      occurredAt TEXT NOT NULL,
+      utcOffsetMinutes INTEGER NOT NULL,
+      localDate TEXT NOT NULL AS (date(occurredAt, utcOffsetMinutes || ' minutes')) STORED,
+      loggedAt TEXT NOT NULL,
+      timing TEXT NOT NULL CHECK (timing IN ('before', 'during', 'after')),
+      intensity INTEGER NOT NULL CHECK (intensity BETWEEN 1 AND 10),
+      exerciseSessionId TEXT REFERENCES sessions (id) ON DELETE SET NULL,
+      createdAt TEXT NOT NULL,
+      updatedAt TEXT NOT NULL,
+      notes TEXT CHECK (length(notes) <= 2000)
+    ) STRICT`,
+    `CREATE INDEX episodesInOrder ON episodes (localDate, occurredAt, id, intensity)`,
+    `CREATE INDEX episodesBySession ON episodes (exerciseSessionId) WHERE exerciseSessionId IS NOT NULL`,
+    `CREATE TABLE episodeTriggers (
+      episodeId TEXT NOT NULL REFERENCES episodes (id) ON DELETE CASCADE,
+      triggerId TEXT NOT NULL REFERENCES triggers (id) ON DELETE CASCADE,
+      PRIMARY KEY (episodeId, triggerId)
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE INDEX episodeTriggersByTrigger ON episodeTriggers (triggerId)`,
+    `CREATE TABLE episodeTechniques (
+      episodeId TEXT NOT NULL REFERENCES episodes (id) ON DELETE CASCADE,
+      techniqueId TEXT NOT NULL,
+      helped INTEGER NOT NULL CHECK (helped IN (0, 1)),
+      PRIMARY KEY (episodeId, techniqueId)
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE TABLE drafts (
+      id TEXT PRIMARY KEY,
+      updatedAt TEXT NOT NULL,
+      body TEXT NOT NULL CHECK (json_valid(body))
+    ) STRICT`,
+  ],
+];

@@ -1,0 +1,20 @@
+// CROSS JOIN makes SQLite start from the episodes in range, so older ones cost nothing.
+const QUERIES = {
+  days: `SELECT localDate AS day, count(*) AS count, sum(intensity) AS intensitySum
+    FROM episodes WHERE localDate BETWEEN ? AND ? GROUP BY localDate ORDER BY localDate`,
+  triggers: `SELECT triggers.id, name, count FROM (
+      SELECT triggerId, count(*) AS count FROM episodes CROSS JOIN episodeTriggers ON episodeId = episodes.id
+      WHERE localDate BETWEEN ? AND ? GROUP BY triggerId
+    ) CROSS JOIN triggers ON triggers.id = triggerId`,
+  uses: `SELECT techniqueId, count(*) AS used, sum(helped) AS helped
+    FROM episodes CROSS JOIN episodeTechniques ON episodeId = episodes.id
+    WHERE localDate BETWEEN ? AND ? GROUP BY techniqueId`,
+  feelings: `SELECT techniqueId, count(feelingAfter) AS count, sum(feelingAfter) AS sum
+    FROM sessions WHERE localDate BETWEEN ? AND ? AND completed GROUP BY techniqueId`,
+};
+
+export async function tallyRange(db, { from, to }) {
+  const tallies = {};
+  for (const [name, sql] of Object.entries(QUERIES)) tallies[name] = await db.getAllAsync(sql, [from, to]);
+  return tallies;
+}
