@@ -1,0 +1,32 @@
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const VARIANTS = {
+  filled: { frame: "border-action bg-action", tone: "onAction" },
+  outline: { frame: "border-outline bg-card", tone: "action" },
+  text: { frame: "border-transparent bg-transparent", tone: "action" },
+  caution: { frame: "border-caution bg-transparent", tone: "caution" },
+  onBand: { frame: "border-pill bg-transparent", tone: "onBand" },
+};
+
+// `isLarge` is for the SOS path, where the hand is shaking.
+export function Button({ label, icon, variant = "filled", isLarge = false, className = "", ...props }) {
+  const { frame, tone } = VARIANTS[variant];
+  const size = isLarge ? "min-h-14 min-w-14" : "min-h-12 min-w-12";
+  const padding = label ? "px-4" : "px-0";
+  return (
+    <Touchable
+      aria-label={label}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-card border py-1 ${size} ${padding} ${frame} ${props.disabled ? "opacity-40" : "opacity-100"} ${className}`}
+      {...props}
+    >
+      {icon && <Icon name={icon} tone={tone} size={label ? 20 : 24} />}
+      {label && (
+        <Text isStrong tone={tone} className="shrink text-center">
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDialog } from "@/stores/dialog";
+import { Button } from "./Button";
+import { PrivacyCover } from "./PrivacyCover";
+import { COLUMN } from "./ScrollBody";
+import { TapGuard } from "./TapGuard";
+import { Heading, Text } from "./Text";
+import { TextField } from "./TextField";
+import { ThemeScope } from "./ThemeProvider";
+
+function Question({ title, message, confirmLabel, cancelLabel = "Cancel", alternativeLabel, requiredWord, answer }) {
+  const [typed, setTyped] = useState("");
+  const isLocked = Boolean(requiredWord) && typed.trim().toUpperCase() !== requiredWord;
+  const instruction = `Type ${requiredWord} to confirm`;
+  return (
+    // In a browser the card takes the focus, so a stray Enter confirms nothing.
+    <TapGuard tabIndex={-1} className="gap-3 rounded-sheet border border-line bg-card p-5 web:outline-none">
+      <Heading>{title}</Heading>
+      <Text tone="muted">{message}</Text>
+      {requiredWord && (
+        <View className="gap-1">
+          <Text isStrong>{instruction}</Text>
+          <TextField
+            testID="erase-word"
+            label={instruction}
+            value={typed}
+            onChangeText={setTyped}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </View>
+      )}
+      <View className="gap-2 pt-1">
+        <Button
+          testID="confirm"
+          label={confirmLabel}
+          variant="caution"
+          isLarge
+          disabled={isLocked}
+          onPress={() => answer("confirm")}
+        />
+        {alternativeLabel && (
+          <Button label={alternativeLabel} variant="outline" isLarge onPress={() => answer("alternative")} />
+        )}
+        <Button testID="cancel" label={cancelLabel} isLarge onPress={() => answer("cancel")} />
+      </View>
+    </TapGuard>
+  );
+}
+
+// Shows the question from stores/dialog. Alert.alert would do nothing on web.
+export function Dialog() {
+  const question = useDialog((state) => state.question);
+  const insets = useSafeAreaInsets();
+  if (!question) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={question.title}
+      onRequestClose={() => question.answer("cancel")}
+    >
+      <ThemeScope>
+        <View className="flex-1 bg-scrim">
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-end">
+              <View className={COLUMN} style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}>
+                <Question {...question} />
+              </View>
+            </ScrollView>
+          </KeyboardAvoidingView>
+        </View>
+        <PrivacyCover />
+      </ThemeScope>
+    </Modal>
+  );
+}

@@ -1,0 +1,32 @@
+import { View } from "react-native";
+import { formatCount, lengthOf } from "@/entities/text";
+import { Problem } from "./Problem";
+import { Hint } from "./Text";
+import { TextField } from "./TextField";
+
+const COUNTER_FROM = 0.9;
+const HUGE_FROM = 2;
+
+// Grows with its text, and has no maxLength: that would cut a paste, or an emoji in half, without a word.
+export function LongTextField({ value, limit, problem, ...props }) {
+  const length = lengthOf(value);
+  // A huge paste scrolls inside the field, so that its message stays in sight.
+  const isHuge = length > limit * HUGE_FROM;
+  return (
+    <View className="gap-2">
+      <TextField
+        multiline
+        value={value}
+        hasProblem={Boolean(problem)}
+        scrollEnabled={isHuge}
+        spellCheck={!isHuge}
+        style={{ minHeight: 104, height: isHuge ? 200 : undefined }}
+        {...props}
+      />
+      {length >= limit * COUNTER_FROM && (
+        <Hint className="text-right">{`${formatCount(length)} / ${formatCount(limit)}`}</Hint>
+      )}
+      <Problem message={problem} />
+    </View>
+  );
+}

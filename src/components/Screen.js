@@ -1,0 +1,55 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { HeaderBand } from "./HeaderBand";
+import { Problem } from "./Problem";
+import { ScrollBody } from "./ScrollBody";
+import { SOS_CLEARANCE, SosButton } from "./SosButton";
+import { Toast } from "./Toast";
+
+// The header band, the page, and SOS: beside the pinned `actions` if there are any, and floating if not.
+// A screen whose child is its own list passes `isScrolling={false}`.
+export function Screen({ testID, actions, failure, hasSos = true, isScrolling = true, bodyRef, children, ...header }) {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const isSosFloating = hasSos && !actions;
+
+  const footer = actions && (
+    <>
+      <Problem message={failure} />
+      <View className="flex-row items-center gap-4">
+        <View className="flex-1 gap-2">{actions}</View>
+        {hasSos && <SosButton />}
+      </View>
+    </>
+  );
+
+  return (
+    <View testID={testID} className="flex-1 bg-page">
+      <HeaderBand {...header} />
+      <View className="flex-1">
+        {isScrolling ? (
+          <ScrollBody
+            ref={bodyRef}
+            className="gap-6 pt-5"
+            paddingBottom={isSosFloating ? SOS_CLEARANCE + bottomInset : undefined}
+            footer={footer}
+            footerClassName="border-t border-line bg-page"
+          >
+            {children}
+          </ScrollBody>
+        ) : (
+          children
+        )}
+        <Toast />
+        {isSosFloating && (
+          <View className="absolute right-4" style={{ bottom: bottomInset + 12 }}>
+            <SosButton />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { useImperativeHandle, useRef, useState } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsMotionReduced } from "@/stores/device";
+import { scrollerProps } from "./keyboardProps";
+
+export const COLUMN = "w-full max-w-page self-center px-4";
+
+// Room for a counter or a message under the line being typed.
+const CURSOR_CLEARANCE = 56;
+const REVEAL_MARGIN = 16;
+
+// Scrolling content over a pinned footer. Both the cursor and the footer stay above the keyboard.
+// Its ref has `scrollToTop()`, and `reveal(view)`, which scrolls to that view.
+export function ScrollBody({ ref, footer, footerClassName = "", className = "", paddingBottom = 16, children }) {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scroller = useRef(null);
+  const content = useRef(null);
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
+    reveal: (view) =>
+      view?.measureLayout(content.current, (_x, y) =>
+        scroller.current?.scrollTo({ y: Math.max(0, y - REVEAL_MARGIN), animated: !isMotionReduced }),
+      ),
+  }));
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        ref={scroller}
+        bottomOffset={Math.max(0, footerHeight - insets.bottom) + CURSOR_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ flexGrow: 1 }}
+        {...scrollerProps}
+      >
+        <View ref={content} collapsable={false} className={`${COLUMN} grow ${className}`} style={{ paddingBottom }}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            className={footerClassName}
+            style={{ paddingBottom: insets.bottom }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { SourceSans3_400Regular } from "@expo-google-fonts/source-sans-3/400Regular";
+import { SourceSans3_600SemiBold } from "@expo-google-fonts/source-sans-3/600SemiBold";
+import { useFonts } from "expo-font";
+import { vars } from "nativewind";
+import { useMemo } from "react";
+import { useColorScheme, View } from "react-native";
+import { ThemeContext, useTheme } from "@/hooks/useTheme";
+import { useDatabase } from "@/stores/database";
+import { themes } from "@/styles/palette";
+
+const SYSTEM_FONTS = { regular: {}, strong: { fontWeight: "600" } };
+const OWN_FONTS = {
+  regular: { fontFamily: "SourceSans3_400Regular" },
+  strong: { fontFamily: "SourceSans3_600SemiBold" },
+};
+
+const COLOR_VARIABLES = { light: vars(themes.light), dark: vars(themes.dark) };
+
+// Gives the colour classes their values. A modal needs its own, because on web it lives outside the app's root.
+export function ThemeScope({ children }) {
+  return (
+    <View className="flex-1" style={COLOR_VARIABLES[useTheme().scheme]}>
+      {children}
+    </View>
+  );
+}
+
+export function ThemeProvider({ children }) {
+  // The first paint does not wait: the system font stands in until these arrive.
+  const [areFontsLoaded] = useFonts({ SourceSans3_400Regular, SourceSans3_600SemiBold });
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const choice = useDatabase((state) => state.settings?.theme ?? "system");
+  const scheme = choice === "system" ? systemScheme : choice;
+
+  const theme = useMemo(
+    () => ({ scheme, colors: themes[scheme], fonts: areFontsLoaded ? OWN_FONTS : SYSTEM_FONTS }),
+    [scheme, areFontsLoaded],
+  );
+
+  return (
+    <ThemeContext value={theme}>
+      <ThemeScope>{children}</ThemeScope>
+    </ThemeContext>
+  );
+}

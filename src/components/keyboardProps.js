@@ -1,0 +1,3 @@
+export const keyboardProps = () => null;
+
+export const scrollerProps = null;

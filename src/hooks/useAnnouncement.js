@@ -1,0 +1,2 @@
+// Android and browsers speak a live region by themselves.
+export function useAnnouncement() {}

@@ -1,0 +1,2 @@
+// Only Android has this event; elsewhere the app's state changes instead.
+export const watchWindowBlur = () => () => {};

@@ -1,0 +1,66 @@
+import uuid from "react-native-uuid";
+import { create } from "zustand";
+import { catchUp, dueCue, endRun, isAdvancing, isOver, readRun, startRun } from "@/entities/run";
+import { closeSession, newSession } from "@/entities/session";
+import { findTechnique } from "@/entities/technique";
+import { stopRhythm } from "@/services/haptics";
+import { cuePhase } from "./feedback";
+import { addExercise, latestExercise, recordSession } from "./visit";
+
+export const useExercise = create(() => ({ run: null, reading: null }));
+
+export const useReading = (name) => useExercise((state) => state.reading[name]);
+
+let nextReading;
+let lastCueAt;
+
+// A session that cannot be written never holds up an exercise. Saving a log writes it again.
+const recordQuietly = (session) => recordSession(session).catch(() => {});
+
+function playDueCue(run, now) {
+  if (run.status === "paused" || run.status === "ended") stopRhythm();
+  const cue = dueCue(run, now);
+  if (!cue || cue.at === lastCueAt) return;
+  lastCueAt = cue.at;
+  cuePhase(cue.phase);
+}
+
+// The one timer only says when to read the clock again. It never counts, so a late one adds no drift.
+function present(run, now) {
+  clearTimeout(nextReading);
+  const reading = readRun(run, now);
+  playDueCue(run, now);
+  useExercise.setState({ run, reading });
+  if (isAdvancing(run)) nextReading = setTimeout(() => steer(catchUp), Math.ceil(reading.msToNextReading));
+  if (isOver(run)) recordQuietly(closeSession(latestExercise().session, run.status === "finished", Date.now()));
+}
+
+export function isExerciseUnderway() {
+  const { run } = useExercise.getState();
+  return run !== null && !isOver(run);
+}
+
+// Applies one of the changes in entities/run to the exercise that is underway.
+export function steer(change, ...details) {
+  if (!isExerciseUnderway()) return;
+  const now = performance.now();
+  present(change(useExercise.getState().run, now, ...details), now);
+}
+
+// Gives the player its first picture. The clock starts only once that is on screen, so the first breath is whole.
+export function prepareExercise(techniqueId) {
+  const run = startRun(findTechnique(techniqueId), performance.now());
+  useExercise.setState({ run, reading: readRun(run, run.since) });
+}
+
+// Returns a function that ends this exercise, if it is still underway when its player goes.
+export function startExercise() {
+  const { technique } = useExercise.getState().run;
+  const session = newSession(uuid.v4(), technique.id, Date.now());
+  addExercise(session);
+  recordQuietly(session);
+  lastCueAt = null;
+  const now = performance.now();
+  present(startRun(technique, now), now);
+  return () => latestExercise()?.session.id === session.id && steer(endRun);
+}

@@ -1,0 +1,28 @@
+import { create } from "zustand";
+import { getRepository } from "./database";
+
+// The exercises done since SOS was pressed, each as `{ session, answers }`. Answers live only here.
+export const useVisit = create(() => ({ exercises: [] }));
+
+export const latestExercise = (state = useVisit.getState()) => state.exercises.at(-1);
+
+export const clearVisit = () => useVisit.setState({ exercises: [] });
+
+const changeLatest = (change) =>
+  useVisit.setState(({ exercises }) => ({
+    exercises: [...exercises.slice(0, -1), { ...exercises.at(-1), ...change }],
+  }));
+
+export function addExercise(session) {
+  useVisit.setState(({ exercises }) => ({ exercises: [...exercises, { session, answers: {} }] }));
+}
+
+export const setAnswer = (stepIndex, answer) =>
+  changeLatest({ answers: { ...latestExercise().answers, [stepIndex]: answer } });
+
+export async function recordSession(session) {
+  changeLatest({ session });
+  await (await getRepository()).sessions.save(session);
+}
+
+export const useAnswer = (stepIndex) => useVisit((state) => latestExercise(state)?.answers[stepIndex] ?? "");
