@@ -1,0 +1,63 @@
+import { useKeepAwake } from "expo-keep-awake";
+import { useEffect, useLayoutEffect, useState } from "react";
+import { TapGuard } from "@/components/TapGuard";
+import { endRun, isOver, pauseRun, resumeRun } from "@/entities/run";
+import { isTimed } from "@/entities/technique";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { Routes } from "@/routes";
+import { stopRhythm } from "@/services/haptics";
+import { watchLeaving } from "@/services/presence";
+import { isExerciseUnderway, startExercise, steer, useExercise } from "@/stores/exercise";
+import { EyesClosed } from "./EyesClosed";
+import { Stage } from "./Stage";
+
+function KeepAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function Player({ navigation }) {
+  const run = useExercise((state) => state.run);
+  const [areEyesClosed, setAreEyesClosed] = useState(false);
+
+  useLayoutEffect(startExercise, []);
+
+  useEffect(
+    () =>
+      watchLeaving(() => {
+        steer(pauseRun);
+        stopRhythm();
+        setAreEyesClosed(false);
+      }),
+    [],
+  );
+
+  useEffect(() => {
+    if (isOver(run) && navigation.isFocused()) navigation.replace(Routes.done);
+  }, [run, navigation]);
+
+  // Android's back is End, except with the eyes closed, where it is one more stray touch.
+  useLeaveGuard(isExerciseUnderway, () => {
+    if (!areEyesClosed) steer(endRun);
+    return false;
+  });
+
+  function closeEyes() {
+    steer(resumeRun);
+    setAreEyesClosed(true);
+  }
+
+  // A double tap must not undo a pause, or pass over an untimed step.
+  const layoutKey = [run.status, areEyesClosed, !isTimed(run.technique) && run.position].join();
+
+  return (
+    <TapGuard className="flex-1" changeKey={layoutKey}>
+      {run.status === "running" && <KeepAwake />}
+      {areEyesClosed ? (
+        <EyesClosed technique={run.technique} onLeave={() => setAreEyesClosed(false)} />
+      ) : (
+        <Stage run={run} onCloseEyes={closeEyes} />
+      )}
+    </TapGuard>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet } from "react-native";
+import Animated, { interpolateColor, useAnimatedStyle } from "react-native-reanimated";
+import { FixedText, Text } from "@/components/Text";
+import { useTheme } from "@/hooks/useTheme";
+import { useIsMotionReduced } from "@/stores/device";
+import { useReading } from "@/stores/exercise";
+import { PhaseRegion } from "../PhaseWords";
+import { Dial } from "./Dial";
+
+export function CountdownFade({ total, position }) {
+  const { fadeStart, fadeEnd } = useTheme().colors;
+  const isMotionReduced = useIsMotionReduced();
+  const fade = useAnimatedStyle(() => ({
+    backgroundColor: interpolateColor(isMotionReduced ? total : position.get(), [0, total], [fadeStart, fadeEnd]),
+  }));
+  return <Animated.View testID="countdown-fade" style={[StyleSheet.absoluteFill, fade]} />;
+}
+
+export function CountdownGuide({ timeline, position }) {
+  const step = useReading("step");
+  return (
+    <>
+      <Dial timeline={timeline} position={position}>
+        {(size) => (
+          <PhaseRegion step={step}>
+            <FixedText testID="phase-label" fontSize={size * 0.45}>
+              {step.label}
+            </FixedText>
+          </PhaseRegion>
+        )}
+      </Dial>
+      <Text size="lead" className="pb-4 text-center">
+        Nothing to say or do until this ends.
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { View } from "react-native";
+import { useDerivedValue } from "react-native-reanimated";
+import { Icon } from "@/components/Icon";
+import { LongTextField } from "@/components/LongTextField";
+import { Hint } from "@/components/Text";
+import { ANSWER_LIMIT, answerProblem } from "@/entities/answers";
+import { useReading } from "@/stores/exercise";
+import { setAnswer, useAnswer } from "@/stores/visit";
+import { PhaseWords } from "../PhaseWords";
+import { Ring } from "./Ring";
+
+const RING_SIZE = 72;
+
+export function PromptGuide({ timeline: { total }, position }) {
+  const step = useReading("step");
+  const answer = useAnswer(step.index);
+  const remaining = useDerivedValue(() => 1 - position.get() / total);
+  return (
+    <View className="gap-4 py-3">
+      <View className="items-center justify-center" style={{ width: RING_SIZE, height: RING_SIZE }}>
+        <Ring size={RING_SIZE} width={4} fraction={remaining} />
+        <Icon name="speech" tone="action" size={30} strokeWidth={1.6} />
+      </View>
+      <PhaseWords step={step} size="title" isCentered={false} />
+      <LongTextField
+        testID="answer"
+        label={`${step.label} Your answer, optional`}
+        placeholder="Write it, or just think it"
+        value={answer}
+        limit={ANSWER_LIMIT}
+        problem={answerProblem(answer)}
+        onChangeText={(text) => setAnswer(step.index, text)}
+      />
+      <Hint>Answers are kept only if you log this episode.</Hint>
+    </View>
+  );
+}

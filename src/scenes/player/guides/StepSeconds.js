@@ -1,0 +1,9 @@
+import { FixedText } from "@/components/Text";
+import { useReading } from "@/stores/exercise";
+
+// Hidden from screen readers, which should hear each phase and not each second.
+export const StepSeconds = (props) => (
+  <FixedText testID="phase-seconds" aria-hidden {...props}>
+    {useReading("stepSecondsLeft")}
+  </FixedText>
+);

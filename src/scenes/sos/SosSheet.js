@@ -1,0 +1,75 @@
+import { useState } from "react";
+import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/Button";
+import { ChipRow } from "@/components/Chip";
+import { TapGuard } from "@/components/TapGuard";
+import { Heading, Hint } from "@/components/Text";
+import { techniques } from "@/entities/technique";
+import { useVisitExit } from "@/hooks/useVisitExit";
+import { Routes } from "@/routes";
+import { prepareExercise } from "@/stores/exercise";
+import { TechniqueTile } from "./TechniqueTile";
+
+// SOS and "Try another exercise" both lie within this distance of the bottom edge.
+const OPENER_REACH = 170;
+
+function TechniqueGroup({ title, group, onStart, ...guardProps }) {
+  return (
+    <TapGuard className="gap-1.5" {...guardProps}>
+      <Heading>{title}</Heading>
+      <ChipRow>
+        {techniques
+          .filter((technique) => technique.group === group)
+          .map((technique) => (
+            <TechniqueTile key={technique.id} technique={technique} onPress={() => onStart(technique.id)} />
+          ))}
+      </ChipRow>
+    </TapGuard>
+  );
+}
+
+export function SosSheet({ navigation }) {
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  // Quick relief takes a tap at once, unless large text has pushed it under the finger that opened the sheet.
+  const [isQuickUnderFinger, setIsQuickUnderFinger] = useState(false);
+  const top = insets.top + 12;
+  const close = () => navigation.isFocused() && navigation.goBack();
+  useVisitExit();
+
+  function start(techniqueId) {
+    prepareExercise(techniqueId);
+    navigation.replace(Routes.player);
+  }
+
+  return (
+    <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: top }}>
+      <Pressable aria-hidden accessible={false} tabIndex={-1} className="absolute inset-0" onPress={close} />
+      <View
+        role="dialog"
+        aria-label="Choose an exercise"
+        onAccessibilityEscape={close}
+        className="w-full max-w-page shrink self-center overflow-hidden rounded-t-sheet border-t border-line bg-page"
+      >
+        <ScrollView contentContainerClassName="gap-3 px-4 pb-2 pt-4">
+          <TechniqueGroup
+            title="Quick relief"
+            group="quick"
+            onStart={start}
+            isOpenAtFirst
+            changeKey={isQuickUnderFinger}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setIsQuickUnderFinger(top + layout.y + layout.height > height - insets.bottom - OPENER_REACH)
+            }
+          />
+          <TechniqueGroup title="Guided" group="guided" onStart={start} />
+          <Hint className="text-center">Not while driving. Chest pain? Call for help.</Hint>
+        </ScrollView>
+        <TapGuard className="px-4 pt-1" style={{ paddingBottom: insets.bottom + 12 }}>
+          <Button label="Close" variant="outline" isLarge onPress={close} />
+        </TapGuard>
+      </View>
+    </View>
+  );
+}
