@@ -1,0 +1,40 @@
+import { View } from "react-native";
+import { LevelPicker } from "@/components/LevelPicker";
+import { Problem } from "@/components/Problem";
+import { Heading, Text } from "@/components/Text";
+import { intensityProblem } from "@/entities/episode";
+import { wordFor } from "@/entities/intensity";
+import { formOf } from "@/stores/drafts";
+import { tick } from "@/stores/feedback";
+import { IntensityGauge } from "./IntensityGauge";
+import { useField } from "./useField";
+
+export function IntensityField({ id, refusalCount }) {
+  const [level, setLevel] = useField(id, "intensity");
+
+  function choose(chosen) {
+    if (chosen === formOf(id).draft.intensity) return;
+    tick();
+    setLevel(chosen);
+  }
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Heading>Intensity</Heading>
+        <Text
+          testID="intensity-word"
+          size={level ? "lead" : "body"}
+          tone={level ? "action" : "muted"}
+          isStrong={Boolean(level)}
+        >
+          {level ? `${level} · ${wordFor(level)}` : "Not set"}
+        </Text>
+      </View>
+      <IntensityGauge level={level} onChange={choose} />
+      <LevelPicker label="Intensity" testIDPrefix="intensity" value={level} onChange={choose} nameLevel={wordFor} />
+      {/* The key makes a screen reader say it again at each Save. */}
+      {refusalCount > 0 && <Problem key={refusalCount} message={intensityProblem(level)} />}
+    </View>
+  );
+}

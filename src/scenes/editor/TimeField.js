@@ -1,0 +1,68 @@
+import { Button } from "@/components/Button";
+import { Section } from "@/components/Card";
+import { ChipRow } from "@/components/Chip";
+import { Problem } from "@/components/Problem";
+import { Text } from "@/components/Text";
+import { probablyMeant, timeProblem } from "@/entities/episode";
+import {
+  formatTime,
+  HOUR_MS,
+  momentAt,
+  momentFromWallTime,
+  nameMoment,
+  wallTimeOf,
+  yesterdayAt,
+} from "@/entities/moment";
+import { readClock, useNow, useToday } from "@/stores/device";
+import { storedMomentOf } from "@/stores/drafts";
+import { useField, useFormValue } from "./useField";
+import { WallTimePicker } from "./WallTimePicker";
+
+const SHORTCUTS = {
+  Now: momentAt,
+  "1 hour ago": (now) => momentAt(now - HOUR_MS),
+  "Last night": (now) => yesterdayAt("21:00", now),
+};
+
+export function TimeField({ id }) {
+  const [moment, setMoment] = useField(id, "moment");
+  const storedMoment = useFormValue(id, storedMomentOf);
+  const today = useToday();
+  const now = useNow();
+  const meant = probablyMeant(moment, now);
+  const problem = timeProblem(moment, storedMoment, now);
+
+  function choose(chosen) {
+    readClock();
+    setMoment(chosen);
+  }
+
+  return (
+    <Section title="When">
+      {moment && (
+        <Text testID="occurred-in-words" aria-live="polite" tone="action" isStrong className="-mt-2">
+          {nameMoment(moment, today)}
+        </Text>
+      )}
+      <ChipRow>
+        {Object.entries(SHORTCUTS).map(([label, momentFrom]) => (
+          <Button
+            key={label}
+            label={label}
+            variant="outline"
+            className="grow"
+            onPress={() => choose(momentFrom(Date.now()))}
+          />
+        ))}
+      </ChipRow>
+      <WallTimePicker
+        value={moment ? wallTimeOf(moment) : ""}
+        onChange={(wallTime) => choose(momentFromWallTime(wallTime, storedMoment))}
+      />
+      <Problem message={problem} />
+      {problem && meant && (
+        <Button label={`Use yesterday, ${formatTime(meant)}`} variant="outline" onPress={() => choose(meant)} />
+      )}
+    </Section>
+  );
+}

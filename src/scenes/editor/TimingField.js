@@ -1,0 +1,21 @@
+import { Section } from "@/components/Card";
+import { Segments } from "@/components/Segments";
+import { TIMINGS } from "@/entities/episode";
+import { useField } from "./useField";
+
+const OPTIONS = Object.entries(TIMINGS).map(([value, { name, meaning }]) => ({
+  value,
+  label: name,
+  caption: meaning,
+  spokenLabel: `${name}, ${meaning}`,
+  testID: `timing-${value}`,
+}));
+
+export function TimingField({ id }) {
+  const [timing, setTiming] = useField(id, "timing");
+  return (
+    <Section title="Timing">
+      <Segments label="Timing" options={OPTIONS} value={timing} onChange={setTiming} />
+    </Section>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { firstProblemIn } from "@/entities/episode";
+import { dayOf, isSameMoment, momentAt, nameMoment } from "@/entities/moment";
+import { SAVE_FAILED } from "@/entities/refusal";
+import { useAttempt } from "@/hooks/useAttempt";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { closeScreens } from "@/services/closeScreens";
+import { readClock } from "@/stores/device";
+import { ask } from "@/stores/dialog";
+import { closeForm, formOf, hasChanges, storedMomentOf } from "@/stores/drafts";
+import { showToast } from "@/stores/toast";
+
+const BACKDATED_FROM_MS = 30 * 60_000;
+
+const LEAVING = {
+  title: "Leave without saving?",
+  message: "A draft waits on Home until you come back to it.",
+  confirmLabel: "Discard",
+  alternativeLabel: "Keep as a draft",
+  cancelLabel: "Keep editing",
+};
+
+// A back-dated episode may not be among Home's three, and would seem to have vanished.
+function sayWhereItWent(form) {
+  const { moment } = form.draft;
+  const now = momentAt(Date.now());
+  const isBackdated = now.at - moment.at > BACKDATED_FROM_MS || dayOf(moment) !== dayOf(now);
+  if (isBackdated && !isSameMoment(moment, storedMomentOf(form))) {
+    showToast(`Saved in History under ${nameMoment(moment, dayOf(now))}.`);
+  }
+}
+
+// The three ways a form ends: Save, Delete and leaving.
+export function useFormActions(id, { addTypedTrigger, reveal }) {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const [attempt, failure] = useAttempt();
+  const [refusalCount, setRefusalCount] = useState(0);
+  const isSaving = useRef(false);
+
+  async function validateAndWrite() {
+    // The time field must judge by the same clock, or a refusal would have no message.
+    readClock();
+    const problem = firstProblemIn(formOf(id).draft, storedMomentOf(formOf(id)), Date.now());
+    if (problem) {
+      setRefusalCount((count) => count + 1);
+      return reveal(problem.field);
+    }
+    if (formOf(id).draft.triggerName.trim() && !(await addTypedTrigger())) return reveal("triggers");
+
+    const form = formOf(id);
+    const shouldWrite = hasChanges(id);
+    await closeForm(id, ({ episodes, drafts }) => (shouldWrite ? episodes.save(form.draft) : drafts.remove(id)));
+    sayWhereItWent(form);
+    closeScreens(navigation, (route) => route.key === key);
+  }
+
+  async function save() {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    await attempt(validateAndWrite);
+    isSaving.current = false;
+  }
+
+  // The episode's detail view goes too.
+  const remove = () =>
+    attempt(async () => {
+      await closeForm(id, ({ episodes }) => episodes.remove(id));
+      closeScreens(navigation, (route) => route.params?.id === id);
+    });
+
+  useLeaveGuard(
+    () => hasChanges(id) && !formOf(id).isClosing,
+    async () => {
+      const choice = await ask(LEAVING);
+      if (choice === "alternative") return attempt(() => closeForm(id, ({ drafts }) => drafts.save(formOf(id).draft)));
+      // Someone who chose to discard is let out even when the disk is full.
+      if (choice === "confirm")
+        await closeForm(id, ({ drafts }) => drafts.remove(id)).catch(() => showToast(SAVE_FAILED));
+      return choice === "confirm";
+    },
+  );
+
+  return { save, remove, failure, refusalCount };
+}
