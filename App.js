@@ -1,0 +1,33 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { Dialog } from "@/components/Dialog";
+import { PrivacyCover } from "@/components/PrivacyCover";
+import { ThemeProvider } from "@/components/ThemeProvider";
+import { RootStack } from "@/navigation/RootStack";
+import { openDatabase } from "@/stores/database";
+import { watchDevice } from "@/stores/device";
+
+export function App() {
+  useEffect(() => {
+    openDatabase();
+    return watchDevice();
+  }, []);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider preload={false}>
+          <ThemeProvider>
+            <StatusBar style="light" />
+            <RootStack />
+            <Dialog />
+            <PrivacyCover />
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+import { registerRootComponent } from "expo";
+import "./global.css";
+import { App } from "./App";
+
+registerRootComponent(App);

@@ -1,0 +1,54 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { useMemo } from "react";
+import { useTheme } from "@/hooks/useTheme";
+import { Routes } from "@/routes";
+import { Editor } from "@/scenes/editor/Editor";
+import { EpisodeDetail } from "@/scenes/history/EpisodeDetail";
+import { ArticleReader } from "@/scenes/learn/ArticleReader";
+import { Done } from "@/scenes/player/Done";
+import { Player } from "@/scenes/player/Player";
+import { Settings } from "@/scenes/settings/Settings";
+import { SosSheet } from "@/scenes/sos/SosSheet";
+import { useIsMotionReduced } from "@/stores/device";
+import { Shell } from "./Shell";
+import { StackScene } from "./StackScene";
+
+const Stack = createStackNavigator();
+
+const SHEET = { presentation: "transparentModal", gestureEnabled: false, cardOverlayEnabled: false };
+const NO_SWIPE = { gestureEnabled: false };
+// Narrower than the page margin, so a drag on the slider is never a swipe back.
+const EDGE_SWIPE = { gestureResponseDistance: 14 };
+// Each tab would otherwise put its name in the browser's title, and so in its history.
+const FIXED_TITLE = { enabled: false };
+
+const inStackScene = ({ route, children }) => <StackScene name={route.name}>{children}</StackScene>;
+
+// getComponent keeps a scene's code from running until the scene is opened.
+export function RootStack() {
+  const { colors, scheme } = useTheme();
+  const isMotionReduced = useIsMotionReduced();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark: scheme === "dark", colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [colors, scheme],
+  );
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={FIXED_TITLE}>
+      <Stack.Navigator
+        screenLayout={inStackScene}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation: isMotionReduced ? "none" : undefined }}
+      >
+        <Stack.Screen name={Routes.shell} component={Shell} />
+        <Stack.Screen name={Routes.sos} getComponent={() => SosSheet} options={SHEET} />
+        <Stack.Screen name={Routes.player} getComponent={() => Player} options={NO_SWIPE} />
+        <Stack.Screen name={Routes.done} getComponent={() => Done} options={NO_SWIPE} />
+        <Stack.Screen name={Routes.editor} getComponent={() => Editor} options={EDGE_SWIPE} />
+        <Stack.Screen name={Routes.episode} getComponent={() => EpisodeDetail} />
+        <Stack.Screen name={Routes.article} getComponent={() => ArticleReader} />
+        <Stack.Screen name={Routes.settings} getComponent={() => Settings} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
+import { ErrorBoundary } from "react-error-boundary";
+import { Button } from "@/components/Button";
+import { Problem } from "@/components/Problem";
+import { Screen } from "@/components/Screen";
+
+function SceneFailure({ resetErrorBoundary }) {
+  const { type, index } = useNavigation().getState();
+  return (
+    <Screen title="Something went wrong" hasBack={type === "stack" && index > 0}>
+      <Problem message="This screen could not be shown. Your logs have not been changed." />
+      <Button label="Try again" onPress={() => resetErrorBoundary()} />
+    </Screen>
+  );
+}
+
+// A fault stays inside its own screen, so SOS and the other screens go on working.
+export const SceneBoundary = ({ children }) => (
+  <ErrorBoundary FallbackComponent={SceneFailure}>{children}</ErrorBoundary>
+);

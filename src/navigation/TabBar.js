@@ -1,0 +1,54 @@
+import { View } from "react-native";
+import { Icon } from "@/components/Icon";
+import { FixedText } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { Routes } from "@/routes";
+import { useDatabase } from "@/stores/database";
+
+const ICONS = { [Routes.home]: "home", [Routes.history]: "clock", [Routes.insights]: "bars", [Routes.learn]: "book" };
+
+const SHADOW = { boxShadow: "0 4px 12px rgba(0, 0, 0, 0.2)" };
+
+function TabButton({ name, isActive, onPress }) {
+  const tone = isActive ? "onBand" : "onBandMuted";
+  return (
+    <Touchable
+      role="tab"
+      testID={`tab-${name.toLowerCase()}`}
+      aria-label={name}
+      aria-selected={isActive}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      className={`flex-1 items-center justify-center rounded-control ${isActive ? "bg-pill" : "bg-transparent"}`}
+      onPress={onPress}
+    >
+      <Icon name={ICONS[name]} tone={tone} size={22} />
+      <FixedText fontSize={13} tone={tone} isStrong={isActive}>
+        {name}
+      </FixedText>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }) {
+  // Until the settings are read, the first-launch notice may still take this screen's place.
+  const isReady = useDatabase((database) => database.status === "ready");
+  return (
+    <View className="bg-page" style={{ paddingBottom: Math.max(insets.bottom, 10) }}>
+      <View className="h-16 w-full max-w-page self-center px-3">
+        {isReady && (
+          <View role="tablist" className="flex-1 flex-row rounded-card bg-bar p-1.5" style={SHADOW}>
+            {state.routes.map(({ name }, index) => (
+              <TabButton
+                key={name}
+                name={name}
+                isActive={index === state.index}
+                onPress={() => navigation.navigate(name)}
+              />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { useCallback } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { ChipRow } from "@/components/Chip";
+import { DeleteEpisodeButton } from "@/components/DeleteEpisodeButton";
+import { IntensityChip } from "@/components/IntensityChip";
+import { LinkedSession } from "@/components/LinkedSession";
+import { Screen } from "@/components/Screen";
+import { Heading, Text } from "@/components/Text";
+import { TIMINGS } from "@/entities/episode";
+import { outOfTen, wordFor } from "@/entities/intensity";
+import { nameMoment } from "@/entities/moment";
+import { techniques } from "@/entities/technique";
+import { useAttempt } from "@/hooks/useAttempt";
+import { useQuery } from "@/hooks/useQuery";
+import { useTriggers } from "@/hooks/useTriggers";
+import { Routes } from "@/routes";
+import { closeScreens } from "@/services/closeScreens";
+import { useToday } from "@/stores/device";
+
+const TOPICS = ["episodes"];
+
+function Facts({ episode, triggers }) {
+  const { moment, intensity, timing, notes, session } = episode;
+  const chosenTriggers = triggers.filter((trigger) => episode.triggerIds.includes(trigger.id));
+  const usedTechniques = techniques.filter((technique) => technique.id in episode.techniques);
+  return (
+    <View className="gap-3">
+      <Card>
+        <Heading>{nameMoment(moment, useToday())}</Heading>
+        <View className="flex-row items-center gap-3">
+          <IntensityChip level={intensity} />
+          <View className="flex-1">
+            <Text isStrong>{`${wordFor(intensity)}, ${outOfTen(intensity)}`}</Text>
+            <Text tone="muted">{`Logged ${TIMINGS[timing].name.toLowerCase()} the episode`}</Text>
+          </View>
+        </View>
+      </Card>
+      {chosenTriggers.length > 0 && (
+        <Card title="Triggers">
+          <ChipRow>
+            {chosenTriggers.map(({ id, name }) => (
+              <View key={id} className="max-w-full rounded-control bg-tint px-3 py-1.5">
+                <Text>{name}</Text>
+              </View>
+            ))}
+          </ChipRow>
+        </Card>
+      )}
+      {(usedTechniques.length > 0 || session) && (
+        <Card title="Techniques">
+          {usedTechniques.map(({ id, name }) => (
+            <Text key={id}>{`${name}, ${episode.techniques[id]}`}</Text>
+          ))}
+          {session && <LinkedSession session={session} />}
+        </Card>
+      )}
+      {notes !== "" && (
+        <Card title="Notes">
+          <Text selectable>{notes}</Text>
+        </Card>
+      )}
+    </View>
+  );
+}
+
+export function EpisodeDetail({ navigation, route }) {
+  const { id } = route.params;
+  const loadEpisode = useCallback(({ episodes }) => episodes.find(id), [id]);
+  const episode = useQuery(TOPICS, loadEpisode);
+  const triggers = useTriggers();
+  const [attempt, failure] = useAttempt();
+
+  const remove = () =>
+    attempt(async ({ episodes }) => {
+      await episodes.remove(id);
+      closeScreens(navigation, ({ key }) => key === route.key);
+    });
+
+  return (
+    <Screen
+      testID="episode-detail"
+      title="Episode"
+      hasBack
+      failure={failure}
+      actions={<Button label="Edit" isLarge onPress={() => navigation.navigate(Routes.editor, { id })} />}
+    >
+      {episode && triggers && (
+        <>
+          <Facts episode={episode} triggers={triggers} />
+          <DeleteEpisodeButton onConfirm={remove} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Heading, Text } from "@/components/Text";
+import { TriggerChips } from "@/components/TriggerChips";
+import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
+
+function Bound({ label, value, lowest, highest, onChange }) {
+  const stepper = (name, icon, next) => (
+    <Button
+      aria-label={`${name} ${label.toLowerCase()} intensity`}
+      icon={icon}
+      variant="outline"
+      disabled={next < lowest || next > highest}
+      onPress={() => onChange(next)}
+    />
+  );
+  return (
+    <View className="flex-row items-center gap-2">
+      {stepper("Decrease", "minus", value - 1)}
+      {stepper("Increase", "plus", value + 1)}
+      <Text aria-live="polite" className="flex-1 pl-1">{`${label}: ${value}`}</Text>
+    </View>
+  );
+}
+
+export function Filters({ triggers, filter, onChange }) {
+  const { triggerId, minIntensity, maxIntensity } = filter;
+  return (
+    <Card>
+      <Heading>Trigger</Heading>
+      <TriggerChips
+        triggers={triggers}
+        selectedIds={[triggerId]}
+        onToggle={(id) => onChange({ ...filter, triggerId: id === triggerId ? null : id })}
+      />
+      <Heading>Intensity</Heading>
+      <Bound
+        label="Lowest"
+        value={minIntensity}
+        lowest={MIN_LEVEL}
+        highest={maxIntensity}
+        onChange={(level) => onChange({ ...filter, minIntensity: level })}
+      />
+      <Bound
+        label="Highest"
+        value={maxIntensity}
+        lowest={minIntensity}
+        highest={MAX_LEVEL}
+        onChange={(level) => onChange({ ...filter, maxIntensity: level })}
+      />
+    </Card>
+  );
+}

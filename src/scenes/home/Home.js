@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { ArticleRow } from "@/components/ArticleRow";
+import { Button } from "@/components/Button";
+import { Card, Section } from "@/components/Card";
+import { EpisodeRow } from "@/components/EpisodeRow";
+import { LogButton } from "@/components/LogButton";
+import { Screen } from "@/components/Screen";
+import { Text } from "@/components/Text";
+import { randomTip } from "@/entities/article";
+import { nameMoment } from "@/entities/moment";
+import { useQuery } from "@/hooks/useQuery";
+import { Routes } from "@/routes";
+import { useHour, useToday } from "@/stores/device";
+import { DraftRow } from "./DraftRow";
+
+const TOPICS = ["episodes", "triggers", "drafts"];
+
+const loadHome = async ({ episodes, drafts }) => ({
+  episodes: await episodes.list({ limit: 3 }),
+  drafts: await drafts.list(),
+});
+
+function greetingAt(hour) {
+  if (hour < 5 || hour >= 18) return "Good evening";
+  return hour < 12 ? "Good morning" : "Good afternoon";
+}
+
+function HomeContent({ episodes, drafts }) {
+  const today = useToday();
+  const [tip] = useState(randomTip);
+  return (
+    <>
+      <Section>
+        <LogButton />
+        {drafts.map((draft) => (
+          <DraftRow key={draft.id} draft={draft} />
+        ))}
+      </Section>
+      <Section title="Recent episodes">
+        {episodes.map((episode) => (
+          <EpisodeRow key={episode.id} episode={episode} when={nameMoment(episode.moment, today)} />
+        ))}
+        {episodes.length === 0 && (
+          <Card>
+            <Text tone="muted">{"No episodes yet. Log one whenever you're ready."}</Text>
+          </Card>
+        )}
+      </Section>
+      <Section title="A quick tip">
+        <ArticleRow testID="quick-tip" article={tip} />
+      </Section>
+    </>
+  );
+}
+
+export function Home({ navigation }) {
+  const data = useQuery(TOPICS, loadHome);
+  const greeting = greetingAt(useHour());
+  const settingsButton = (
+    <Button
+      testID="open-settings"
+      aria-label="Settings"
+      icon="settings"
+      variant="onBand"
+      onPress={() => navigation.navigate(Routes.settings)}
+    />
+  );
+
+  return (
+    <Screen title={greeting} action={data && settingsButton}>
+      {data && <HomeContent {...data} />}
+    </Screen>
+  );
+}

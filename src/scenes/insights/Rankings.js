@@ -1,0 +1,48 @@
+import { View } from "react-native";
+import { Card } from "@/components/Card";
+import { Hint, Text } from "@/components/Text";
+import { formatAverage } from "@/entities/insights";
+import { formatCount } from "@/entities/text";
+
+function RankRow({ testID, name, part, whole, percent, note }) {
+  return (
+    <View testID={testID} accessible className="gap-1">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text isStrong className="shrink">
+          {name}
+        </Text>
+        <Text>{`${formatCount(part)} of ${formatCount(whole)}, ${percent}%`}</Text>
+      </View>
+      <View className="h-2 overflow-hidden rounded-full bg-tint">
+        <View className="h-2 rounded-full bg-action" style={{ width: `${percent}%` }} />
+      </View>
+      {note && <Hint>{note}</Hint>}
+    </View>
+  );
+}
+
+export const TopTriggers = ({ triggers, episodeCount }) => (
+  <Card title="Top triggers" hint="Out of the episodes in this range.">
+    {triggers.map(({ id, name, count, percent }) => (
+      <RankRow key={id} testID="top-trigger" name={name} part={count} whole={episodeCount} percent={percent} />
+    ))}
+    {triggers.length === 0 && <Text tone="muted">No triggers were chosen in this range.</Text>}
+  </Card>
+);
+
+export const TechniqueEffects = ({ effects }) => (
+  <Card title="What helped" hint="Times you marked it as helping, out of the times you used it.">
+    {effects.map(({ id, name, helped, used, percent, feelingAfter }) => (
+      <RankRow
+        key={id}
+        testID={`effect-${id}`}
+        name={name}
+        part={helped}
+        whole={used}
+        percent={percent}
+        note={feelingAfter && `Average feeling after: ${formatAverage(feelingAfter)}. Lower is calmer.`}
+      />
+    ))}
+    {effects.length === 0 && <Text tone="muted">A technique is listed once you have used it twice.</Text>}
+  </Card>
+);

@@ -1,0 +1,54 @@
+import { Fragment } from "react";
+import { View } from "react-native";
+import Markdown from "react-native-markdown-display";
+import { readTimeOf } from "@/components/ArticleRow";
+import { Screen } from "@/components/Screen";
+import { Heading, Hint, Text } from "@/components/Text";
+import { findArticle } from "@/entities/article";
+
+const block = (className) =>
+  function Block(node, children) {
+    return (
+      <View key={node.key} className={className}>
+        {children}
+      </View>
+    );
+  };
+
+// The app's own text components, so that articles follow the theme and the text size, and headings have a role.
+const RULES = {
+  body: block("gap-4"),
+  bullet_list: block("gap-2"),
+  heading2: (node, children) => (
+    <Heading key={node.key} className="pt-2">
+      {children}
+    </Heading>
+  ),
+  paragraph: (node, children) => <Text key={node.key}>{children}</Text>,
+  list_item: (node, children) => (
+    <View key={node.key} className="flex-row gap-2">
+      <Text aria-hidden>•</Text>
+      <Text className="flex-1">{children}</Text>
+    </View>
+  ),
+  strong: (node, children) => (
+    <Text key={node.key} isStrong>
+      {children}
+    </Text>
+  ),
+  textgroup: (node, children) => <Fragment key={node.key}>{children}</Fragment>,
+  text: (node) => node.content,
+};
+
+export function ArticleReader({ route }) {
+  const article = findArticle(route.params.id);
+  return (
+    <Screen testID="article" title={article.kind === "tip" ? "Quick tip" : "Deep dive"} hasBack>
+      <View className="gap-1">
+        <Heading size="title">{article.title}</Heading>
+        <Hint>{`${readTimeOf(article)}. General information, not reviewed by a clinician.`}</Hint>
+      </View>
+      <Markdown rules={RULES}>{article.body}</Markdown>
+    </Screen>
+  );
+}
