@@ -2,7 +2,7 @@ import { fromIso, toIso } from "./columns";
 
 export const deleteDraft = (db, id) => db.runAsync("DELETE FROM drafts WHERE id = ?", id);
 
-export const createDrafts = ({ read, write }) => ({
+export const createDrafts = ({ read, write, writeAndScrub }) => ({
   list: () =>
     read(async (db) => {
       const rows = await db.getAllAsync(
@@ -28,5 +28,5 @@ export const createDrafts = ({ read, write }) => ({
       ]),
     ),
 
-  remove: (id) => write(["drafts"], (db) => deleteDraft(db, id)),
+  remove: (id) => writeAndScrub(["drafts"], (db) => deleteDraft(db, id)),
 });

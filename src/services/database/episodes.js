@@ -51,12 +51,13 @@ async function listEpisodes(
 }
 
 // An upsert under the id that the editor chose, so saving twice gives one episode.
-async function saveEpisode(db, episode) {
+async function saveEpisode(db, episode, scrubSoon) {
   const { id, moment, timing, intensity, triggerIds, techniques, notes, session } = episode;
   const now = Date.now();
-  const stored = await db.getFirstAsync("SELECT occurredAt, utcOffsetMinutes FROM episodes WHERE id = ?", id);
+  const stored = await db.getFirstAsync("SELECT occurredAt, utcOffsetMinutes, notes FROM episodes WHERE id = ?", id);
   refuseIf(firstProblemIn(episode, stored && momentOf(stored), now)?.message);
 
+  if (stored?.notes && !notes.includes(stored.notes)) scrubSoon();
   if (session) await upsertSession(db, session);
   await db.runAsync(
     `INSERT INTO episodes
@@ -90,15 +91,15 @@ async function saveEpisode(db, episode) {
   await deleteDraft(db, id);
 }
 
-export const createEpisodes = ({ read, write }) => ({
+export const createEpisodes = ({ read, write, writeAndScrub, scrubSoon }) => ({
   find: (id) => read((db) => findEpisode(db, id)),
 
   list: (page) => read((db) => listEpisodes(db, page)),
 
-  save: (episode) => write(["episodes", "sessions", "drafts"], (db) => saveEpisode(db, episode)),
+  save: (episode) => write(["episodes", "sessions", "drafts"], (db) => saveEpisode(db, episode, scrubSoon)),
 
   remove: (id) =>
-    write(["episodes", "drafts"], async (db) => {
+    writeAndScrub(["episodes", "drafts"], async (db) => {
       await db.runAsync("DELETE FROM episodes WHERE id = ?", id);
       await deleteDraft(db, id);
     }),

@@ -38,7 +38,7 @@ const createRepository = (connection) => ({
   settings: createSettings(connection),
   drafts: createDrafts(connection),
   tally: (range) => connection.read((db) => tallyRange(db, range)),
-  eraseAll: () => connection.write(["episodes", "triggers", "sessions", "drafts"], eraseTables),
+  eraseAll: () => connection.writeAndScrub(["episodes", "triggers", "sessions", "drafts"], eraseTables),
   subscribe: connection.subscribe,
 });
 

@@ -31,7 +31,7 @@ async function refusePreset(db, id) {
   refuseIf(preset && `“${preset.name}” is a preset. It can be archived, but not renamed or deleted.`);
 }
 
-export const createTriggers = ({ read, write }) => ({
+export const createTriggers = ({ read, write, writeAndScrub }) => ({
   list: () => read(listTriggers),
 
   countEpisodes: (id) =>
@@ -44,7 +44,7 @@ export const createTriggers = ({ read, write }) => ({
     }),
 
   rename: (id, name) =>
-    write(["triggers"], async (db) => {
+    writeAndScrub(["triggers"], async (db) => {
       await refusePreset(db, id);
       await refuseBadName(db, name, id);
       await db.runAsync("UPDATE triggers SET name = ?, nameKey = ? WHERE id = ?", [tidyName(name), nameKey(name), id]);
@@ -54,7 +54,7 @@ export const createTriggers = ({ read, write }) => ({
     write(["triggers"], (db) => db.runAsync("UPDATE triggers SET archived = ? WHERE id = ?", [archived, id])),
 
   remove: (id) =>
-    write(["triggers", "episodes"], async (db) => {
+    writeAndScrub(["triggers", "episodes"], async (db) => {
       await refusePreset(db, id);
       await db.runAsync("DELETE FROM triggers WHERE id = ?", id);
     }),
