@@ -39,6 +39,8 @@ module.exports = {
   web: { output: "single", favicon: "./assets/icon.png" },
   plugins: [
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: GROUND }],
+    // The text is English, so a phone set to Arabic or Hebrew must not mirror the slider and the charts.
+    ["expo-localization", { supportsRTL: false }],
     "./plugins/withNoBackup",
     "./plugins/withPrivateRecents",
   ],

@@ -18,7 +18,7 @@ module.exports = {
       title: textSize(26, 32),
       cue: textSize(32, 40),
       // Titles that never scroll away stay as they are, or a small phone would have no room for the page.
-      band: ["24px", "30px"],
+      header: ["24px", "30px"],
       pinned: ["17px", "24px"],
     },
     spacing: inEach([0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 16, 18, 24], (step) => `${step * 4}px`),

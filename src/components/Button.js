@@ -14,7 +14,7 @@ const VARIANTS = {
 export function Button({ label, icon, variant = "filled", isLarge = false, className = "", ...props }) {
   const { frame, tone } = VARIANTS[variant];
   const size = isLarge ? "min-h-14 min-w-14" : "min-h-12 min-w-12";
-  const padding = label ? "px-4" : "px-0";
+  const padding = label ? "px-3" : "px-0";
   return (
     <Touchable
       aria-label={label}

@@ -27,7 +27,6 @@ export function CardLink({ leading, children, ...props }) {
     <Touchable className={`${CARD} min-h-16 flex-row items-center gap-3 px-4 py-3`} {...props}>
       {leading}
       <View className="flex-1">{children}</View>
-      <Icon name="forward" tone="outline" size={18} />
     </Touchable>
   );
 }

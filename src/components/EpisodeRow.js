@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { outOfTen } from "@/entities/intensity";
 import { Routes } from "@/routes";
 import { CardLink } from "./Card";
 import { IntensityChip } from "./IntensityChip";
@@ -12,7 +11,7 @@ export function EpisodeRow({ episode, when }) {
   return (
     <CardLink
       testID="episode-row"
-      aria-label={[when, `intensity ${outOfTen(intensity)}`, firstTrigger].filter(Boolean).join(", ")}
+      aria-label={[`Intensity ${intensity}`, when, firstTrigger].filter(Boolean).join(", ")}
       leading={<IntensityChip level={intensity} />}
       onPress={() => navigation.navigate(Routes.episode, { id })}
     >

@@ -15,7 +15,7 @@ export function HeaderBand({ title, subtitle, hasBack, action }) {
         )}
         <View className="flex-1">
           {title && (
-            <Heading level={1} size="band" tone="onBand" maxFontSizeMultiplier={1.3}>
+            <Heading level={1} size="header" tone="onBand" maxFontSizeMultiplier={1.3}>
               {title}
             </Heading>
           )}

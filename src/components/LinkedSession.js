@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { outOfTen } from "@/entities/intensity";
-import { formatTime } from "@/entities/moment";
 import { describeSession } from "@/entities/session";
+import { formatTime } from "@/services/timeWords";
 import { Hint, Text } from "./Text";
 
 export function LinkedSession({ session }) {

@@ -14,5 +14,6 @@ export function TapGuard({ changeKey, isOpenAtFirst = false, ...props }) {
     return () => clearTimeout(timer);
   }, [changeKey]);
 
-  return <View pointerEvents={settledKey === changeKey ? undefined : "none"} {...props} />;
+  // Were it collapsable, each change would move its children to a new native parent, and they would lose focus.
+  return <View collapsable={false} pointerEvents={settledKey === changeKey ? undefined : "none"} {...props} />;
 }

@@ -8,7 +8,7 @@ const SIZES = {
   lead: "text-lead",
   title: "text-title",
   cue: "text-cue",
-  band: "text-band",
+  header: "text-header",
   pinned: "text-pinned",
 };
 

@@ -1,4 +1,4 @@
-import { nameDay, shiftDay } from "./calendar";
+import { shiftDay } from "./calendar";
 
 // A moment is an instant `at`, in ms, with the UTC `offset`, in minutes, of the clock on the wall at the time.
 // Its wall time is "YYYY-MM-DDTHH:mm", and never depends on where the phone is now.
@@ -7,7 +7,20 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const deviceOffsetAt = (at) => 0 - Math.round(new Date(at).getTimezoneOffset());
+const WALL_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d$/;
+
+const CLOCK_FIELDS = { day: "numeric", hour: "numeric", minute: "numeric" };
+
+// Not getTimezoneOffset: Hermes answers that for the zone it started in, however far the phone has travelled since.
+function deviceOffsetAt(at) {
+  const date = new Date(at);
+  const shown = date.toLocaleString("en-US", CLOCK_FIELDS);
+  const [day, hour, minute] = shown.match(/\d+/g).map(Number);
+  // A phone that is set to 24 hours may leave AM and PM out.
+  const hours = /[AP]M/.test(shown) ? (hour % 12) + (shown.includes("PM") ? 12 : 0) : hour % 24;
+  const daysAhead = [1, -1].find((days) => new Date(at + days * DAY_MS).getUTCDate() === day) ?? 0;
+  return (daysAhead * 24 + hours - date.getUTCHours()) * 60 + minute - date.getUTCMinutes();
+}
 
 export const momentAt = (at) => ({ at, offset: deviceOffsetAt(at) });
 
@@ -23,7 +36,7 @@ export const timeOfDay = (moment) => wallTimeOf(moment).slice(11);
 export function momentFromWallTime(wallTime, original) {
   if (original && wallTime === wallTimeOf(original)) return original;
   const asUtc = Date.parse(`${wallTime}:00Z`);
-  if (Number.isNaN(asUtc)) return null;
+  if (!WALL_TIME.test(wallTime) || Number.isNaN(asUtc)) return null;
   const withOffset = (offset) => ({ at: asUtc - offset * MINUTE_MS, offset });
   if (original && original.offset !== deviceOffsetAt(original.at)) return withOffset(original.offset);
 
@@ -33,21 +46,3 @@ export function momentFromWallTime(wallTime, original) {
 }
 
 export const yesterdayAt = (time, now) => momentFromWallTime(`${shiftDay(dayOf(momentAt(now)), -1)}T${time}`);
-
-let isLocaleOn24Hours;
-
-export function uses24Hours() {
-  isLocaleOn24Hours ??= new Date(13 * HOUR_MS)
-    .toLocaleTimeString(undefined, { timeZone: "UTC", numberingSystem: "latn" })
-    .includes("13");
-  return isLocaleOn24Hours;
-}
-
-export function formatTime(moment) {
-  const time = timeOfDay(moment);
-  if (uses24Hours()) return time;
-  const hour = Number(time.slice(0, 2));
-  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? "AM" : "PM"}`;
-}
-
-export const nameMoment = (moment, today) => `${nameDay(dayOf(moment), today)}, ${formatTime(moment)}`;

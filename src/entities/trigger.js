@@ -7,10 +7,14 @@ const NAME_LIMIT = 30;
 // Zero-width marks and emoji style selectors, which change nothing that a reader sees as a letter.
 const INVISIBLE = /[\u00AD\u200B-\u200F\u2060\uFE0E\uFE0F]/g;
 
+// iOS curls an apostrophe as it is typed, and Android does not.
+const CURLY_APOSTROPHES = /[‘’]/g;
+
 export const tidyName = (name) => withoutNul(name).replace(/\s+/g, " ").trim().normalize("NFC");
 
 // Two names are the same trigger when their keys are equal. SQLite's NOCASE knows only ASCII.
-export const nameKey = (name) => tidyName(name.replace(INVISIBLE, "").normalize("NFKC").toLowerCase());
+export const nameKey = (name) =>
+  tidyName(withoutNul(name).replace(INVISIBLE, "").replace(CURLY_APOSTROPHES, "'").normalize("NFKC").toLowerCase());
 
 // What is wrong with a name, as `{ message, duplicate }`, where `duplicate` is the trigger that has it.
 export function nameProblem(name, otherTriggers) {

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { useMemo } from "react";
+import { Platform } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { Routes } from "@/routes";
 import { Editor } from "@/scenes/editor/Editor";
@@ -17,7 +18,6 @@ import { StackScene } from "./StackScene";
 const Stack = createStackNavigator();
 
 const SHEET = { presentation: "transparentModal", gestureEnabled: false, cardOverlayEnabled: false };
-const NO_SWIPE = { gestureEnabled: false };
 // Narrower than the page margin, so a drag on the slider is never a swipe back.
 const EDGE_SWIPE = { gestureResponseDistance: 14 };
 // Each tab would otherwise put its name in the browser's title, and so in its history.
@@ -34,16 +34,25 @@ export function RootStack() {
     [colors, scheme],
   );
 
+  const animate = (animation) => (isMotionReduced || Platform.OS === "web" ? "none" : animation);
+  // Left to the default, whatever replaces the sheet would rise as a modal card and then jump to full size.
+  const quietEntrance = { gestureEnabled: false, animation: animate("fade") };
+
   return (
     <NavigationContainer theme={theme} documentTitle={FIXED_TITLE}>
       <Stack.Navigator
         screenLayout={inStackScene}
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, animation: isMotionReduced ? "none" : undefined }}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          animation: animate(undefined),
+          gestureEnabled: Platform.OS === "ios",
+        }}
       >
         <Stack.Screen name={Routes.shell} component={Shell} />
         <Stack.Screen name={Routes.sos} getComponent={() => SosSheet} options={SHEET} />
-        <Stack.Screen name={Routes.player} getComponent={() => Player} options={NO_SWIPE} />
-        <Stack.Screen name={Routes.done} getComponent={() => Done} options={NO_SWIPE} />
+        <Stack.Screen name={Routes.player} getComponent={() => Player} options={quietEntrance} />
+        <Stack.Screen name={Routes.done} getComponent={() => Done} options={quietEntrance} />
         <Stack.Screen name={Routes.editor} getComponent={() => Editor} options={EDGE_SWIPE} />
         <Stack.Screen name={Routes.episode} getComponent={() => EpisodeDetail} />
         <Stack.Screen name={Routes.article} getComponent={() => ArticleReader} />

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { FixedText } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -7,13 +7,16 @@ import { useDatabase } from "@/stores/database";
 
 const ICONS = { [Routes.home]: "home", [Routes.history]: "clock", [Routes.insights]: "bars", [Routes.learn]: "book" };
 
+// iOS has no trait for a tab, and would read one as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 const SHADOW = { boxShadow: "0 4px 12px rgba(0, 0, 0, 0.2)" };
 
 function TabButton({ name, isActive, onPress }) {
   const tone = isActive ? "onBand" : "onBandMuted";
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       testID={`tab-${name.toLowerCase()}`}
       aria-label={name}
       aria-selected={isActive}

@@ -1,18 +1,11 @@
 import { Button } from "@/components/Button";
 import { Section } from "@/components/Card";
 import { ChipRow } from "@/components/Chip";
+import { LiveText } from "@/components/LiveText";
 import { Problem } from "@/components/Problem";
-import { Text } from "@/components/Text";
 import { probablyMeant, timeProblem } from "@/entities/episode";
-import {
-  formatTime,
-  HOUR_MS,
-  momentAt,
-  momentFromWallTime,
-  nameMoment,
-  wallTimeOf,
-  yesterdayAt,
-} from "@/entities/moment";
+import { HOUR_MS, momentAt, momentFromWallTime, wallTimeOf, yesterdayAt } from "@/entities/moment";
+import { formatTime, nameMoment } from "@/services/timeWords";
 import { readClock, useNow, useToday } from "@/stores/device";
 import { storedMomentOf } from "@/stores/drafts";
 import { useField, useFormValue } from "./useField";
@@ -40,9 +33,9 @@ export function TimeField({ id }) {
   return (
     <Section title="When">
       {moment && (
-        <Text testID="occurred-in-words" aria-live="polite" tone="action" isStrong className="-mt-2">
+        <LiveText testID="occurred-in-words" tone="action" isStrong className="-mt-2">
           {nameMoment(moment, today)}
-        </Text>
+        </LiveText>
       )}
       <ChipRow>
         {Object.entries(SHORTCUTS).map(([label, momentFrom]) => (

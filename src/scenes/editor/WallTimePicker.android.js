@@ -1,7 +1,6 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Button } from "@/components/Button";
 import { ChipRow } from "@/components/Chip";
-import { uses24Hours } from "@/entities/moment";
 import { fromPickerDate, PICKER_ZONE, toPickerDate } from "./pickerDates";
 
 // The dialogs are opened by a call and not by rendering, so a render of the form cannot reset them.
@@ -11,7 +10,6 @@ export function WallTimePicker({ value, onChange }) {
       mode,
       value: toPickerDate(value),
       timeZoneName: PICKER_ZONE,
-      is24Hour: uses24Hours(),
       onValueChange: (_event, chosen) => onChange(fromPickerDate(chosen)),
     });
 

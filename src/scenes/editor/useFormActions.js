@@ -1,11 +1,12 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { firstProblemIn } from "@/entities/episode";
-import { dayOf, isSameMoment, momentAt, nameMoment } from "@/entities/moment";
+import { dayOf, isSameMoment, momentAt } from "@/entities/moment";
 import { SAVE_FAILED } from "@/entities/refusal";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { closeScreens } from "@/services/closeScreens";
+import { nameMoment } from "@/services/timeWords";
 import { readClock } from "@/stores/device";
 import { ask } from "@/stores/dialog";
 import { closeForm, formOf, hasChanges, storedMomentOf } from "@/stores/drafts";

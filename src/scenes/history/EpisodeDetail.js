@@ -10,13 +10,13 @@ import { Screen } from "@/components/Screen";
 import { Heading, Text } from "@/components/Text";
 import { TIMINGS } from "@/entities/episode";
 import { outOfTen, wordFor } from "@/entities/intensity";
-import { nameMoment } from "@/entities/moment";
 import { techniques } from "@/entities/technique";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useQuery } from "@/hooks/useQuery";
 import { useTriggers } from "@/hooks/useTriggers";
 import { Routes } from "@/routes";
 import { closeScreens } from "@/services/closeScreens";
+import { nameMoment } from "@/services/timeWords";
 import { useToday } from "@/stores/device";
 
 const TOPICS = ["episodes"];

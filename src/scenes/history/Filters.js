@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Heading, Text } from "@/components/Text";
+import { LiveText } from "@/components/LiveText";
+import { Heading } from "@/components/Text";
 import { TriggerChips } from "@/components/TriggerChips";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 
@@ -19,7 +20,7 @@ function Bound({ label, value, lowest, highest, onChange }) {
     <View className="flex-row items-center gap-2">
       {stepper("Decrease", "minus", value - 1)}
       {stepper("Increase", "plus", value + 1)}
-      <Text aria-live="polite" className="flex-1 pl-1">{`${label}: ${value}`}</Text>
+      <LiveText className="flex-1 pl-1">{`${label}: ${value}`}</LiveText>
     </View>
   );
 }

@@ -3,8 +3,9 @@ import { View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Hint, Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { momentAt, nameMoment } from "@/entities/moment";
+import { momentAt } from "@/entities/moment";
 import { Routes } from "@/routes";
+import { nameMoment } from "@/services/timeWords";
 import { useToday } from "@/stores/device";
 
 export function DraftRow({ draft }) {

@@ -7,9 +7,9 @@ import { LogButton } from "@/components/LogButton";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { randomTip } from "@/entities/article";
-import { nameMoment } from "@/entities/moment";
 import { useQuery } from "@/hooks/useQuery";
 import { Routes } from "@/routes";
+import { nameMoment } from "@/services/timeWords";
 import { useHour, useToday } from "@/stores/device";
 import { DraftRow } from "./DraftRow";
 

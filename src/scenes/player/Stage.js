@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { LiveText } from "@/components/LiveText";
 import { COLUMN, ScrollBody } from "@/components/ScrollBody";
 import { Heading, Hint, Text } from "@/components/Text";
 import { formatClock } from "@/entities/duration";
@@ -57,9 +58,9 @@ export function Stage({ run, onCloseEyes }) {
           {technique.name}
         </Heading>
         <View className="flex-row items-center gap-2">
-          <Text aria-live="polite" size="pinned" maxFontSizeMultiplier={1.3} tone="action" isStrong>
+          <LiveText size="pinned" maxFontSizeMultiplier={1.3} tone="action" isStrong>
             {run.status === "paused" ? "Paused" : ""}
-          </Text>
+          </LiveText>
           {isTimed(technique) ? <TimeLeft /> : <StepCount timeline={timeline} />}
         </View>
       </View>

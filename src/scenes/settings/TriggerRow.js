@@ -65,7 +65,7 @@ export function TriggerRow({ trigger }) {
             <Text isStrong>{name}</Text>
             <Hint>{`${isPreset ? "Preset" : "Custom"}${archived ? ", archived" : ""}`}</Hint>
           </View>
-          <View className="-mx-4 flex-row flex-wrap">
+          <View className="-mx-3 flex-row flex-wrap">
             {!isPreset && action("Rename", () => setIsRenaming(true))}
             {action(archived ? "Restore" : "Archive", toggleArchived)}
             {!isPreset && action("Delete", remove)}

@@ -1,0 +1,3 @@
+import { getCalendars } from "expo-localization";
+
+export const isSetTo24Hours = () => getCalendars()[0].uses24hourClock;
