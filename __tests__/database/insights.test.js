@@ -1,0 +1,95 @@
+import * as fc from "fast-check";
+import { buildInsights, rangeOf } from "@/entities/insights";
+import { DAY_MS } from "@/entities/moment";
+import { techniques } from "@/entities/technique";
+import { PRESET_NAMES } from "@/entities/trigger";
+import { openMemoryRepository } from "@/services/database/repository";
+import { insertEpisode, insertSession } from "../support/rows";
+import { disk } from "../support/sqliteNative";
+
+const TECHNIQUE_IDS = techniques.map(({ id }) => id);
+const WEDNESDAY = Date.UTC(2027, 0, 6);
+const toDay = (at) => new Date(at).toISOString().slice(0, 10);
+
+async function insightsFor({ episodes, sessions = [], weekCount = 4, today = WEDNESDAY }) {
+  disk.wipe();
+  const repository = await openMemoryRepository();
+  episodes.forEach((episode) => insertEpisode(disk.db, { at: today, ...episode }));
+  sessions.forEach((session) => insertSession(disk.db, session));
+  const range = rangeOf(weekCount, toDay(today));
+  return buildInsights(await repository.tally(range), range, toDay(today));
+}
+
+// A second calculation that shares nothing with the app's: plain filters, and rounding by long division.
+function naiveInsights({ episodes, sessions, weekCount, today }) {
+  const divide = (top, bottom) => Math.floor(top / bottom) + ((top % bottom) * 2 >= bottom ? 1 : 0);
+  const mean = (values) => (values.length ? divide(10 * values.reduce((a, b) => a + b), values.length) / 10 : null);
+  const weekOf = ({ at, offset = 60 }) => Math.floor((at + offset * 60_000 - 4 * DAY_MS) / (7 * DAY_MS));
+
+  const thisWeek = weekOf({ at: today, offset: 0 });
+  const first = weekCount ? thisWeek - weekCount + 1 : Math.min(...episodes.map(weekOf));
+  const last = weekCount ? thisWeek : Math.max(thisWeek, ...episodes.map(weekOf));
+  const isInRange = (item) => !weekCount || (weekOf(item) >= first && weekOf(item) <= last);
+  const inRange = episodes.filter(isInRange);
+
+  const weeks = Array.from({ length: last - first + 1 }, (_, index) => {
+    const levels = inRange.filter((episode) => weekOf(episode) === first + index).map(({ intensity }) => intensity);
+    return { monday: toDay(((first + index) * 7 + 4) * DAY_MS), count: levels.length, average: mean(levels) };
+  });
+  const topTriggers = [...PRESET_NAMES]
+    .sort()
+    .map((name) => ({ name, count: inRange.filter(({ triggers }) => triggers.includes(name)).length }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count)
+    .slice(0, 5)
+    .map((row) => ({ ...row, percent: divide(100 * row.count, inRange.length) }));
+  const effects = TECHNIQUE_IDS.map((id) => {
+    const uses = inRange.map((episode) => episode.techniques[id]).filter(Boolean);
+    const helped = uses.filter((value) => value === "helped").length;
+    const rated = sessions.filter(
+      (item) => item.techniqueId === id && item.completed && item.feelingAfter && isInRange(item),
+    );
+    const feelingAfter = mean(rated.map((session) => session.feelingAfter));
+    return { id, used: uses.length, helped, percent: divide(100 * helped, uses.length), feelingAfter };
+  })
+    .filter(({ used }) => used >= 2)
+    .sort((a, b) => b.helped / b.used - a.helped / a.used || b.used - a.used);
+
+  return { episodeCount: inRange.length, weeks, topTriggers, effects };
+}
+
+test("every figure equals a naive calculation", () => {
+  const at = fc.integer({ min: -130 * 24, max: 6 * 24 }).map((hours) => WEDNESDAY + hours * 3_600_000);
+  const level = fc.integer({ min: 1, max: 10 });
+  const techniqueId = fc.constantFrom(...TECHNIQUE_IDS);
+  const episode = fc.record({
+    at,
+    offset: fc.constantFrom(-660, -480, 0, 60, 345, 840),
+    intensity: level,
+    triggers: fc.subarray(PRESET_NAMES),
+    techniques: fc.dictionary(techniqueId, fc.constantFrom("used", "helped")),
+  });
+  const session = fc.record({ at, techniqueId, completed: fc.nat(1), feelingAfter: fc.option(level) });
+  const histories = fc.record({
+    episodes: fc.array(episode, { minLength: 1, maxLength: 60, size: "max" }),
+    sessions: fc.array(session, { maxLength: 40, size: "max" }),
+    weekCount: fc.constantFrom(4, 12, null),
+    today: fc.nat(6).map((days) => WEDNESDAY + days * DAY_MS),
+  });
+  return fc.assert(
+    fc.asyncProperty(histories, async (history) => {
+      expect(await insightsFor(history)).toMatchObject(naiveInsights(history));
+    }),
+    { numRuns: 150 },
+  );
+});
+
+test("87 over 20 rounds up to 4.4", async () => {
+  const episodes = Array.from({ length: 20 }, (_, index) => ({ intensity: index < 7 ? 5 : 4 }));
+  expect((await insightsFor({ episodes })).weeks.at(-1)).toEqual({ monday: "2027-01-04", count: 20, average: 4.4 });
+});
+
+test("a rated technique that was used once is not listed", async () => {
+  const sessions = [{ at: WEDNESDAY, techniqueId: "box", feelingAfter: 2 }];
+  expect((await insightsFor({ episodes: [{ techniques: { box: "helped" } }], sessions })).effects).toEqual([]);
+});

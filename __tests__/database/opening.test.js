@@ -1,0 +1,92 @@
+import fs from "node:fs";
+import path from "node:path";
+import { openDatabaseAsync } from "expo-sqlite";
+import { migrations } from "@/services/database/migrations";
+import { openRepository } from "@/services/database/repository";
+import { bringUpToDate } from "@/services/database/schema";
+import expected from "../fixtures/format-1.json";
+import { dumpTables, inconsistenciesIn, select } from "../support/rows";
+import { disk } from "../support/sqliteNative";
+
+const FORMAT_1 = fs.readFileSync(path.join(__dirname, "../fixtures/format-1.db"));
+const PAGE_SIZE = 4096;
+
+async function editedFixture(sql) {
+  disk.putFile(FORMAT_1);
+  await (await openDatabaseAsync("journal.db")).execAsync(sql);
+  return disk.shutDown();
+}
+
+// Every later release must pass this with both fixture files unchanged.
+test("a format 1 database opens whole", async () => {
+  disk.putFile(FORMAT_1);
+  const { settings, triggers, episodes, drafts } = await openRepository();
+  const findAll = async (source, page) => Promise.all((await source.list(page)).map(({ id }) => source.find(id)));
+
+  expect(await settings.get()).toMatchObject(expected.settings);
+  expect(await triggers.list()).toMatchObject(expected.triggers);
+  expect(await findAll(episodes, { limit: 100 })).toMatchObject(expected.episodes);
+  expect(await findAll(drafts)).toMatchObject(expected.drafts);
+  expect(select(disk.db, "SELECT * FROM sessions ORDER BY startedAt")).toMatchObject(expected.sessions);
+  expect(inconsistenciesIn(disk.db)).toEqual([]);
+});
+
+test("a new database and an upgraded one have the same schema", async () => {
+  const schemaAfterOpening = async () => {
+    await openRepository();
+    const schema = select(disk.db, "SELECT name, sql FROM sqlite_master ORDER BY name");
+    disk.wipe();
+    return schema.map(({ name, sql }) => `${name} ${sql?.replace(/\s+/g, " ")}`);
+  };
+  const fresh = await schemaAfterOpening();
+  disk.putFile(FORMAT_1);
+  expect(await schemaAfterOpening()).toEqual(fresh);
+});
+
+test.each([
+  ["no database", "damaged", () => Buffer.from("Dear diary ".repeat(900))],
+  ["cut in half", "damaged", () => FORMAT_1.subarray(0, FORMAT_1.length / 2)],
+  ["cut inside its header", "damaged", () => FORMAT_1.subarray(0, 60)],
+  ["cut inside its last page", "damaged", () => FORMAT_1.subarray(0, FORMAT_1.length - 200)],
+  ["overwritten in the middle", "damaged", () => Buffer.from(FORMAT_1).fill(0xff, 7 * PAGE_SIZE, 8 * PAGE_SIZE)],
+  ["some other app's", "damaged", () => editedFixture("DROP TABLE settings")],
+  ["without its settings row", "damaged", () => editedFixture("DELETE FROM settings")],
+  [
+    "from a newer version",
+    "newer",
+    () => editedFixture(`UPDATE settings SET schemaVersion = ${migrations.length + 1}`),
+  ],
+])("a file that is %s is refused as %s, and left as it was", async (_, reason, makeFile) => {
+  const bytes = await makeFile();
+  disk.putFile(bytes);
+  await expect(openRepository()).rejects.toMatchObject({ reason });
+  expect(disk.shutDown().equals(bytes)).toBe(true);
+});
+
+describe("a migration that fails at any statement leaves the file as it was, and a retry succeeds", () => {
+  const LATER_MIGRATION = [
+    "ALTER TABLE episodes ADD COLUMN place TEXT",
+    "UPDATE episodes SET place = 'unknown'",
+    "CREATE INDEX episodesByPlace ON episodes (place)",
+  ];
+
+  test.each([
+    ["on first launch", Buffer.alloc(0), migrations],
+    ["on a later upgrade", FORMAT_1, [...migrations, LATER_MIGRATION]],
+  ])("%s", async (_, bytes, steps) => {
+    disk.putFile(bytes);
+    let failures = 0;
+    for (; ; failures++) {
+      const db = await openDatabaseAsync("journal.db");
+      disk.failStatement(failures);
+      const [{ status }] = await Promise.allSettled([bringUpToDate(db, steps)]);
+      if (status === "fulfilled") break;
+      expect(disk.shutDown().equals(bytes)).toBe(true);
+    }
+
+    expect(failures).toBeGreaterThan(steps.at(-1).length);
+    const { settings, episodes } = dumpTables(disk.db);
+    expect(settings[0].schemaVersion).toBe(steps.length);
+    expect(episodes).toHaveLength(bytes.length ? expected.episodes.length : 0);
+  });
+});

@@ -1,0 +1,37 @@
+import { articlesOfKind, findArticle } from "@/entities/article";
+import { rhythmOf, rhythmsIn } from "@/entities/rhythm";
+import { findTechnique, techniques } from "@/entities/technique";
+
+const articles = [...articlesOfKind("tip"), ...articlesOfKind("deep")];
+const wordsIn = ({ body }) => body.match(/[\p{L}\d]\S*/gu).length;
+const WORDS_PER_MINUTE = 200;
+
+test("there are four tips and four deep dives", () => {
+  expect(articles.map((article) => article.kind).join()).toBe("tip,tip,tip,tip,deep,deep,deep,deep");
+});
+
+test.each(articles)("$id takes its stated time to read, and names a source", (article) => {
+  expect(Math.abs(wordsIn(article) / WORDS_PER_MINUTE / article.readMinutes - 1)).toBeLessThanOrEqual(0.1);
+  expect(article.body).toMatch(/\([^)]+, (19|20)\d\d\)/);
+});
+
+test("the article on seeking help ends with local emergency services", () => {
+  expect(findArticle("seek-help").body).toMatch(/contact your local emergency services now\.\*\*$/);
+});
+
+test("no health text makes an unsupported claim or exclaims", () => {
+  expect(JSON.stringify([articles, techniques])).not.toMatch(
+    /vagus|cortisol|tranquil|goes offline|proven|76%|blood sugar|!/i,
+  );
+});
+
+test("every technique with a hold or tensing has a caution", () => {
+  const needsOne = ({ steps }) => steps.some(({ phase }) => phase === "hold" || phase === "tense");
+  expect(techniques.filter((technique) => technique.caution)).toEqual(techniques.filter(needsOne));
+});
+
+test("the six cues differ in rhythm, and Eyes closed explains those that it plays", () => {
+  const rhythms = ["in", "hold", "out", "tense", "release", "finish"].map((phase) => String(rhythmOf(phase).gaps));
+  expect(new Set(rhythms).size).toBe(6);
+  expect(rhythmsIn(findTechnique("box"))).toEqual(["in", "hold", "out", "finish"].map(rhythmOf));
+});

@@ -1,0 +1,45 @@
+import * as fc from "fast-check";
+import { blankDraft, cycleUse, isChanged, toggleId, withExercises } from "@/entities/draft";
+import { closeSession, newSession } from "@/entities/session";
+import { findTechnique } from "@/entities/technique";
+
+const blank = blankDraft("id", { at: 0, offset: 0 });
+const exercise = (techniqueId, answers = {}) => ({ session: newSession(techniqueId, techniqueId, 0), answers });
+
+test("a chain of exercises ticks each as used, keeps a helped one, and links the last", () => {
+  const draft = withExercises(
+    { ...blank, techniques: { box: "helped" } },
+    ["box", "pmr", "countdown10"].map((id) => exercise(id)),
+  );
+  expect(draft.techniques).toEqual({ box: "helped", pmr: "used", countdown10: "used" });
+  expect([draft.session.techniqueId, draft.intensity]).toEqual(["countdown10", null]);
+});
+
+test("answers go under their prompts, after what the notes already hold", () => {
+  const { steps } = findTechnique("reframe");
+  const { notes } = withExercises({ ...blank, notes: "Mine" }, [
+    exercise("reframe", { 0: "A door", 1: "  ", 4: "Sleep" }),
+  ]);
+  expect(notes).toBe(`Mine\n\n${steps[0].label}\nA door\n\n${steps[4].label}\nSleep`);
+});
+
+test("a form is changed exactly when its taps do not cancel out", () =>
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom("box", "pmr")),
+      fc.array(fc.constantFrom("a", "b")),
+      (useTaps, triggerTaps) => {
+        const draft = {
+          ...blank,
+          techniques: useTaps.reduce(cycleUse, {}),
+          triggerIds: triggerTaps.reduce(toggleId, []),
+        };
+        const isLeftOver = (taps, cycle) => taps.some((id) => taps.filter((tap) => tap === id).length % cycle !== 0);
+        expect(isChanged(draft, blank)).toBe(isLeftOver(useTaps, 3) || isLeftOver(triggerTaps, 2));
+      },
+    ),
+  ));
+
+test("a session does not end before it began when the clock is set back", () => {
+  expect(closeSession(newSession("id", "box", 5000), true, 1000).endedAt).toBe(5000);
+});

@@ -1,0 +1,163 @@
+import * as fc from "fast-check";
+import {
+  catchUp,
+  changeLength,
+  currentStep,
+  dueCue,
+  endRun,
+  isOver,
+  moveBySteps,
+  pauseRun,
+  positionAt,
+  readRun,
+  resumeRun,
+  skipIntro,
+  startRun,
+} from "@/entities/run";
+import { findTechnique, isTimed, lengthsOf, techniques } from "@/entities/technique";
+import { buildTimeline, fullnessAt } from "@/entities/timeline";
+
+const timed = techniques.filter(isTimed);
+const start = (id) => startRun(findTechnique(id), 0);
+const secondsOf = (id) =>
+  lengthsOf(findTechnique(id)).map((length) => buildTimeline(findTechnique(id), length).total / 1000);
+
+describe("timelines", () => {
+  test.each([
+    ["countdown10", [10]],
+    ["calmBreath", [30]],
+    ["box", [108, 300, 600]],
+    ["breath478", [152, 314]],
+    ["pmr", [300]],
+  ])("%s lasts %j seconds", (id, seconds) => {
+    expect(secondsOf(id)).toEqual(seconds);
+  });
+
+  test.each(timed)("the sheet's length for $id is its real one", (technique) => {
+    expect(startRun(technique, 0).timeline.total).toBe(technique.durationSec * 1000);
+  });
+
+  test("muscle relaxation has eight groups of 10 s, 5 s and 15 s", () => {
+    const steps = start("pmr").timeline.steps.filter((step) => step.part);
+    expect(new Set(steps.map((step) => step.part)).size).toBe(8);
+    expect(steps.map((step) => `${step.phase} ${step.seconds}`).join()).toBe(
+      Array(8).fill("ready 10,tense 5,release 15").join(),
+    );
+  });
+
+  test("the guide eases out as it fills, stays through a hold, and eases in as it empties", () => {
+    const at = (seconds) => fullnessAt(start("box").timeline, 12_000 + seconds * 1000);
+    expect([at(0), at(4), at(6), at(8), at(12), at(14)]).toEqual([0, 1, 1, 1, 0, 0]);
+    expect(at(1) - at(0)).toBeGreaterThan(at(4) - at(3));
+    expect(at(8) - at(9)).toBeLessThan(at(11) - at(12));
+  });
+});
+
+describe("steering", () => {
+  test("a breathing exercise resumes at the start of the interrupted breath", () => {
+    const resumed = resumeRun(pauseRun(start("box"), 37_000), 97_000);
+    expect(positionAt(resumed, 97_000)).toBe(28_000);
+    expect(dueCue(resumed, 97_000).phase).toBe("in");
+  });
+
+  test("other exercises resume where they were, with no cue", () => {
+    const resumed = resumeRun(pauseRun(start("pmr"), 32_100), 97_000);
+    expect(positionAt(resumed, 97_000)).toBe(32_100);
+    expect(dueCue(resumed, 97_000)).toBeNull();
+  });
+
+  test("a length that has already passed lets the present breath finish", () => {
+    const shortened = changeLength(start("box"), 130_000, findTechnique("box").lengths[0]);
+    expect(readRun(shortened, 130_000).secondsLeft).toBe(10);
+    expect(catchUp(shortened, 140_000).status).toBe("finished");
+  });
+
+  test("a cue that was missed is dropped", () => {
+    expect(dueCue(start("box"), 16_200).phase).toBe("hold");
+    expect(dueCue(start("box"), 17_000)).toBeNull();
+    expect(dueCue(catchUp(start("box"), 360_000), 360_000)).toBeNull();
+  });
+
+  test("an untimed exercise moves only by Next and Back", () => {
+    let run = catchUp(start("reframe"), 3_600_000);
+    const visited = [-1, 1, 1, -1, 1, 1, 1].map((count) => currentStep((run = moveBySteps(run, 0, count)), 0).index);
+    expect(visited).toEqual([0, 1, 2, 1, 2, 3, 4]);
+    expect(moveBySteps(run, 0, 1).status).toBe("finished");
+  });
+});
+
+describe("any sequence of pause, resume, skip, length change and end", () => {
+  const ACTIONS = {
+    wait: catchUp,
+    pause: pauseRun,
+    resume: resumeRun,
+    skip: skipIntro,
+    length: changeLength,
+    end: endRun,
+  };
+  const moves = fc.array(
+    fc.record({
+      action: fc.constantFrom(
+        ...Array(3).fill(["wait", "pause", "resume", "resume", "skip", "length", "length"]).flat(),
+        "end",
+      ),
+      delay: fc.oneof(fc.nat(5000), fc.nat(90_000)),
+      choice: fc.nat(5),
+    }),
+    { maxLength: 30, size: "max" },
+  );
+
+  const holdsAtEveryMove = (check) =>
+    fc.assert(
+      fc.property(fc.constantFrom(...timed), moves, (technique, sequence) => {
+        const lengths = lengthsOf(technique);
+        let now = 0;
+        let run = startRun(technique, now);
+        for (const { action, delay, choice } of sequence) {
+          now += delay;
+          const previous = run;
+          run = ACTIONS[action](run, now, lengths[choice % lengths.length]);
+          check({ previous, run, now, action, delay });
+        }
+      }),
+      { numRuns: 300 },
+    );
+
+  test("stays inside one step of a gapless timeline", () =>
+    holdsAtEveryMove(({ run, now }) => {
+      const { steps, total } = run.timeline;
+      expect(steps.every((step, index) => step.start === (steps[index - 1]?.end ?? 0))).toBe(true);
+      expect(positionAt(run, now)).toBeGreaterThanOrEqual(currentStep(run, now).start);
+      expect(positionAt(run, now)).toBeLessThanOrEqual(Math.min(total, currentStep(run, now).end));
+    }));
+
+  test("advances by exactly the time that passed while running, and not at all otherwise", () =>
+    holdsAtEveryMove(({ previous, now, delay }) => {
+      const advance = previous.status === "running" ? delay : 0;
+      const expected = Math.min(previous.timeline.total, positionAt(previous, now - delay) + advance);
+      expect(positionAt(previous, now)).toBe(expected);
+    }));
+
+  test("never cuts a breath", () =>
+    holdsAtEveryMove(({ previous, run, now, action }) => {
+      const { steps } = run.timeline;
+      expect(steps.filter((step) => step.cycleStart !== null).length % run.technique.steps.length).toBe(0);
+      expect(steps.at(-1).fullnessTo).toBe(0);
+      const before = catchUp(previous, now);
+      if (action === "length" && !isOver(before) && currentStep(before, now).cycleStart !== null) {
+        expect([run.status, positionAt(run, now)]).toEqual([before.status, positionAt(before, now)]);
+        expect(currentStep(run, now)).toEqual(currentStep(before, now));
+      }
+    }));
+
+  test("never resumes by itself, and stays over once it is over", () =>
+    holdsAtEveryMove(({ previous, run, action }) => {
+      if (isOver(previous)) expect(run).toBe(previous);
+      if (previous.status === "paused" && action !== "resume") expect(run.status).not.toBe("running");
+    }));
+
+  test("has no cue while paused or ended", () =>
+    holdsAtEveryMove(({ run, now }) => {
+      if (run.status === "paused" || run.status === "ended") expect(dueCue(run, now)).toBeNull();
+    }));
+});

@@ -1,0 +1,47 @@
+import * as fc from "fast-check";
+import { notesProblem } from "@/entities/episode";
+import { lengthOf } from "@/entities/text";
+import { matchesSearch, nameKey, nameProblem, tidyName } from "@/entities/trigger";
+
+const anyText = fc.string({ unit: "binary" });
+
+test("length counts code points", () =>
+  fc.assert(fc.property(anyText, (text) => expect(lengthOf(text)).toBe([...text].length))));
+
+test("1,999 characters and an emoji fit in the notes, and one more does not", () => {
+  expect(notesProblem(`${"a".repeat(1999)}😤`)).toBeNull();
+  expect(notesProblem(`${"a".repeat(2000)}😤`)).toBe("The notes are 1 character over the limit of 2,000.");
+});
+
+test("a name and its stored form have the same key", () =>
+  fc.assert(
+    fc.property(anyText, (name) => expect(nameKey(tidyName(name))).toBe(nameKey(name))),
+    { numRuns: 2000 },
+  ));
+
+test.each([
+  ["work ", "Work"],
+  ["  GROUP \t chat", "Group chat"],
+  ["ÉCOLE", "école"],
+  ["e\u0301cole", "école"],
+  ["Ｗork", "Work"],
+  ["Wo\u200Brk\u00A0", "Work"],
+  ["Mum’s calls", "Mum's calls"],
+  ["❤\uFE0F", "❤"],
+])("%j is a duplicate of %j", (typed, existing) => {
+  expect(nameProblem(typed, [{ name: existing }]).duplicate).toEqual({ name: existing });
+});
+
+test.each([
+  ["", "Type a name for the trigger."],
+  [" \u200B\n", "Type a name for the trigger."],
+  ["x".repeat(33), "That name is 3 characters over the limit of 30."],
+  ["old", "“Old” already exists, and is archived."],
+  [` ${"😤".repeat(30)} `, undefined],
+])("the name %j gives %j", (name, message) => {
+  expect(nameProblem(name, [{ name: "Old", archived: true }])?.message).toBe(message);
+});
+
+test("a search ignores case, spaces and accents", () => {
+  expect(["ecol", " ÉCO ", "x"].map((search) => matchesSearch({ name: "École" }, search))).toEqual([true, true, false]);
+});

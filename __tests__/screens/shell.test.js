@@ -1,0 +1,144 @@
+import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import nativeHaptics from "../../node_modules/expo-haptics/src/ExpoHaptics";
+import { anEpisode } from "../support/episodes";
+import {
+  button,
+  emit,
+  failWrites,
+  killAndRestart,
+  launch,
+  NOW,
+  press,
+  rows,
+  settle,
+  start,
+  tap,
+  type,
+} from "../support/phone";
+import { dumpTables } from "../support/rows";
+import { fillHistory } from "../support/sampleHistory";
+import { disk } from "../support/sqliteNative";
+import { travelTo } from "../support/timeZone";
+
+beforeEach(() => travelTo("Europe/Berlin"));
+
+test("the notice has no SOS, and never returns after Continue", async () => {
+  await start();
+  expect(screen.queryByTestId("sos")).toBeNull();
+  await press("Continue");
+  await killAndRestart();
+  expect(button("Log an episode")).toBeOnTheScreen();
+});
+
+test("SOS works while the database is opening, without vibrating, and its session is stored after", async () => {
+  let release;
+  const opening = new Promise((resolve) => (release = resolve));
+  disk.intercept(() => opening);
+  await start();
+  await tap("sos", "technique-calmBreath");
+  expect(screen.getByTestId("phase-label")).toHaveTextContent("Breathe in");
+  expect(nativeHaptics.impactAsync).not.toHaveBeenCalled();
+
+  release();
+  await settle();
+  expect(screen.getByTestId("phase-label")).toBeOnTheScreen();
+  expect(rows("SELECT techniqueId FROM sessions")).toEqual([{ techniqueId: "calmBreath" }]);
+});
+
+test("after a failed migration SOS works, Done offers no log, and Retry opens the app", async () => {
+  disk.failStatement(8);
+  await start();
+  expect(screen.getByRole("alert")).toHaveTextContent(/could not be prepared/);
+  await tap("sos", "technique-countdown10");
+  await press("End");
+  expect(screen.queryByRole("button", { name: "Log this episode" })).toBeNull();
+  await press("Close", "Retry");
+  expect(button("Continue")).toBeOnTheScreen();
+});
+
+test("an error in one screen leaves SOS and the logs reachable", async () => {
+  const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
+  await launch(({ episodes }) => episodes.save(anEpisode()));
+  disk.intercept((sql) => {
+    if (sql.includes("intensitySum")) throw new Error("Insights is broken");
+  });
+  await tap("tab-insights");
+  expect(screen.getByRole("alert")).toHaveTextContent(/could not be shown/);
+  await tap("sos");
+  await press("Close");
+  await tap("tab-history");
+  expect(screen.getAllByTestId("episode-row")).toHaveLength(1);
+
+  disk.intercept(null);
+  await tap("tab-insights");
+  await press("Try again");
+  expect(screen.getByText("Log a few more episodes to see patterns.")).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+test("leaving on Sunday and returning on Monday gives Monday's greeting and day names", async () => {
+  jest.setSystemTime(Date.parse("2027-01-10T21:00+01:00"));
+  await launch(({ episodes }) => episodes.save(anEpisode()));
+  expect(screen.getByText("Today, 9:00 PM")).toBeOnTheScreen();
+  await emit("change", "background");
+  jest.setSystemTime(Date.parse("2027-01-11T08:00+01:00"));
+  await emit("change", "active");
+  expect(screen.getByText("Good morning")).toBeOnTheScreen();
+  expect(screen.getByText("Yesterday, 9:00 PM")).toBeOnTheScreen();
+});
+
+test("an autosave reruns no query of a tab that is out of sight", async () => {
+  await launch();
+  await tap("tab-insights", "tab-history", "tab-home");
+  await press("Log an episode");
+  const statements = [];
+  disk.intercept((sql) => statements.push(sql.split(" ")[0]));
+  await type("notes", "Typing");
+  await settle();
+  expect(statements).toEqual(["BEGIN", "REPLACE", "COMMIT"]);
+});
+
+test("the app switcher shows a plain cover on iOS", async () => {
+  await launch();
+  await emit("change", "inactive");
+  expect(screen.queryAllByTestId("privacy-cover")).toHaveLength(Platform.OS === "ios" ? 1 : 0);
+  await emit("change", "active");
+  expect(screen.queryByTestId("privacy-cover")).toBeNull();
+});
+
+test("every tab and an article render on this platform", async () => {
+  await launch(() => fillHistory(disk.db, { count: 40, now: NOW }));
+  await tap("tab-history");
+  expect(screen.getAllByTestId("day-heading").length).toBeGreaterThan(3);
+  await tap("tab-insights");
+  expect(screen.getAllByTestId("top-trigger")).toHaveLength(5);
+  await tap("tab-learn");
+  await press("The anger cycle, 5 min read");
+  expect(screen.getByRole("heading", { name: "Where to step in" })).toBeOnTheScreen();
+});
+
+test.each([
+  ["haptics", () => tap("haptics")],
+  ["the theme", () => tap("theme-dark")],
+  ["archiving", () => press("Archive Work")],
+  ["renaming", () => press("Rename Queues", "Save")],
+  ["deleting", () => press("Delete Queues").then(() => tap("confirm"))],
+  [
+    "erasing",
+    () =>
+      press("Erase all data")
+        .then(() => type("erase-word", "ERASE"))
+        .then(() => tap("confirm")),
+  ],
+])("in Settings a failed write of %s says so and changes nothing", async (_, change) => {
+  await launch(({ triggers }) => triggers.add("Queues"));
+  await tap("open-settings");
+  const before = dumpTables(disk.db);
+  failWrites(true);
+  await change();
+  expect(screen.getByRole("alert")).toHaveTextContent("Couldn't save. Please try again.");
+  expect(dumpTables(disk.db)).toEqual(before);
+  expect(screen.getByTestId("haptics")).toBeChecked();
+  expect(screen.getByTestId("theme-system")).toBeChecked();
+});

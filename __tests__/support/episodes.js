@@ -1,0 +1,7 @@
+import { blankDraft } from "@/entities/draft";
+import { momentAt } from "@/entities/moment";
+
+export const anEpisode = (fields) => ({ ...blankDraft("episode", momentAt(Date.now())), intensity: 5, ...fields });
+
+export const triggerIdsByName = async ({ triggers }) =>
+  Object.fromEntries((await triggers.list()).map(({ name, id }) => [name, id]));

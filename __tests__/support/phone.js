@@ -1,0 +1,103 @@
+// Drives the whole app on a phone preset, with fake timers and stand-ins for the device.
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, AppState, BackHandler } from "react-native";
+import { DOUBLE_TAP_MS } from "@/components/TapGuard";
+import { openRepository } from "@/services/database/repository";
+import { useDatabase } from "@/stores/database";
+import { useDialog } from "@/stores/dialog";
+import { useToast } from "@/stores/toast";
+import { clearVisit } from "@/stores/visit";
+import { App } from "../../App";
+import { select } from "./rows";
+import { disk } from "./sqliteNative";
+
+export const NOW = Date.parse("2027-01-06T18:40:00+01:00");
+
+let listeners = [];
+
+function addListener(type, listener) {
+  const entry = { type, listener };
+  listeners.push(entry);
+  return { remove: () => (listeners = listeners.filter((other) => other !== entry)) };
+}
+
+const listenersOf = (wanted) => listeners.filter(({ type }) => type === wanted).map(({ listener }) => listener);
+
+export const emit = (type, value) => act(async () => listenersOf(type).forEach((listener) => listener(value)));
+
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const settle = () => wait(DOUBLE_TAP_MS);
+
+export async function pressBack() {
+  await act(async () =>
+    listenersOf("hardwareBackPress")
+      .reverse()
+      .some((listener) => listener()),
+  );
+  await settle();
+}
+
+export const button = (name) => screen.getByRole("button", { name });
+
+export const tapAtOnce = (element) => act(async () => void fireEvent.press(element));
+
+export async function tap(...testIDs) {
+  for (const testID of testIDs) {
+    await tapAtOnce(screen.getByTestId(testID));
+    await settle();
+  }
+}
+
+export async function press(...names) {
+  for (const name of names) {
+    await tapAtOnce(button(name));
+    await settle();
+  }
+}
+
+export const type = (testID, text) => act(async () => fireEvent.changeText(screen.getByTestId(testID), text));
+
+export const rows = (sql) => select(disk.db, sql);
+
+export const failWrites = (shouldFail) => disk.db.run(`PRAGMA query_only = ${shouldFail}`);
+
+export async function start() {
+  // A failed attempt is the one state from which the store opens the database afresh.
+  useDatabase.setState({ status: "failed", failure: null, repository: null, settings: null });
+  useDialog.setState({ question: null });
+  useToast.setState({ message: null });
+  clearVisit();
+  render(<App />);
+  await settle();
+  await settle();
+}
+
+// Starts past the notice. `prepare(repository)` stores what the test needs first.
+export async function launch(prepare) {
+  const repository = await openRepository();
+  await repository.settings.update({ disclaimerAcknowledged: true });
+  await prepare?.(repository);
+  disk.shutDown();
+  await start();
+}
+
+// The database goes first, so that nothing can be written on the way out.
+export async function killAndRestart() {
+  disk.shutDown();
+  screen.unmount();
+  await start();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW, doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] });
+  jest.clearAllMocks();
+  listeners = [];
+  for (const source of [AppState, BackHandler, AccessibilityInfo]) source.addEventListener = addListener;
+  AccessibilityInfo.isReduceMotionEnabled = async () => false;
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.useRealTimers();
+});
