@@ -1,0 +1,66 @@
+const axe = require("axe-core");
+const { expect, test } = require("./support/app");
+const { LEGS } = require("./support/tour");
+
+const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+
+async function axeViolations(page) {
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate((runOnly) => window.axe.run({ runOnly }), WCAG_22_AA);
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
+}
+
+// Runs in the page: names each word that is cut off or broken, and each control that is too small or cannot be reached.
+function layoutFaults() {
+  const root = document.querySelector('[aria-modal="true"]') ?? document.body;
+  const isShown = (node) => !node.closest("[inert], svg") && node.checkVisibility({ visibilityProperty: true });
+  const faults = [];
+
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const text = walker.currentNode;
+    if (!isShown(text.parentElement) || text.parentElement.matches("textarea")) continue;
+    const frame = (
+      text.parentElement.closest("button, [role=radio], [role=checkbox]") ?? document.body
+    ).getBoundingClientRect();
+    for (const word of text.data.matchAll(/\w+/g)) {
+      const range = new Range();
+      range.setStart(text, word.index);
+      range.setEnd(text, word.index + word[0].length);
+      const [box, ...overflow] = range.getClientRects();
+      if (overflow.length > 0 || box.left < frame.left || box.right > frame.right) faults.push(`clipped: ${word[0]}`);
+    }
+  }
+
+  for (const control of root.querySelectorAll(
+    "button, input, [role=radio], [role=checkbox], [role=switch], [role=tab]",
+  )) {
+    if (!isShown(control) || control.ariaDisabled === "true") continue;
+    control.scrollIntoView({ block: "center", behavior: "instant" });
+    const { x, y, width, height } = control.getBoundingClientRect();
+    if (Math.min(width, height) < 44) faults.push(`small: ${control.ariaLabel}`);
+    if (!control.contains(document.elementFromPoint(x + width / 2, y + height / 2)))
+      faults.push(`covered: ${control.ariaLabel}`);
+  }
+  return faults;
+}
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+for (const [leg, walk] of Object.entries(LEGS)) {
+  for (const colorScheme of ["light", "dark"]) {
+    test(`axe finds no violation in ${leg}, ${colorScheme}`, async ({ app, page }) => {
+      await page.emulateMedia({ colorScheme });
+      await walk(app, async (screen) => expect.soft(await axeViolations(page), screen).toEqual([]));
+    });
+  }
+
+  test(`nothing is clipped or covered in ${leg} at 200% text`, async ({ app, page }) => {
+    await page.addInitScript(() =>
+      addEventListener("DOMContentLoaded", () => (document.documentElement.style.fontSize = "200%")),
+    );
+    await walk(app, (screen) =>
+      expect.soft.poll(() => page.evaluate(layoutFaults), { message: screen, timeout: 3000 }).toEqual([]),
+    );
+  });
+}

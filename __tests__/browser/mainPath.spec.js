@@ -1,0 +1,34 @@
+const { expect, test } = require("./support/app");
+const { openProfile } = require("./support/profile");
+
+test("SOS, the countdown and a log, which is still there after the browser restarts", async () => {
+  const folder = test.info().outputPath("profile");
+  const first = await openProfile(folder);
+  const { app } = first;
+  await app.page.goto(app.url);
+  await app.press("Continue");
+  await app.startExercise("countdown10");
+  await app.id("done").waitFor();
+  await app.press("Log this episode");
+  await app.tap("intensity-7");
+  for (const name of ["Work", "Traffic"]) await app.role("checkbox", name).click();
+  await app.id("notes").fill("Stuck for an hour");
+  await app.press("Save");
+  await expect(app.id("episode-row")).toHaveAccessibleName(/^Intensity 7, (Today|Yesterday), \d\d:\d\d, Work$/);
+  await first.close();
+
+  const { app: restarted, close } = await openProfile(folder);
+  await restarted.page.goto(restarted.url);
+  await restarted.tap("episode-row");
+  for (const text of [
+    "Angry, 7 of 10",
+    "Work",
+    "Traffic",
+    "Countdown, used",
+    "Countdown, finished",
+    "Stuck for an hour",
+  ]) {
+    await expect(restarted.id("episode-detail")).toContainText(text);
+  }
+  await close();
+});

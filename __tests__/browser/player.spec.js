@@ -1,0 +1,158 @@
+const { expect, test } = require("./support/app");
+
+const NOW = "2027-01-06T18:40:00+01:00";
+
+const guideScale = (app) =>
+  app.id("breath-guide").evaluate((view) => new DOMMatrix(getComputedStyle(view).transform).a);
+
+async function centreOf(locator) {
+  await locator.click({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+}
+
+// Two taps on one spot, 150 ms apart on the page's clock.
+async function doubleTap({ page }, locator) {
+  const spot = await centreOf(locator);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await page.touchscreen.tap(...spot);
+  await page.clock.runFor(150);
+  await page.touchscreen.tap(...spot);
+  await page.clock.resume();
+}
+
+test.beforeEach(({ app }) => app.launch({ now: NOW }));
+
+test("the sheet shows each technique's real length, in a fixed order, as large targets", async ({ app, page }) => {
+  await app.tap("sos");
+  const tiles = page.locator('[data-testid^="technique-"]');
+  await expect(tiles).toContainText([
+    "10 sec",
+    "30 sec",
+    "about 1 min",
+    "5 min",
+    "2 min 32 sec",
+    "5 min",
+    "about 5 min",
+  ]);
+  for (const tile of await tiles.all()) expect((await tile.boundingBox()).height).toBeGreaterThanOrEqual(56);
+});
+
+test("the guide grows, holds and shrinks, and stops at once when reduce-motion is switched on", async ({
+  app,
+  page,
+}) => {
+  await app.startExercise("box");
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await app.tap("skip-intro");
+  const scaleAfter = async (ms) => (await page.clock.runFor(ms), guideScale(app));
+  const [early, late, held, stillHeld, falling] = [
+    await scaleAfter(500),
+    await scaleAfter(2500),
+    await scaleAfter(1500),
+    await scaleAfter(3000),
+    await scaleAfter(3000),
+  ];
+  expect([early < late, held, stillHeld, falling < held]).toEqual([true, 1, 1, true]);
+  for (const glance of ["Breath 1 of 18", "Next: hold"]) await expect(app.text(glance)).toBeVisible();
+  await expect(app.id("phase-seconds")).toHaveText("2");
+  await expect(app.id("time-left")).toHaveText("4:38");
+
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await expect.poll(() => scaleAfter(32)).toBeCloseTo(0.856);
+  expect(await scaleAfter(7000)).toBeCloseTo(0.856);
+  await expect(app.id("phase-label")).toHaveText("Breathe in");
+});
+
+test("the length changes without a restart", async ({ app, page }) => {
+  await app.startExercise("box");
+  await page.clock.fastForward(61_000);
+  await app.role("radio", "10 min").click();
+  await expect(app.text("Breath 4 of 36")).toBeVisible();
+  await expect(app.id("time-left")).toHaveText(/8:5\d/);
+});
+
+test("a hidden tab pauses, and coming back does not resume", async ({ app, page }) => {
+  await app.startExercise("calmBreath");
+  await app.setVisibility("hidden");
+  const [timeLeft, pulses] = [await app.id("time-left").textContent(), await app.vibrations()];
+  await page.clock.fastForward(60_000);
+  await app.setVisibility("visible");
+  await expect(app.button("Resume")).toBeVisible();
+  expect([await app.id("time-left").textContent(), await app.vibrations()]).toEqual([timeLeft, pulses]);
+});
+
+test("Eyes closed ignores taps and a short press, and a long hold leaves it", async ({ app, page }) => {
+  await app.startExercise("box");
+  const endSpot = await centreOf(app.button("End"));
+  await app.press("Eyes closed");
+  const leaveSpot = await centreOf(app.button("Hold to leave"));
+  for (const spot of [endSpot, leaveSpot, leaveSpot, [100, 200]]) await page.touchscreen.tap(...spot);
+  await expect(app.id("eyes-closed")).toBeVisible();
+  await page.mouse.move(...leaveSpot);
+  await page.mouse.down();
+  await expect(app.id("eyes-closed")).toHaveCount(0);
+  await page.mouse.up();
+  await expect(app.button("Pause")).toBeVisible();
+});
+
+test("grounding has a mark for each thing, and Back finds the marks as they were", async ({ app, page }) => {
+  await app.startExercise("grounding54321");
+  await app.tap("mark-2");
+  await page.clock.fastForward(600_000);
+  await app.press("Next");
+  await expect(app.role("checkbox")).toHaveCount(4);
+  await app.press("Back");
+  await expect(app.id("mark-2")).toBeChecked();
+  await expect(app.id("mark-1")).not.toBeChecked();
+});
+
+test("a chain of exercises gives one log, with the answers under their prompts and the last session linked", async ({
+  app,
+}) => {
+  await app.startExercise("reframe");
+  await app.id("answer").fill("x".repeat(301));
+  await expect(app.alert()).toHaveText("This answer is 1 character over the limit of 300.");
+  await expect(app.button("Next")).toBeDisabled();
+  await app.id("answer").fill("He left the room");
+  await app.press("Next", "Back");
+  await expect(app.id("answer")).toHaveValue("He left the room");
+  await app.press("End");
+  expect(await app.storedText()).not.toContain("He left the room");
+  await app.press("Try another exercise");
+  await app.tap("technique-calmBreath");
+  await app.press("End", "Log this episode");
+
+  await expect(app.id("notes")).toHaveValue("What would a camera have seen and heard?\nHe left the room");
+  for (const id of ["reframe", "calmBreath"]) await expect(app.id(`use-${id}`)).toHaveAccessibleName(/, used$/);
+  await expect(app.id("linked-session")).toContainText("Calming breath");
+});
+
+test("closing Done without a rating stores none, and returns to where SOS was pressed", async ({ app }) => {
+  await app.tap("tab-learn");
+  await app.id("article-row").first().click();
+  await app.startExercise("countdown10");
+  await app.press("End", "Close");
+  await expect(app.id("article")).toBeVisible();
+  await app.expectRows("SELECT completed, feelingAfter FROM sessions", [{ completed: 0, feelingAfter: null }]);
+});
+
+for (const [name, viewport, fontSize] of [
+  ["a usual phone", { width: 390, height: 844 }, "100%"],
+  ["a small phone at 200% text", { width: 320, height: 568 }, "200%"],
+]) {
+  test(`on ${name}, the second half of a double tap lands on nothing`, async ({ app, page }) => {
+    await page.setViewportSize(viewport);
+    await page.addStyleTag({ content: `html { font-size: ${fontSize} }` });
+    await doubleTap(app, app.id("sos"));
+    await doubleTap(app, app.id("technique-grounding54321"));
+    await doubleTap(app, app.button("Next"));
+    await expect(app.id("phase-label")).toHaveText("Name 4 things you can touch");
+    await doubleTap(app, app.button("Pause"));
+    await expect(app.button("Resume")).toBeVisible();
+    await doubleTap(app, app.button("End"));
+    await doubleTap(app, app.button("Close"));
+    await expect(app.button("Log an episode")).toBeVisible();
+    await app.expectRows("SELECT techniqueId FROM sessions", [{ techniqueId: "grounding54321" }]);
+  });
+}

@@ -1,0 +1,124 @@
+const { insertEpisode, insertSession, insertTrigger } = require("../support/rows");
+const { fillHistory } = require("../support/sampleHistory");
+const { expect, test } = require("./support/app");
+
+const NOW = "2027-01-10T21:00:00+01:00";
+const hoursAgo = (hours) => Date.parse(NOW) - hours * 3_600_000;
+
+function aFewEpisodes(db) {
+  insertTrigger(db, "Queues");
+  insertTrigger(db, "Old flat", 1);
+  insertEpisode(db, { at: hoursAgo(1), intensity: 9, triggers: ["Queues", "Old flat"], techniques: { box: "used" } });
+  insertEpisode(db, { at: hoursAgo(2), intensity: 2, triggers: ["Old flat"], techniques: { box: "helped" } });
+  insertEpisode(db, { at: hoursAgo(24), intensity: 9, triggers: ["Queues", "Work"] });
+  insertEpisode(db, { at: hoursAgo(72), intensity: 5 });
+  for (const feelingAfter of [2, 5]) insertSession(db, { at: hoursAgo(2), techniqueId: "box", feelingAfter });
+}
+
+test.describe("with a few episodes", () => {
+  test.beforeEach(({ app }) => app.launch({ now: NOW, rows: aFewEpisodes }));
+
+  test("Home shows the last three and a quick tip", async ({ app }) => {
+    await expect(app.id("episode-row")).toHaveText([
+      "9Today, 20:00Queues",
+      "2Today, 19:00Old flat",
+      "9Yesterday, 21:00Work",
+    ]);
+    await app.tap("quick-tip");
+    await expect(app.role("heading", "Quick tip")).toBeVisible();
+  });
+
+  test("History groups by day, and its filters combine, archived triggers included", async ({ app }) => {
+    await app.tap("tab-history");
+    await expect(app.id("day-heading")).toHaveText(["Today", "Yesterday", "Thursday 7 January"]);
+    await app.press("Filter");
+    await app.role("checkbox", "Old flat").click();
+    await expect(app.id("episode-row")).toHaveText([/^9/, /^2/]);
+    await app.press("Increase lowest intensity", "Increase lowest intensity");
+    await expect(app.id("episode-row")).toHaveText([/^9/]);
+    await app.press("Decrease highest intensity", "Decrease highest intensity");
+    await expect(app.text("No episodes match these filters.")).toBeVisible();
+    await app.press("Clear filters");
+    await expect(app.id("episode-row")).toHaveCount(4);
+  });
+
+  test("Insights ranks triggers, shows the feeling after, and moves on with the week", async ({ app, page }) => {
+    await app.tap("tab-insights");
+    await expect(app.id("top-trigger")).toHaveText(["Old flat2 of 4, 50%", "Queues2 of 4, 50%", "Work1 of 4, 25%"]);
+    await expect(app.id("effect-box")).toContainText("3.5. Lower is calmer.");
+    await app.setVisibility("hidden");
+    await page.clock.setSystemTime(new Date("2027-01-11T08:00+01:00"));
+    await app.setVisibility("visible");
+    await expect(app.id("week-2027-01-11")).toHaveAccessibleName(/: 0 episodes$/);
+    await expect(app.id("week-2026-12-14")).toHaveCount(0);
+  });
+
+  test("a trigger can be renamed, archived, restored and deleted", async ({ app }) => {
+    await app.tap("open-settings");
+    await expect(app.button("Delete Work")).toHaveCount(0);
+    await app.press("Rename Queues");
+    await app.role("textbox").fill("FAMILY");
+    await app.press("Save");
+    await expect(app.alert()).toHaveText("“Family” already exists.");
+    await app.role("textbox").fill("Waiting");
+    await app.press("Save", "Archive Work", "Restore Old flat", "Delete Waiting");
+    await expect(app.role("dialog")).toContainText("removed from 2 episodes");
+    await app.tap("confirm", "back");
+    await expect(app.id("episode-row")).toContainText(["Old flat", "Old flat", "Work"]);
+    await app.press("Log an episode");
+    await expect(app.role("checkbox")).toHaveText([
+      "Family",
+      "Traffic",
+      "Money",
+      "Health",
+      "Relationships",
+      "Old flat",
+    ]);
+  });
+
+  test("the theme follows the system, or the choice, which outlasts a restart", async ({ app, page }) => {
+    const [light, dark] = ["rgb(246, 249, 244)", "rgb(17, 26, 20)"];
+    await app.tap("open-settings");
+    await page.emulateMedia({ colorScheme: "dark" });
+    await expect(app.id("settings")).toHaveCSS("background-color", dark);
+    await app.tap("theme-light");
+    await expect(app.id("settings")).toHaveCSS("background-color", light);
+    await app.relaunch();
+    await app.tap("open-settings");
+    await expect(app.id("settings")).toHaveCSS("background-color", light);
+    await expect(app.text("not therapy, and not crisis care")).toBeVisible();
+  });
+});
+
+test("History reaches its oldest episode a page at a time, and SOS does not cover it", async ({ app, page }) => {
+  await app.launch({
+    now: NOW,
+    rows(db) {
+      fillHistory(db, { count: 100, now: Date.parse(NOW) });
+      insertEpisode(db, { at: Date.parse("2026-01-05T09:00+01:00") });
+    },
+  });
+  await app.tap("tab-history");
+  await app.id("episode-row").first().hover();
+  expect(await app.id("episode-row").count()).toBeLessThanOrEqual(60);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(app.id("day-heading").last()).toHaveText("Monday 5 January 2026", { timeout: 100 });
+    const [row, sos] = [await app.id("episode-row").last().boundingBox(), await app.id("sos").boundingBox()];
+    expect(row.y + row.height).toBeLessThanOrEqual(sos.y);
+  }).toPass({ intervals: [50] });
+});
+
+test("All time covers ten years, and opens on the latest weeks", async ({ app, page }) => {
+  await app.launch({
+    now: NOW,
+    rows(db) {
+      fillHistory(db, { count: 1000, now: Date.parse(NOW) });
+      insertEpisode(db, { at: Date.parse("2017-01-11T09:00+01:00"), intensity: 4 });
+    },
+  });
+  await app.tap("tab-insights", "range-all");
+  await expect(page.locator('[data-testid^="week-"]')).toHaveCount(522);
+  await expect(app.id("week-2017-01-09")).toHaveAccessibleName(/1 episode, average 4\.0$/);
+  await expect(app.id("week-2027-01-04")).toBeInViewport();
+});

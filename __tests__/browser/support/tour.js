@@ -1,0 +1,128 @@
+const { insertEpisode, insertTrigger } = require("../../support/rows");
+const { fillHistory } = require("../../support/sampleHistory");
+
+const NOW = "2027-01-06T18:40:00+01:00";
+
+function richHistory(db) {
+  fillHistory(db, { count: 60, now: Date.parse(NOW) - 3_600_000 });
+  insertTrigger(db, "Being interrupted in meetings");
+  insertEpisode(db, {
+    at: Date.parse(NOW) - 1_800_000,
+    intensity: 7,
+    triggers: ["Work", "Being interrupted in meetings"],
+    techniques: { box: "helped", countdown10: "used" },
+    notes: "Cut off twice in the review. Went outside before I answered.",
+  });
+}
+
+// Each leg starts at launch and calls `visit(name)` on every screen and state that it reaches.
+const LEGS = {
+  async launch(app, visit) {
+    await app.page.goto(app.url);
+    await app.button("Continue").waitFor();
+    await visit("notice");
+    await app.press("Continue");
+    await app.button("Log an episode").waitFor();
+    await visit("home-empty");
+    await app.tap("tab-history");
+    await app.text("Nothing here yet").waitFor();
+    await visit("history-empty");
+    await app.tap("tab-insights");
+    await app.text("Log a few more").waitFor();
+    await visit("insights-empty");
+  },
+
+  async failure(app, visit) {
+    await app.launch({ file: () => Buffer.from("not a database ".repeat(400)) });
+    await app.button("Retry").waitFor();
+    await visit("database-failure");
+  },
+
+  async exercises(app, visit) {
+    const open = async (techniqueId) => {
+      await app.press("End", "Try another exercise");
+      await app.tap(`technique-${techniqueId}`);
+    };
+    await app.launch({ now: NOW });
+    await app.tap("sos");
+    await visit("sheet");
+    await app.tap("technique-countdown10");
+    await app.press("Pause");
+    await visit("countdown");
+    await open("box");
+    await app.press("Pause");
+    await visit("box-intro");
+    await app.press("Resume");
+    await app.page.clock.fastForward(16_500);
+    await visit("box-hold");
+    await app.press("Eyes closed");
+    await visit("eyes-closed");
+    await app.button("Hold to leave").press("Enter");
+    await open("breath478");
+    await visit("breath478");
+    await open("grounding54321");
+    await app.tap("mark-1", "mark-2");
+    await visit("grounding");
+    await open("pmr");
+    await app.page.clock.fastForward(91_000);
+    await visit("muscles-tense");
+    await app.page.clock.fastForward(39_000);
+    await visit("muscles-release");
+    await open("reframe");
+    await app.id("answer").fill("He closed the laptop while I was still talking.");
+    await visit("reframing");
+    await app.press("End");
+    await app.tap("feeling-4");
+    await visit("done");
+  },
+
+  async editor(app, visit) {
+    await app.launch({ now: NOW });
+    await app.press("Log an episode");
+    await visit("editor-empty");
+    await app.tap("add-trigger");
+    await app.id("trigger-name").fill("work ");
+    await app.tap("confirm-trigger");
+    await app.id("occurred-at").fill("2027-01-06T23:30");
+    await app.id("notes").fill("Too long. ".repeat(201));
+    await app.press("Save");
+    await visit("editor-errors");
+    await app.press("Select “Work”", "Use yesterday, 23:30");
+    await app.id("notes").fill("Cut off twice in the review.");
+    await app.tap("use-box", "use-box", "use-countdown10", "intensity-7");
+    await visit("editor-full");
+    await app.tap("back");
+    await visit("leave-dialog");
+    await app.press("Keep as a draft");
+    await app.id("draft-row").waitFor();
+    await visit("home-draft");
+  },
+
+  async records(app, visit) {
+    await app.launch({ now: NOW, rows: richHistory });
+    await visit("home");
+    await app.id("episode-row").first().click();
+    await app.button("Delete").waitFor();
+    await visit("detail");
+    await app.tap("back", "tab-history");
+    await app.id("day-heading").first().waitFor();
+    await visit("history");
+    await app.press("Filter");
+    await app.role("checkbox", "Work").click();
+    await visit("history-filter");
+    await app.tap("tab-insights", "range-12");
+    await app.id("week-2027-01-04").waitFor();
+    await visit("insights");
+    await app.tap("tab-learn");
+    await visit("learn");
+    await app.id("article-row").nth(4).click();
+    await visit("article");
+    await app.tap("back", "tab-home", "open-settings");
+    await app.button("Erase all data").waitFor();
+    await visit("settings");
+    await app.press("Erase all data");
+    await visit("erase-dialog");
+  },
+};
+
+module.exports = { LEGS };
