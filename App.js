@@ -7,14 +7,15 @@ import { Dialog } from "@/components/Dialog";
 import { PrivacyCover } from "@/components/PrivacyCover";
 import { ThemeProvider } from "@/components/ThemeProvider";
 import { RootStack } from "@/navigation/RootStack";
-import { openDatabase } from "@/stores/database";
+import { openDatabase, scrubOnLeaving } from "@/stores/database";
 import { watchDevice } from "@/stores/device";
 
 export function App() {
   useEffect(() => {
     openDatabase();
-    return watchDevice();
+    return scrubOnLeaving();
   }, []);
+  useEffect(watchDevice, []);
 
   return (
     <GestureHandlerRootView>

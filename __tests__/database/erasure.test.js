@@ -3,18 +3,13 @@ import { anEpisode } from "../support/episodes";
 import { seededRandom } from "../support/sampleHistory";
 import { disk } from "../support/sqliteNative";
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
-async function secretsInFile() {
-  await jest.advanceTimersByTimeAsync(2000);
-  return new Set(
+const secretsInFile = () =>
+  new Set(
     disk
       .shutDown()
       .toString("latin1")
       .match(/secret-\d+-/g),
   );
-}
 
 // Enough rows, of uneven size, that SQLite splits pages and moves text between them.
 async function churn(repository, seed) {
@@ -36,22 +31,25 @@ async function churn(repository, seed) {
   return new Set(notesById.values());
 }
 
-// With secure_delete alone, these seeds leave text behind.
+// With secure_delete alone, these seeds leave text behind. The restart shows that a scrub stays owed.
 test.each([16, 20, 26])(
   "text that was deleted, replaced or only drafted is gone from the file (seed %i)",
   async (seed) => {
     const living = await churn(await openRepository(), seed);
-    expect(await secretsInFile()).toEqual(living);
+    disk.shutDown();
+    await (await openRepository()).scrub();
+    expect(secretsInFile()).toEqual(living);
   },
 );
 
 test("a deleted or renamed trigger's name is gone from the file", async () => {
-  const { triggers } = await openRepository();
+  const { triggers, scrub } = await openRepository();
   const ids = [];
   for (let count = 0; count < 200; count++) ids.push(await triggers.add(`secret-${count * 7919}-`));
   for (const [index, id] of ids.entries())
     await (index % 2 ? triggers.remove(id) : triggers.rename(id, `Plain ${index}`));
-  expect(await secretsInFile()).toEqual(new Set());
+  await scrub();
+  expect(secretsInFile()).toEqual(new Set());
 });
 
 test("after Erase all data no text is left in the file", async () => {
@@ -60,5 +58,5 @@ test("after Erase all data no text is left in the file", async () => {
   await repository.triggers.add("secret-1-");
   await repository.drafts.save(anEpisode({ notes: "secret-2-" }));
   await repository.eraseAll();
-  expect(await secretsInFile()).toEqual(new Set());
+  expect(secretsInFile()).toEqual(new Set());
 });

@@ -29,7 +29,7 @@ function naiveInsights({ episodes, sessions, weekCount, today }) {
   const thisWeek = weekOf({ at: today, offset: 0 });
   const first = weekCount ? thisWeek - weekCount + 1 : Math.min(...episodes.map(weekOf));
   const last = weekCount ? thisWeek : Math.max(thisWeek, ...episodes.map(weekOf));
-  const isInRange = (item) => !weekCount || (weekOf(item) >= first && weekOf(item) <= last);
+  const isInRange = (item) => weekOf(item) >= first && (!weekCount || weekOf(item) <= last);
   const inRange = episodes.filter(isInRange);
 
   const weeks = Array.from({ length: last - first + 1 }, (_, index) => {
@@ -87,6 +87,16 @@ test("every figure equals a naive calculation", () => {
 test("87 over 20 rounds up to 4.4", async () => {
   const episodes = Array.from({ length: 20 }, (_, index) => ({ intensity: index < 7 ? 5 : 4 }));
   expect((await insightsFor({ episodes })).weeks.at(-1)).toEqual({ monday: "2027-01-04", count: 20, average: 4.4 });
+});
+
+test("all time leaves out a rating from before the first episode's week", async () => {
+  const episodes = [1, 2].map(() => ({ techniques: { box: "used" } }));
+  const sessions = [0, 100].map((days) => ({
+    at: WEDNESDAY - days * DAY_MS,
+    techniqueId: "box",
+    feelingAfter: days ? 10 : 2,
+  }));
+  expect((await insightsFor({ episodes, sessions, weekCount: null })).effects).toMatchObject([{ feelingAfter: 2 }]);
 });
 
 test("a rated technique that was used once is not listed", async () => {

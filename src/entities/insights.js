@@ -21,12 +21,15 @@ export function rangeOf(weekCount, today) {
   return { from: shiftDay(monday, -7 * (weekCount - 1)), to: shiftDay(monday, 6), isOpen: false };
 }
 
+// The Monday on which a range begins. All time begins in the week of the first of the `days` with an episode.
+export const startOf = (range, days) => (range.isOpen && days.length > 0 ? mondayOf(days[0].day) : range.from);
+
 function weeksOf(days, range, today) {
-  const firstDay = range.isOpen ? (days[0]?.day ?? today) : range.from;
+  if (range.isOpen && days.length === 0) return [];
   const lastDay = [today, days.at(-1)?.day ?? today].sort().at(-1);
   const weeks = [];
   let index = 0;
-  for (let monday = mondayOf(firstDay); monday <= lastDay;) {
+  for (let monday = startOf(range, days); monday <= lastDay;) {
     const nextMonday = shiftDay(monday, 7);
     let count = 0;
     let sum = 0;

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { openRepository } from "@/services/database/repository";
+import { watchLeaving } from "@/services/presence";
 
 // `status` is "opening", "ready" or "failed". `settings` caches the settings row once it has been read.
 export const useDatabase = create(() => ({ status: "opening", failure: null, repository: null, settings: null }));
@@ -28,6 +29,15 @@ export function openDatabase() {
   }
   return getRepository().catch(() => {});
 }
+
+// Nobody is waiting for a screen then. A scrub that fails is still owed the next time.
+export const scrubOnLeaving = () =>
+  watchLeaving(() =>
+    useDatabase
+      .getState()
+      .repository?.scrub()
+      .catch(() => {}),
+  );
 
 export async function updateSettings(change) {
   const repository = await getRepository();

@@ -1,11 +1,7 @@
-// Long enough for the next screen to have read what it needs.
-const SCRUB_DELAY_MS = 2000;
-
 // One connection and one queue: expo-sqlite lets overlapping transactions spoil each other.
 export function createConnection(db) {
   const listeners = new Set();
   let queue = Promise.resolve();
-  let nextScrub;
 
   function read(task) {
     const result = queue.then(() => task(db));
@@ -31,17 +27,5 @@ export function createConnection(db) {
     return () => listeners.delete(listener);
   }
 
-  // secure_delete zeroes a row, but not the copies left when SQLite moved it between pages. Only a rebuild does.
-  // If it fails, as on a full disk, the file is as it was and the next deletion tries again.
-  function scrubSoon() {
-    clearTimeout(nextScrub);
-    nextScrub = setTimeout(() => read(() => db.execAsync("VACUUM")).catch(() => {}), SCRUB_DELAY_MS);
-  }
-
-  async function writeAndScrub(topics, task) {
-    await write(topics, task);
-    scrubSoon();
-  }
-
-  return { read, write, writeAndScrub, scrubSoon, subscribe };
+  return { read, write, subscribe };
 }

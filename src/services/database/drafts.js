@@ -1,8 +1,9 @@
 import { fromIso, toIso } from "./columns";
+import { noteDeletedText } from "./scrub";
 
 export const deleteDraft = (db, id) => db.runAsync("DELETE FROM drafts WHERE id = ?", id);
 
-export const createDrafts = ({ read, write, writeAndScrub }) => ({
+export const createDrafts = ({ read, write }) => ({
   list: () =>
     read(async (db) => {
       const rows = await db.getAllAsync(
@@ -28,5 +29,9 @@ export const createDrafts = ({ read, write, writeAndScrub }) => ({
       ]),
     ),
 
-  remove: (id) => writeAndScrub(["drafts"], (db) => deleteDraft(db, id)),
+  remove: (id) =>
+    write(["drafts"], async (db) => {
+      const { changes } = await deleteDraft(db, id);
+      if (changes > 0) await noteDeletedText(db);
+    }),
 });

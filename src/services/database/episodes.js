@@ -5,6 +5,7 @@ import { refuseIf } from "@/entities/refusal";
 import { withoutNul } from "@/entities/text";
 import { momentFrom, toIso } from "./columns";
 import { deleteDraft } from "./drafts";
+import { noteDeletedText } from "./scrub";
 import { findSession, upsertSession } from "./sessions";
 
 const momentOf = (row) => momentFrom(row.occurredAt, row.utcOffsetMinutes);
@@ -51,13 +52,13 @@ async function listEpisodes(
 }
 
 // An upsert under the id that the editor chose, so saving twice gives one episode.
-async function saveEpisode(db, episode, scrubSoon) {
+async function saveEpisode(db, episode) {
   const { id, moment, timing, intensity, triggerIds, techniques, notes, session } = episode;
   const now = Date.now();
   const stored = await db.getFirstAsync("SELECT occurredAt, utcOffsetMinutes, notes FROM episodes WHERE id = ?", id);
   refuseIf(firstProblemIn(episode, stored && momentOf(stored), now)?.message);
 
-  if (stored?.notes && !notes.includes(stored.notes)) scrubSoon();
+  if (stored?.notes && !notes.includes(stored.notes)) await noteDeletedText(db);
   if (session) await upsertSession(db, session);
   await db.runAsync(
     `INSERT INTO episodes
@@ -91,16 +92,17 @@ async function saveEpisode(db, episode, scrubSoon) {
   await deleteDraft(db, id);
 }
 
-export const createEpisodes = ({ read, write, writeAndScrub, scrubSoon }) => ({
+export const createEpisodes = ({ read, write }) => ({
   find: (id) => read((db) => findEpisode(db, id)),
 
   list: (page) => read((db) => listEpisodes(db, page)),
 
-  save: (episode) => write(["episodes", "sessions", "drafts"], (db) => saveEpisode(db, episode, scrubSoon)),
+  save: (episode) => write(["episodes", "sessions", "drafts"], (db) => saveEpisode(db, episode)),
 
   remove: (id) =>
-    writeAndScrub(["episodes", "drafts"], async (db) => {
+    write(["episodes", "drafts"], async (db) => {
       await db.runAsync("DELETE FROM episodes WHERE id = ?", id);
       await deleteDraft(db, id);
+      await noteDeletedText(db);
     }),
 });

@@ -6,6 +6,7 @@ export const migrations = [
       hapticsEnabled INTEGER NOT NULL DEFAULT 1 CHECK (hapticsEnabled IN (0, 1)),
       theme TEXT NOT NULL DEFAULT 'system' CHECK (theme IN ('system', 'light', 'dark')),
       disclaimerAcknowledged INTEGER NOT NULL DEFAULT 0 CHECK (disclaimerAcknowledged IN (0, 1)),
+      needsScrub INTEGER NOT NULL DEFAULT 0 CHECK (needsScrub IN (0, 1)),
       schemaVersion INTEGER NOT NULL
     ) STRICT`,
     `INSERT INTO settings (id, schemaVersion) VALUES (1, 0)`,

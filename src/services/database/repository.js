@@ -4,6 +4,7 @@ import { createDrafts } from "./drafts";
 import { createEpisodes } from "./episodes";
 import { migrations } from "./migrations";
 import { bringUpToDate } from "./schema";
+import { noteDeletedText, scrubIfOwed } from "./scrub";
 import { createSessions } from "./sessions";
 import { createSettings } from "./settings";
 import { tallyRange } from "./tallies";
@@ -13,9 +14,14 @@ const FILE_NAME = "journal.db";
 
 const ERASED_TABLES = ["drafts", "episodeTriggers", "episodeTechniques", "episodes", "sessions", "triggers"];
 
-async function eraseTables(db) {
-  for (const table of ERASED_TABLES) await db.execAsync(`DELETE FROM ${table}`);
-  await seedPresets(db);
+async function eraseAll(connection) {
+  await connection.write(["episodes", "triggers", "sessions", "drafts"], async (db) => {
+    for (const table of ERASED_TABLES) await db.execAsync(`DELETE FROM ${table}`);
+    await seedPresets(db);
+    await noteDeletedText(db);
+  });
+  // An empty file is quick to rebuild. The erase stands even if this fails, and the scrub is then still owed.
+  await scrubIfOwed(connection).catch(() => {});
 }
 
 async function openConnection(name) {
@@ -38,7 +44,8 @@ const createRepository = (connection) => ({
   settings: createSettings(connection),
   drafts: createDrafts(connection),
   tally: (range) => connection.read((db) => tallyRange(db, range)),
-  eraseAll: () => connection.writeAndScrub(["episodes", "triggers", "sessions", "drafts"], eraseTables),
+  eraseAll: () => eraseAll(connection),
+  scrub: () => scrubIfOwed(connection),
   subscribe: connection.subscribe,
 });
 

@@ -1,6 +1,6 @@
 import { seedPresets } from "./triggers";
 
-export class UnusableDatabase extends Error {
+class UnusableDatabase extends Error {
   name = "UnusableDatabase";
 
   // `reason` is "damaged", "newer" or "migration".

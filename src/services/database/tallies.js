@@ -1,7 +1,10 @@
+import { startOf } from "@/entities/insights";
+
+const DAYS = `SELECT localDate AS day, count(*) AS count, sum(intensity) AS intensitySum
+  FROM episodes WHERE localDate BETWEEN ? AND ? GROUP BY localDate ORDER BY localDate`;
+
 // CROSS JOIN makes SQLite start from the episodes in range, so older ones cost nothing.
 const QUERIES = {
-  days: `SELECT localDate AS day, count(*) AS count, sum(intensity) AS intensitySum
-    FROM episodes WHERE localDate BETWEEN ? AND ? GROUP BY localDate ORDER BY localDate`,
   triggers: `SELECT triggers.id, name, count FROM (
       SELECT triggerId, count(*) AS count FROM episodes CROSS JOIN episodeTriggers ON episodeId = episodes.id
       WHERE localDate BETWEEN ? AND ? GROUP BY triggerId
@@ -13,8 +16,11 @@ const QUERIES = {
     FROM sessions WHERE localDate BETWEEN ? AND ? AND completed GROUP BY techniqueId`,
 };
 
-export async function tallyRange(db, { from, to }) {
-  const tallies = {};
-  for (const [name, sql] of Object.entries(QUERIES)) tallies[name] = await db.getAllAsync(sql, [from, to]);
+export async function tallyRange(db, range) {
+  const days = await db.getAllAsync(DAYS, [range.from, range.to]);
+  const tallies = { days };
+  for (const [name, sql] of Object.entries(QUERIES)) {
+    tallies[name] = await db.getAllAsync(sql, [startOf(range, days), range.to]);
+  }
   return tallies;
 }

@@ -1,6 +1,7 @@
-import uuid from "react-native-uuid";
+import { v4 as newId } from "react-native-uuid/dist/v4";
 import { refuseIf } from "@/entities/refusal";
 import { nameKey, nameProblem, PRESET_NAMES, tidyName } from "@/entities/trigger";
+import { noteDeletedText } from "./scrub";
 
 async function listTriggers(db) {
   const rows = await db.getAllAsync("SELECT id, name, isPreset, archived FROM triggers ORDER BY sortOrder");
@@ -8,7 +9,7 @@ async function listTriggers(db) {
 }
 
 async function insertTrigger(db, name, isPreset) {
-  const id = uuid.v4();
+  const id = newId();
   await db.runAsync(
     `INSERT INTO triggers (id, name, nameKey, isPreset, sortOrder)
      SELECT ?, ?, ?, ?, coalesce(max(sortOrder) + 1, 0) FROM triggers`,
@@ -31,7 +32,7 @@ async function refusePreset(db, id) {
   refuseIf(preset && `“${preset.name}” is a preset. It can be archived, but not renamed or deleted.`);
 }
 
-export const createTriggers = ({ read, write, writeAndScrub }) => ({
+export const createTriggers = ({ read, write }) => ({
   list: () => read(listTriggers),
 
   countEpisodes: (id) =>
@@ -44,18 +45,20 @@ export const createTriggers = ({ read, write, writeAndScrub }) => ({
     }),
 
   rename: (id, name) =>
-    writeAndScrub(["triggers"], async (db) => {
+    write(["triggers"], async (db) => {
       await refusePreset(db, id);
       await refuseBadName(db, name, id);
       await db.runAsync("UPDATE triggers SET name = ?, nameKey = ? WHERE id = ?", [tidyName(name), nameKey(name), id]);
+      await noteDeletedText(db);
     }),
 
   setArchived: (id, archived) =>
     write(["triggers"], (db) => db.runAsync("UPDATE triggers SET archived = ? WHERE id = ?", [archived, id])),
 
   remove: (id) =>
-    writeAndScrub(["triggers", "episodes"], async (db) => {
+    write(["triggers", "episodes"], async (db) => {
       await refusePreset(db, id);
       await db.runAsync("DELETE FROM triggers WHERE id = ?", id);
+      await noteDeletedText(db);
     }),
 });

@@ -1,0 +1,10 @@
+// secure_delete zeroes a row, but not the copies that SQLite leaves when it moves rows between pages.
+// Only a rebuild removes those. It takes longer as the file grows, so a deletion just notes that one is owed.
+
+export const noteDeletedText = (db) => db.runAsync("UPDATE settings SET needsScrub = 1");
+
+export async function scrubIfOwed({ read }) {
+  // Its own turn in the queue, so a draft that is being stored at the same moment goes before the rebuild.
+  const { needsScrub } = await read((db) => db.getFirstAsync("SELECT needsScrub FROM settings"));
+  if (needsScrub) await read((db) => db.execAsync("VACUUM; UPDATE settings SET needsScrub = 0"));
+}
