@@ -6,9 +6,10 @@ const config = getDefaultConfig(__dirname);
 // SQLite on web is a WebAssembly file.
 config.resolver.assetExts.push("wasm");
 
-// A module runs when it is first used, so launch pays only for what SOS needs.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// On web a module runs when it is first used, so launch pays only for what SOS needs. In Hermes bytecode the same
+// would add 70 KB, so phones put off whole scenes instead, through getComponent.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === "web" },
 });
 
 module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16, disableTypeScriptGeneration: true });

@@ -4,13 +4,6 @@ import { useMemo } from "react";
 import { Platform } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { Routes } from "@/routes";
-import { Editor } from "@/scenes/editor/Editor";
-import { EpisodeDetail } from "@/scenes/history/EpisodeDetail";
-import { ArticleReader } from "@/scenes/learn/ArticleReader";
-import { Done } from "@/scenes/player/Done";
-import { Player } from "@/scenes/player/Player";
-import { Settings } from "@/scenes/settings/Settings";
-import { SosSheet } from "@/scenes/sos/SosSheet";
 import { useIsMotionReduced } from "@/stores/device";
 import { Shell } from "./Shell";
 import { StackScene } from "./StackScene";
@@ -50,13 +43,35 @@ export function RootStack() {
         }}
       >
         <Stack.Screen name={Routes.shell} component={Shell} />
-        <Stack.Screen name={Routes.sos} getComponent={() => SosSheet} options={SHEET} />
-        <Stack.Screen name={Routes.player} getComponent={() => Player} options={quietEntrance} />
-        <Stack.Screen name={Routes.done} getComponent={() => Done} options={quietEntrance} />
-        <Stack.Screen name={Routes.editor} getComponent={() => Editor} options={EDGE_SWIPE} />
-        <Stack.Screen name={Routes.episode} getComponent={() => EpisodeDetail} />
-        <Stack.Screen name={Routes.article} getComponent={() => ArticleReader} />
-        <Stack.Screen name={Routes.settings} getComponent={() => Settings} />
+        <Stack.Screen
+          name={Routes.sos}
+          getComponent={() => require("@/scenes/sos/SosSheet").SosSheet}
+          options={SHEET}
+        />
+        <Stack.Screen
+          name={Routes.player}
+          getComponent={() => require("@/scenes/player/Player").Player}
+          options={quietEntrance}
+        />
+        <Stack.Screen
+          name={Routes.done}
+          getComponent={() => require("@/scenes/player/Done").Done}
+          options={quietEntrance}
+        />
+        <Stack.Screen
+          name={Routes.editor}
+          getComponent={() => require("@/scenes/editor/Editor").Editor}
+          options={EDGE_SWIPE}
+        />
+        <Stack.Screen
+          name={Routes.episode}
+          getComponent={() => require("@/scenes/history/EpisodeDetail").EpisodeDetail}
+        />
+        <Stack.Screen
+          name={Routes.article}
+          getComponent={() => require("@/scenes/learn/ArticleReader").ArticleReader}
+        />
+        <Stack.Screen name={Routes.settings} getComponent={() => require("@/scenes/settings/Settings").Settings} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,12 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { TapGuard } from "@/components/TapGuard";
 import { Routes } from "@/routes";
-import { History } from "@/scenes/history/History";
 import { Home } from "@/scenes/home/Home";
-import { Insights } from "@/scenes/insights/Insights";
 import { DatabaseFailure } from "@/scenes/launch/DatabaseFailure";
 import { Notice } from "@/scenes/launch/Notice";
-import { Learn } from "@/scenes/learn/Learn";
 import { useDatabase } from "@/stores/database";
 import { SceneBoundary } from "./SceneBoundary";
 import { TabBar } from "./TabBar";
@@ -21,9 +18,9 @@ function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={inBoundary} tabBar={renderTabBar}>
       <Tab.Screen name={Routes.home} component={Home} />
-      <Tab.Screen name={Routes.history} getComponent={() => History} />
-      <Tab.Screen name={Routes.insights} getComponent={() => Insights} />
-      <Tab.Screen name={Routes.learn} getComponent={() => Learn} />
+      <Tab.Screen name={Routes.history} getComponent={() => require("@/scenes/history/History").History} />
+      <Tab.Screen name={Routes.insights} getComponent={() => require("@/scenes/insights/Insights").Insights} />
+      <Tab.Screen name={Routes.learn} getComponent={() => require("@/scenes/learn/Learn").Learn} />
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import uuid from "react-native-uuid";
+import { v4 as newId } from "react-native-uuid/dist/v4";
 import { create } from "zustand";
 import { catchUp, dueCue, endRun, isAdvancing, isOver, readRun, startRun } from "@/entities/run";
 import { closeSession, newSession } from "@/entities/session";
@@ -56,7 +56,7 @@ export function prepareExercise(techniqueId) {
 // Returns a function that ends this exercise, if it is still underway when its player goes.
 export function startExercise() {
   const { technique } = useExercise.getState().run;
-  const session = newSession(uuid.v4(), technique.id, Date.now());
+  const session = newSession(newId(), technique.id, Date.now());
   addExercise(session);
   recordQuietly(session);
   lastCueAt = null;
