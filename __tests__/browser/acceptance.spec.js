@@ -1,5 +1,6 @@
 const { insertEpisode, insertSession, insertTrigger } = require("../support/rows");
 const { expect, test } = require("./support/app");
+const { freezeClock } = require("./support/fingers");
 const { cuesIn, recordedLabels, recordLabels } = require("./support/recorders");
 
 const NOW = "2027-01-06T18:40:00+01:00";
@@ -12,11 +13,6 @@ const withEpisodes = (episodes) => ({
       insertEpisode(db, { at: Date.parse(NOW) - (index + 1) * 3_600_000, ...fields }),
     ),
 });
-
-// The page's clock moves only when told to, so these tests measure the app and not the machine.
-async function freezeClock(page) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-}
 
 async function startOnFrozenClock(app, techniqueId) {
   await app.tap("sos");
@@ -129,7 +125,7 @@ test("7. Intensities 4, 6 and 8 in one week show 3 and 6.0", async ({ app }) => 
   for (const figure of [/^3$/, /^6\.0$/]) await expect(app.text(figure)).toBeVisible();
 });
 
-test("8. Helped three times of four shows 75%, and a technique used once is not listed", async ({ app }) => {
+test("8. Helped three times of four shows 75%, and a single use has no row", async ({ app }) => {
   const uses = [{ box: "helped" }, { box: "helped" }, { box: "helped", pmr: "helped" }, { box: "used" }];
   await app.launch(withEpisodes(uses.map((techniques) => ({ techniques }))));
   await app.tap("tab-insights");

@@ -1,5 +1,6 @@
 const { insertEpisode, insertTrigger } = require("../support/rows");
 const { expect, test } = require("./support/app");
+const { centreOf, doubleTap } = require("./support/fingers");
 
 const NOW = "2026-04-10T00:10:00+02:00";
 
@@ -25,6 +26,43 @@ test("dragging the slider from its left end sets the numbers", async ({ app, pag
   await page.mouse.up();
   await expect(app.id("intensity-7")).toBeChecked();
   await expect(app.role("slider", "Intensity")).toHaveAttribute("aria-valuetext", "7 of 10");
+});
+
+test("scrolling with a finger that lands on the slider leaves the intensity alone", async ({ app, page, context }) => {
+  await openNewLog(app);
+  await app.tap("intensity-9");
+  const [x, y] = await centreOf(app.id("intensity-track"));
+  const session = await context.newCDPSession(page);
+  const touch = (type, ...touchPoints) => session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  await touch("touchStart", { x, y });
+  for (let rise = 10; rise <= 150; rise += 10) await touch("touchMove", { x, y: y - rise });
+  await touch("touchEnd");
+  await expect.poll(async () => (await app.id("intensity-track").boundingBox()).y).toBeLessThan(y - 60);
+  await expect(app.id("intensity-9")).toBeChecked();
+});
+
+test("Save with long notes shows the message at their end", async ({ app }) => {
+  await openNewLog(app);
+  await app.id("notes").fill("Too long. ".repeat(201));
+  await app.tap("intensity-4");
+  await app.press("Save");
+  await expect(app.alert()).toBeInViewport({ ratio: 1 });
+});
+
+test("a double tap on a button that then goes away chooses nothing else", async ({ app }) => {
+  await openNewLog(app);
+  await app.id("occurred-at").fill("2026-04-10T23:30");
+  await doubleTap(app, app.button("Use yesterday, 23:30"));
+  await app.tap("add-trigger");
+  await app.id("trigger-name").fill("work");
+  await app.tap("confirm-trigger");
+  await doubleTap(app, app.button("Select “Work”"));
+  await app.tap("intensity-4");
+  await app.press("Save");
+  await app.expectRows(
+    "SELECT (SELECT count(*) FROM episodeTriggers) AS triggers, (SELECT count(*) FROM episodeTechniques) AS techniques",
+    [{ triggers: 1, techniques: 0 }],
+  );
 });
 
 test("the whole form works by keyboard", async ({ app, page }) => {
@@ -130,7 +168,7 @@ test("a technique goes round its three states, and the notes' hint follows the t
   await expect(app.id("notes")).toHaveAttribute("placeholder", /building/);
 });
 
-test("with 15 lines on a small phone, the cursor's line and Save stay in view", async ({ app, page }) => {
+test("a long note never pushes its last line or Save out of a short window", async ({ app, page }) => {
   // What is left of a 568 px screen above a keyboard.
   await page.setViewportSize({ width: 320, height: 330 });
   await openNewLog(app);
@@ -142,13 +180,21 @@ test("with 15 lines on a small phone, the cursor's line and Save stay in view", 
   await expect(app.button("Save")).toBeInViewport({ ratio: 1 });
 });
 
-test("a 1 MB paste is kept and counted, and awkward text then comes back exactly, as text", async ({ app }) => {
+test("a 1 MB paste is kept and counted, and awkward text then comes back exactly, as text", async ({
+  app,
+  page,
+  context,
+}) => {
   await openNewLog(app);
   await app.tap("intensity-4");
-  await app.id("notes").fill("so angry. ".repeat(100_000));
+  await context.grantPermissions(["clipboard-write"]);
+  await page.evaluate(() => navigator.clipboard.writeText("so angry.\n".repeat(100_000)));
+  await app.id("notes").press("ControlOrMeta+v");
   await app.press("Save");
   await expect(app.alert()).toHaveText("The notes are 998,000 characters over the limit of 2,000.");
   expect(await app.id("notes").evaluate((field) => field.value.length)).toBe(1_000_000);
+  await app.press("Keep only the first 2,000");
+  await expect(app.id("notes")).toHaveValue("so angry.\n".repeat(200));
 
   const notes = `${`'); DROP TABLE episodes;-- <img src="x"> **b**\n\nשלום `.padEnd(1999, "a")}😤`;
   await app.id("notes").fill(notes);

@@ -1,29 +1,14 @@
 const { expect, test } = require("./support/app");
+const { centreOf, doubleTap, freezeClock } = require("./support/fingers");
 
 const NOW = "2027-01-06T18:40:00+01:00";
 
 const guideScale = (app) =>
   app.id("breath-guide").evaluate((view) => new DOMMatrix(getComputedStyle(view).transform).a);
 
-async function centreOf(locator) {
-  await locator.click({ trial: true });
-  const { x, y, width, height } = await locator.boundingBox();
-  return [x + width / 2, y + height / 2];
-}
-
-// Two taps on one spot, 150 ms apart on the page's clock.
-async function doubleTap({ page }, locator) {
-  const spot = await centreOf(locator);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
-  await page.touchscreen.tap(...spot);
-  await page.clock.runFor(150);
-  await page.touchscreen.tap(...spot);
-  await page.clock.resume();
-}
-
 test.beforeEach(({ app }) => app.launch({ now: NOW }));
 
-test("the sheet shows each technique's real length, in a fixed order, as large targets", async ({ app, page }) => {
+test("the sheet lists seven large tiles with their durations", async ({ app, page }) => {
   await app.tap("sos");
   const tiles = page.locator('[data-testid^="technique-"]');
   await expect(tiles).toContainText([
@@ -43,7 +28,7 @@ test("the guide grows, holds and shrinks, and stops at once when reduce-motion i
   page,
 }) => {
   await app.startExercise("box");
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+  await freezeClock(page);
   await app.tap("skip-intro");
   const scaleAfter = async (ms) => (await page.clock.runFor(ms), guideScale(app));
   const [early, late, held, stillHeld, falling] = [

@@ -54,7 +54,7 @@ describe("timelines", () => {
 });
 
 describe("steering", () => {
-  test("a breathing exercise resumes at the start of the interrupted breath", () => {
+  test("Resume takes a breath again from its inhale", () => {
     const resumed = resumeRun(pauseRun(start("box"), 37_000), 97_000);
     expect(positionAt(resumed, 97_000)).toBe(28_000);
     expect(dueCue(resumed, 97_000).phase).toBe("in");

@@ -1,12 +1,19 @@
 import * as fc from "fast-check";
 import { notesProblem } from "@/entities/episode";
-import { lengthOf } from "@/entities/text";
+import { firstCharacters, lengthOf } from "@/entities/text";
 import { matchesSearch, nameKey, nameProblem, tidyName } from "@/entities/trigger";
 
 const anyText = fc.string({ unit: "binary" });
 
 test("length counts code points", () =>
   fc.assert(fc.property(anyText, (text) => expect(lengthOf(text)).toBe([...text].length))));
+
+test("shortening never splits a code point", () =>
+  fc.assert(
+    fc.property(anyText, fc.nat(12), (text, count) =>
+      expect([...firstCharacters(text, count)]).toEqual([...text].slice(0, count)),
+    ),
+  ));
 
 test("1,999 characters and an emoji fit in the notes, and one more does not", () => {
   expect(notesProblem(`${"a".repeat(1999)}😤`)).toBeNull();

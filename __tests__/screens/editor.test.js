@@ -97,6 +97,16 @@ describe("time", () => {
     expect(screen.getByText("Saved in History under Monday 27 July 2026, 9:15 PM.")).toBeOnTheScreen();
   });
 
+  test("after a shortcut, an episode from another zone takes the picker's time as local", async () => {
+    await openStoredEpisode({ moment: { at: Date.parse("2027-01-01T12:00Z"), offset: -300 } });
+    await press("Edit", "1 hour ago");
+    await (
+      await openPicker()
+    )("2027-01-06T17:30");
+    await press("Save");
+    expect(rows("SELECT occurredAt FROM episodes")).toEqual([{ occurredAt: "2027-01-06T16:30:00.000Z" }]);
+  });
+
   test("editing only the notes, abroad, leaves an hour that occurs twice unchanged", async () => {
     await openStoredEpisode({ moment: momentAt(Date.parse("2026-10-25T01:30Z")) });
     travelTo("America/Los_Angeles");
@@ -179,6 +189,20 @@ describe("saving", () => {
     expect(
       rows("SELECT intensity, notes, techniqueId FROM episodes JOIN sessions ON sessions.id = exerciseSessionId"),
     ).toEqual([{ intensity: 9, notes: "Kept", techniqueId: "box" }]);
+  });
+
+  test("back waits for a slow save, so that its failure is seen", async () => {
+    await openNewLog();
+    await tap("intensity-5");
+    let fail;
+    const slowWrite = new Promise((_, reject) => (fail = reject));
+    disk.intercept(() => slowWrite);
+    await press("Save");
+    await pressBack();
+    fail(new Error("disk I/O error"));
+    await settle();
+    expect(screen.getByRole("alert")).toHaveTextContent("Couldn't save. Please try again.");
+    expect(screen.getByTestId("intensity-5")).toBeChecked();
   });
 
   test("a slow save does not close the SOS sheet that was opened meanwhile", async () => {

@@ -203,6 +203,18 @@ test("Eyes closed stays awake, ignores taps and back, and a screen reader can le
   expect(button("Pause")).toBeOnTheScreen();
 });
 
+test("with the eyes closed the end is felt, the screen may sleep, and Done waits for the hold", async () => {
+  await launch();
+  await begin("countdown10");
+  await press("Eyes closed");
+  await waitUntil(12_000);
+  await pressBack();
+  expect([label(), pulses.length, isAwake(), screen.queryByTestId("done")]).toEqual(["Finished", 16, false, null]);
+  fireEvent(button("Hold to leave"), "longPress");
+  await settle();
+  expect(screen.getByText("Countdown, finished")).toBeOnTheScreen();
+});
+
 describe("Done", () => {
   test("stores a feeling on the tap, and never copies it into the intensity", async () => {
     await launch();
@@ -213,6 +225,23 @@ describe("Done", () => {
     await press("Log this episode");
     expect(screen.getByText("Not set")).toBeOnTheScreen();
     expect(screen.getByTestId("timing-during")).toBeChecked();
+  });
+
+  test("lets a feeling be cleared", async () => {
+    await launch();
+    await begin("box");
+    await press("End");
+    await tap("feeling-3");
+    await press("Clear");
+    expect(sessions()).toMatchObject([{ feelingAfter: null }]);
+  });
+
+  test("can be reached again from the sheet, to log answers", async () => {
+    await launch();
+    await begin("reframe");
+    await type("answer", "A private thought");
+    await press("End", "Try another exercise", "Close", "Go back", "Log this episode");
+    expect(screen.getByTestId("notes").props.value).toContain("A private thought");
   });
 
   test("asks before the back button discards reframing answers, which never reach the database", async () => {

@@ -99,7 +99,24 @@ test("an autosave reruns no query of a tab that is out of sight", async () => {
   expect(statements).toEqual(["BEGIN", "REPLACE", "COMMIT"]);
 });
 
-test("the app switcher shows a plain cover on iOS", async () => {
+test("the file is rebuilt once after a deletion, when the app is left and not before", async () => {
+  await launch(({ episodes }) => episodes.save(anEpisode({ notes: "Private" })));
+  let rebuilds = 0;
+  disk.intercept((sql) => sql.startsWith("VACUUM") && rebuilds++);
+  const rebuildsAfterLeaving = async () => {
+    await emit("change", "background");
+    await emit("change", "active");
+    await settle();
+    return rebuilds;
+  };
+  expect(await rebuildsAfterLeaving()).toBe(0);
+  await tap("episode-row");
+  await press("Delete");
+  await tap("confirm");
+  expect([rebuilds, await rebuildsAfterLeaving(), await rebuildsAfterLeaving()]).toEqual([0, 1, 1]);
+});
+
+test("iOS covers the screen while the app is inactive", async () => {
   await launch();
   await emit("change", "inactive");
   expect(screen.queryAllByTestId("privacy-cover")).toHaveLength(Platform.OS === "ios" ? 1 : 0);

@@ -9,8 +9,6 @@ const PATHS = {
   check: "M5 12.5l4.5 4.5L19 7.5",
   plus: "M12 5v14M5 12h14",
   minus: "M5 12h14",
-  pause: "M9 5v14M15 5v14",
-  play: "M8 5l11 7-11 7z",
   home: "M4 11l8-7 8 7v8a1 1 0 01-1 1h-4v-6H9v6H5a1 1 0 01-1-1z",
   clock: "M12 3.5a8.5 8.5 0 100 17 8.5 8.5 0 000-17zM12 7.5V12l3 2",
   bars: "M5 20v-7M12 20V5M19 20V9.5",

@@ -1,5 +1,7 @@
 import { View } from "react-native";
-import { formatCount, lengthOf } from "@/entities/text";
+import { firstCharacters, formatCount, isRightToLeft, lengthOf } from "@/entities/text";
+import { Button } from "./Button";
+import { PasteArea } from "./PasteArea";
 import { Problem } from "./Problem";
 import { Hint } from "./Text";
 import { TextField } from "./TextField";
@@ -14,19 +16,31 @@ export function LongTextField({ value, limit, problem, ...props }) {
   const isHuge = length > limit * HUGE_FROM;
   return (
     <View className="gap-2">
-      <TextField
-        multiline
-        value={value}
-        hasProblem={Boolean(problem)}
-        scrollEnabled={isHuge}
-        spellCheck={!isHuge}
-        style={{ minHeight: 104, height: isHuge ? 200 : undefined }}
-        {...props}
-      />
+      <PasteArea onChangeText={props.onChangeText}>
+        <TextField
+          multiline
+          // Left to work out the direction itself, a browser freezes for many seconds on a huge paste.
+          dir={isRightToLeft(value) ? "rtl" : "ltr"}
+          value={value}
+          hasProblem={Boolean(problem)}
+          scrollEnabled={isHuge}
+          spellCheck={!isHuge}
+          style={{ minHeight: 104, height: isHuge ? 200 : undefined }}
+          {...props}
+        />
+      </PasteArea>
       {length >= limit * COUNTER_FROM && (
         <Hint className="text-right">{`${formatCount(length)} / ${formatCount(limit)}`}</Hint>
       )}
       <Problem message={problem} />
+      {isHuge && (
+        <Button
+          label={`Keep only the first ${formatCount(limit)}`}
+          variant="outline"
+          shouldGuardNextTap
+          onPress={() => props.onChangeText(firstCharacters(value, limit))}
+        />
+      )}
     </View>
   );
 }

@@ -19,9 +19,12 @@ export function Screen({ testID, actions, failure, hasSos = true, isScrolling = 
   const footer = actions && (
     <>
       <Problem message={failure} />
-      <View className="flex-row items-center gap-4">
-        <View className="flex-1 gap-2">{actions}</View>
-        {hasSos && <SosButton />}
+      <View>
+        <Toast />
+        <View className="flex-row items-center gap-4">
+          <View className="flex-1 gap-2">{actions}</View>
+          {hasSos && <SosButton />}
+        </View>
       </View>
     </>
   );
@@ -43,11 +46,13 @@ export function Screen({ testID, actions, failure, hasSos = true, isScrolling = 
         ) : (
           children
         )}
-        <Toast />
         {isSosFloating && (
-          <View className="absolute right-4" style={{ bottom: bottomInset + 12 }}>
-            <SosButton />
-          </View>
+          <>
+            <Toast className="absolute left-4 right-24" style={{ bottom: bottomInset + 4 }} />
+            <View className="absolute right-4" style={{ bottom: bottomInset + 12 }}>
+              <SosButton />
+            </View>
+          </>
         )}
       </View>
     </View>

@@ -12,20 +12,22 @@ const CURSOR_CLEARANCE = 56;
 const REVEAL_MARGIN = 16;
 
 // Scrolling content over a pinned footer. Both the cursor and the footer stay above the keyboard.
-// Its ref has `scrollToTop()`, and `reveal(view)`, which scrolls to that view.
+// Its ref has `scrollToTop()`, and `reveal(view)`, which shows that view, or its end if it is too tall.
 export function ScrollBody({ ref, footer, footerClassName = "", className = "", paddingBottom = 16, children }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
   const [footerHeight, setFooterHeight] = useState(0);
   const scroller = useRef(null);
   const content = useRef(null);
+  const viewportHeight = useRef(0);
 
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
     reveal: (view) =>
-      view?.measureLayout(content.current, (_x, y) =>
-        scroller.current?.scrollTo({ y: Math.max(0, y - REVEAL_MARGIN), animated: !isMotionReduced }),
-      ),
+      view?.measureLayout(content.current, (_x, top, _width, height) => {
+        const y = Math.max(0, top - REVEAL_MARGIN, top + height + REVEAL_MARGIN - viewportHeight.current);
+        scroller.current?.scrollTo({ y, animated: !isMotionReduced });
+      }),
   }));
 
   return (
@@ -33,6 +35,7 @@ export function ScrollBody({ ref, footer, footerClassName = "", className = "", 
       <KeyboardAwareScrollView
         ref={scroller}
         bottomOffset={Math.max(0, footerHeight - insets.bottom) + CURSOR_CLEARANCE}
+        onLayout={(event) => (viewportHeight.current = event.nativeEvent.layout.height)}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1 }}

@@ -1,19 +1,26 @@
-import { useEffect, useState } from "react";
+import { createContext, useEffect, useReducer, useState } from "react";
 import { View } from "react-native";
 
 export const DOUBLE_TAP_MS = 350;
 
-const UNSETTLED = Symbol("unsettled");
+// A function that closes the nearest guard for a moment.
+export const GuardContext = createContext(null);
 
 // Takes no taps for a moment after `changeKey` changes, so the second half of a double tap lands on nothing.
 export function TapGuard({ changeKey, isOpenAtFirst = false, ...props }) {
-  const [settledKey, setSettledKey] = useState(isOpenAtFirst ? changeKey : UNSETTLED);
+  const [requests, requestGuard] = useReducer((count) => count + 1, 0);
+  const key = `${changeKey} ${requests}`;
+  const [settledKey, setSettledKey] = useState(isOpenAtFirst ? key : null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettledKey(changeKey), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setSettledKey(key), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, [changeKey]);
+  }, [key]);
 
   // Were it collapsable, each change would move its children to a new native parent, and they would lose focus.
-  return <View collapsable={false} pointerEvents={settledKey === changeKey ? undefined : "none"} {...props} />;
+  return (
+    <GuardContext value={requestGuard}>
+      <View collapsable={false} pointerEvents={settledKey === key ? undefined : "none"} {...props} />
+    </GuardContext>
+  );
 }

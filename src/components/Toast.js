@@ -4,15 +4,15 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useToast } from "@/stores/toast";
 import { Text } from "./Text";
 
-export function Toast() {
+export function Toast(props) {
   const latest = useToast((state) => state.message);
   const message = useIsFocused() ? latest : null;
   useAnnouncement(message);
   return (
-    <View role="status" aria-live="polite" pointerEvents="none" className="absolute left-4 right-4 top-2 items-center">
+    <View role="status" aria-live="polite" pointerEvents="none" collapsable={false} {...props}>
       {message && (
-        <View className="rounded-control bg-action px-4 py-3">
-          <Text tone="onAction">{message}</Text>
+        <View className="mb-2 rounded-control bg-ink px-4 py-3">
+          <Text tone="page">{message}</Text>
         </View>
       )}
     </View>

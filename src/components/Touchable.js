@@ -1,12 +1,22 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useContext } from "react";
 import { Pressable } from "react-native";
+import { hideToast } from "@/stores/toast";
 import { keyboardProps } from "./keyboardProps";
+import { GuardContext } from "./TapGuard";
 
-export function Touchable({ role = "button", className = "", onPress, ...props }) {
+// `shouldGuardNextTap` is for a control that puts something else under the finger.
+export function Touchable({ role = "button", className = "", shouldGuardNextTap = false, onPress, ...props }) {
   const navigation = useContext(NavigationContext);
-  // A second tap can already be queued when the first one leaves the screen.
-  const pressIfOnScreen = (event) => navigation?.isFocused() !== false && onPress(event);
+  const guardNextTap = useContext(GuardContext);
+
+  function pressIfOnScreen(event) {
+    // A second tap can already be queued when the first one leaves the screen.
+    if (navigation?.isFocused() === false) return;
+    if (shouldGuardNextTap) guardNextTap();
+    hideToast();
+    onPress(event);
+  }
 
   return (
     <Pressable

@@ -31,6 +31,7 @@ export function TriggerChips({ triggers, selectedIds, onToggle, children }) {
         <Button
           label={isExpanded ? "Show fewer" : `Search all ${triggers.length}`}
           variant="outline"
+          shouldGuardNextTap
           aria-expanded={isExpanded}
           onPress={() => setSearch(isExpanded ? null : "")}
         />

@@ -25,8 +25,6 @@ export function cycleUse(techniques, id) {
   return use === "helped" ? others : { ...others, [id]: use ? "helped" : "used" };
 }
 
-export const toggleId = (ids, id) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
-
 const choicesIn = ({ triggerIds, techniques }) => String([...triggerIds, ...Object.entries(techniques)].sort());
 
 export const isChanged = (draft, baseline) =>

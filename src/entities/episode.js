@@ -34,7 +34,7 @@ const shapes = {
 
 const isTooFarAhead = (moment, now) => moment.at > now + FUTURE_ALLOWANCE_MS;
 
-// A stored time that was not touched always passes, so a clock set back never blocks an edit.
+// An untouched stored time always passes, even if the phone's clock has since moved to before it.
 export function timeProblem(moment, storedMoment, now) {
   const shapeProblem = problemWith(shapes.moment, moment);
   if (shapeProblem || isSameMoment(moment, storedMoment)) return shapeProblem;

@@ -1,7 +1,7 @@
 export const SAVE_FAILED = "Couldn't save. Please try again.";
 
 // Input that breaks a rule, as opposed to a write that failed. Its message is for the user.
-export class Refusal extends Error {
+class Refusal extends Error {
   name = "Refusal";
 }
 

@@ -1,8 +1,8 @@
 import { defaultLengthOf, isTimed } from "./technique";
 import { buildTimeline, stepAt } from "./timeline";
 
-// A run is a position on a timeline and the monotonic time `since` which it has had its status.
-// Every function here takes that clock's reading as `now`, and none has a side effect.
+// A run stood at `position` when the monotonic clock read `since`, and has had its `status` from then on.
+// These functions are pure: the caller reads that clock and passes it as `now`.
 
 const CUE_EXPIRES_AFTER_MS = 500;
 

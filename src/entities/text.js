@@ -3,6 +3,11 @@ const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 // In code points, as SQLite counts.
 export const lengthOf = (text) => text.replace(SURROGATE_PAIRS, "_").length;
 
+export const firstCharacters = (text, count) => [...text.slice(0, count * 2)].slice(0, count).join("");
+
+// By the first letter: Hebrew, Arabic and their neighbours.
+export const isRightToLeft = (text) => /^\P{L}*[\u0590-\u08FF]/u.test(text.slice(0, 100));
+
 // SQLite's drivers drop everything after a NUL, which is invisible and can only be pasted.
 export const withoutNul = (text) => text.replaceAll("\0", "");
 

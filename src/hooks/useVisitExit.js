@@ -5,13 +5,13 @@ import { useLeaveGuard } from "./useLeaveGuard";
 
 const DISCARD_ANSWERS = {
   title: "Discard your answers?",
-  message: "They are kept only if you log this episode.",
+  message: "They have not been stored anywhere.",
   confirmLabel: "Discard",
   cancelLabel: "Go back",
 };
 
 // Closing the sheet or Done ends the visit. Going on to the next screen, which replaces this one, does not.
-export function useVisitExit() {
+export function useVisitExit(onKeepAnswers) {
   useLeaveGuard(
     (action) => {
       if (action.type === "REPLACE") return false;
@@ -22,6 +22,7 @@ export function useVisitExit() {
     async () => {
       const shouldDiscard = await confirm(DISCARD_ANSWERS);
       if (shouldDiscard) clearVisit();
+      else onKeepAnswers?.();
       return shouldDiscard;
     },
   );

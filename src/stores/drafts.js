@@ -1,4 +1,4 @@
-import uuid from "react-native-uuid";
+import { v4 as newId } from "react-native-uuid/dist/v4";
 import { create } from "zustand";
 import { blankDraft, draftOf, isChanged, withExercises } from "@/entities/draft";
 import { momentAt } from "@/entities/moment";
@@ -6,7 +6,7 @@ import { getRepository } from "./database";
 
 const AUTOSAVE_DELAY_MS = 250;
 
-// The forms that are open, by episode id: `{ draft, baseline, isNew, wasRestored, isClosing, hasAutosaveFailed }`.
+// The open forms by episode id, each with its `draft`, its `baseline` and a few flags.
 // `baseline` is what the form would hold if nobody had touched it.
 export const useForms = create(() => ({}));
 
@@ -55,7 +55,7 @@ export function changeDraft(id, change) {
 }
 
 export function startNewLog(moment = momentAt(Date.now()), timing = undefined) {
-  const draft = blankDraft(uuid.v4(), moment, timing);
+  const draft = blankDraft(newId(), moment, timing);
   useForms.setState({ [draft.id]: { draft, baseline: draft, isNew: true } });
   return draft.id;
 }
@@ -83,6 +83,7 @@ export async function closeForm(id, write) {
   updateForm(id, { isClosing: true });
   try {
     await write(await getRepository());
+    updateForm(id, { isClosed: true });
   } catch (error) {
     updateForm(id, { isClosing: false });
     scheduleAutosave(id);

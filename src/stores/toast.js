@@ -6,8 +6,10 @@ export const useToast = create(() => ({ message: null }));
 
 let hiding;
 
+export const hideToast = () => useToast.setState({ message: null });
+
 export function showToast(message) {
   clearTimeout(hiding);
   useToast.setState({ message });
-  hiding = setTimeout(() => useToast.setState({ message: null }), SHOWN_FOR_MS);
+  hiding = setTimeout(hideToast, SHOWN_FOR_MS);
 }

@@ -96,6 +96,10 @@ const LEGS = {
     await app.press("Keep as a draft");
     await app.id("draft-row").waitFor();
     await visit("home-draft");
+    await app.tap("draft-row");
+    await app.press("Save");
+    await app.id("episode-row").waitFor();
+    await visit("home-saved");
   },
 
   async records(app, visit) {

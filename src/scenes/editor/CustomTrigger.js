@@ -39,13 +39,14 @@ export function CustomTrigger({ id, entry, focusRequests }) {
           blurOnSubmit={false}
           returnKeyType="done"
         />
-        <Button testID="confirm-trigger" label="Add" onPress={add} />
+        <Button testID="confirm-trigger" label="Add" shouldGuardNextTap onPress={add} />
       </View>
       <Problem message={failure ?? problem?.message} />
       {duplicate && (
         <Button
           label={`${duplicate.archived ? "Restore" : "Select"} “${duplicate.name}”`}
           variant="outline"
+          shouldGuardNextTap
           onPress={() => attempt(entry.adoptDuplicate)}
         />
       )}

@@ -1,5 +1,5 @@
-import { useRef } from "react";
-import { View } from "react-native";
+import { useEffect, useRef } from "react";
+import { Keyboard, View } from "react-native";
 import { Button } from "@/components/Button";
 import { DeleteEpisodeButton } from "@/components/DeleteEpisodeButton";
 import { Screen } from "@/components/Screen";
@@ -22,13 +22,17 @@ export function Form({ id }) {
   const body = useRef(null);
   const anchors = useRef({});
   const triggerEntry = useTriggerEntry(id);
-  const { save, remove, failure, refusalCount } = useFormActions(id, {
-    addTypedTrigger: triggerEntry.add,
-    reveal: (field) => body.current?.reveal(anchors.current[field]),
-  });
+  const { save, remove, failure, refusal } = useFormActions(id, triggerEntry.add);
+
+  // After the render, so that the message is part of what is brought into view.
+  useEffect(() => {
+    if (!refusal) return;
+    Keyboard.dismiss();
+    body.current?.reveal(anchors.current[refusal.field]);
+  }, [refusal]);
 
   const fields = {
-    intensity: <IntensityField id={id} refusalCount={refusalCount} />,
+    intensity: <IntensityField id={id} refusalCount={refusal?.count} />,
     timing: <TimingField id={id} />,
     moment: <TimeField id={id} />,
     triggers: <TriggerField id={id} entry={triggerEntry} />,

@@ -1,5 +1,5 @@
 import Slider from "@react-native-community/slider";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 import { LEVELS, MAX_LEVEL, MIN_LEVEL, outOfTen } from "@/entities/intensity";
 import { useTheme } from "@/hooks/useTheme";
@@ -9,8 +9,16 @@ import { adjustableProps } from "./adjustableProps";
 export function IntensityGauge({ level, onChange }) {
   const { colors } = useTheme();
   // The slider also reports values that nobody chose, such as its own at mount.
-  const isHeld = useRef(false);
+  const hold = useRef(null);
+  const [resets, setResets] = useState(0);
   const stepBy = (steps) => onChange(Math.min(MAX_LEVEL, Math.max(MIN_LEVEL, (level ?? 0) + steps)));
+
+  // In a browser, a finger that came down on the slider has turned out to be scrolling the page.
+  function undoHold() {
+    if (hold.current) onChange(hold.current.levelBefore);
+    hold.current = null;
+    setResets(resets + 1);
+  }
 
   return (
     // The wrapper speaks for the slider, which would say a percentage.
@@ -21,7 +29,7 @@ export function IntensityGauge({ level, onChange }) {
       aria-valuetext={level ? outOfTen(level) : "Not set"}
       {...adjustableProps(level, stepBy)}
     >
-      <View aria-hidden>
+      <View aria-hidden onPointerCancel={undoHold}>
         <View className="h-14 flex-row items-end justify-between">
           {LEVELS.map((bar) => (
             <View
@@ -36,6 +44,7 @@ export function IntensityGauge({ level, onChange }) {
           ))}
         </View>
         <Slider
+          key={resets}
           testID="intensity-track"
           style={{ height: 44 }}
           minimumValue={MIN_LEVEL}
@@ -46,11 +55,11 @@ export function IntensityGauge({ level, onChange }) {
           thumbTintColor={level ? colors.action : colors.outline}
           minimumTrackTintColor={colors.action}
           maximumTrackTintColor={colors.outline}
-          onSlidingStart={() => (isHeld.current = true)}
-          onValueChange={(value) => isHeld.current && onChange(Math.round(value))}
+          onSlidingStart={() => (hold.current = { levelBefore: level })}
+          onValueChange={(value) => hold.current && onChange(Math.round(value))}
           onSlidingComplete={(value) => {
-            isHeld.current = false;
-            onChange(Math.round(value));
+            if (hold.current) onChange(Math.round(value));
+            hold.current = null;
           }}
         />
       </View>

@@ -24,6 +24,8 @@ export function TimeField({ id }) {
   const now = useNow();
   const meant = probablyMeant(moment, now);
   const problem = timeProblem(moment, storedMoment, now);
+  // Once a shortcut has moved an episode from abroad into this zone, the picker stays in this zone.
+  const zoneKeeper = !moment || moment.offset === storedMoment?.offset ? storedMoment : null;
 
   function choose(chosen) {
     readClock();
@@ -50,11 +52,16 @@ export function TimeField({ id }) {
       </ChipRow>
       <WallTimePicker
         value={moment ? wallTimeOf(moment) : ""}
-        onChange={(wallTime) => choose(momentFromWallTime(wallTime, storedMoment))}
+        onChange={(wallTime) => choose(momentFromWallTime(wallTime, zoneKeeper))}
       />
       <Problem message={problem} />
       {problem && meant && (
-        <Button label={`Use yesterday, ${formatTime(meant)}`} variant="outline" onPress={() => choose(meant)} />
+        <Button
+          label={`Use yesterday, ${formatTime(meant)}`}
+          shouldGuardNextTap
+          variant="outline"
+          onPress={() => choose(meant)}
+        />
       )}
     </Section>
   );

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { Button } from "@/components/Button";
 import { Section } from "@/components/Card";
 import { TriggerChips } from "@/components/TriggerChips";
-import { toggleId } from "@/entities/draft";
+import { toggleId } from "@/entities/selection";
 import { useTriggers } from "@/hooks/useTriggers";
 import { CustomTrigger } from "./CustomTrigger";
 import { useField, useFormValue } from "./useField";

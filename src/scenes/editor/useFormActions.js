@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { firstProblemIn } from "@/entities/episode";
-import { dayOf, isSameMoment, momentAt } from "@/entities/moment";
+import { dayOf, isSameMoment, MINUTE_MS, momentAt } from "@/entities/moment";
 import { SAVE_FAILED } from "@/entities/refusal";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
@@ -12,11 +12,11 @@ import { ask } from "@/stores/dialog";
 import { closeForm, formOf, hasChanges, storedMomentOf } from "@/stores/drafts";
 import { showToast } from "@/stores/toast";
 
-const BACKDATED_FROM_MS = 30 * 60_000;
+const BACKDATED_FROM_MS = 30 * MINUTE_MS;
 
 const LEAVING = {
   title: "Leave without saving?",
-  message: "A draft waits on Home until you come back to it.",
+  message: "You can discard what you entered, or keep it as a draft on Home.",
   confirmLabel: "Discard",
   alternativeLabel: "Keep as a draft",
   cancelLabel: "Keep editing",
@@ -33,22 +33,21 @@ function sayWhereItWent(form) {
 }
 
 // The three ways a form ends: Save, Delete and leaving.
-export function useFormActions(id, { addTypedTrigger, reveal }) {
+export function useFormActions(id, addTypedTrigger) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const [attempt, failure] = useAttempt();
-  const [refusalCount, setRefusalCount] = useState(0);
+  const [refusal, setRefusal] = useState(null);
   const isSaving = useRef(false);
+
+  const refuse = (field) => setRefusal((last) => ({ field, count: (last?.count ?? 0) + 1 }));
 
   async function validateAndWrite() {
     // The time field must judge by the same clock, or a refusal would have no message.
     readClock();
     const problem = firstProblemIn(formOf(id).draft, storedMomentOf(formOf(id)), Date.now());
-    if (problem) {
-      setRefusalCount((count) => count + 1);
-      return reveal(problem.field);
-    }
-    if (formOf(id).draft.triggerName.trim() && !(await addTypedTrigger())) return reveal("triggers");
+    if (problem) return refuse(problem.field);
+    if (formOf(id).draft.triggerName.trim() && !(await addTypedTrigger())) return refuse("triggers");
 
     const form = formOf(id);
     const shouldWrite = hasChanges(id);
@@ -72,8 +71,10 @@ export function useFormActions(id, { addTypedTrigger, reveal }) {
     });
 
   useLeaveGuard(
-    () => hasChanges(id) && !formOf(id).isClosing,
+    () => hasChanges(id) && !formOf(id).isClosed,
     async () => {
+      // The write that is under way either closes the form or has a failure to show.
+      if (formOf(id).isClosing) return false;
       const choice = await ask(LEAVING);
       if (choice === "alternative") return attempt(() => closeForm(id, ({ drafts }) => drafts.save(formOf(id).draft)));
       // Someone who chose to discard is let out even when the disk is full.
@@ -83,5 +84,5 @@ export function useFormActions(id, { addTypedTrigger, reveal }) {
     },
   );
 
-  return { save, remove, failure, refusalCount };
+  return { save, remove, failure, refusal };
 }

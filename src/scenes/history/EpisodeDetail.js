@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useEffect } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -33,7 +33,7 @@ function Facts({ episode, triggers }) {
           <IntensityChip level={intensity} />
           <View className="flex-1">
             <Text isStrong>{`${wordFor(intensity)}, ${outOfTen(intensity)}`}</Text>
-            <Text tone="muted">{`Logged ${TIMINGS[timing].name.toLowerCase()} the episode`}</Text>
+            <Text tone="muted">{`Timing: ${TIMINGS[timing].name.toLowerCase()}`}</Text>
           </View>
         </View>
       </Card>
@@ -72,11 +72,11 @@ export function EpisodeDetail({ navigation, route }) {
   const triggers = useTriggers();
   const [attempt, failure] = useAttempt();
 
-  const remove = () =>
-    attempt(async ({ episodes }) => {
-      await episodes.remove(id);
-      closeScreens(navigation, ({ key }) => key === route.key);
-    });
+  const remove = () => attempt(({ episodes }) => episodes.remove(id));
+
+  useEffect(() => {
+    if (episode === null) closeScreens(navigation, ({ key }) => key === route.key);
+  }, [episode, navigation, route.key]);
 
   return (
     <Screen

@@ -72,7 +72,9 @@ export function History() {
   const header = (areFiltersOpen || summary !== "") && (
     <View className={`${COLUMN} gap-2 pt-4`}>
       {areFiltersOpen && <Filters triggers={triggers} filter={filter} onChange={setChosen} />}
-      {summary !== "" && <Button label="Clear filters" variant="outline" onPress={() => setChosen(NO_FILTER)} />}
+      {summary !== "" && (
+        <Button label="Clear filters" shouldGuardNextTap variant="outline" onPress={() => setChosen(NO_FILTER)} />
+      )}
     </View>
   );
 

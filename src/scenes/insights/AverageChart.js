@@ -16,6 +16,10 @@ function describeLine(points) {
   return `Average intensity. ${sentences.join(" ")}`;
 }
 
+// A dip's figure goes below it, clear of the line, if there is room above the axis.
+const isDip = (points, order) =>
+  points[order].average >= 2 && [-1, 1].every((side) => points[order + side]?.average > points[order].average);
+
 export function AverageChart({ weeks }) {
   const { colors } = useTheme();
   const points = weeks.map((week, index) => ({ ...week, index })).filter((week) => week.count > 0);
@@ -32,8 +36,14 @@ export function AverageChart({ weeks }) {
           strokeWidth={hasRoomForValues ? 8 : 3.5}
         />
         {hasRoomForValues &&
-          points.map((point) => (
-            <ChartLabel key={point.monday} x={x(point.index)} y={y(point.average) - 8} tone="ink" fontSize={11}>
+          points.map((point, order) => (
+            <ChartLabel
+              key={point.monday}
+              x={x(point.index)}
+              y={y(point.average) + (isDip(points, order) ? 17 : -8)}
+              tone="ink"
+              fontSize={11}
+            >
               {formatAverage(point.average)}
             </ChartLabel>
           ))}
@@ -46,7 +56,7 @@ export function AverageChart({ weeks }) {
   );
 
   return (
-    <Card title="Average intensity" hint="From 1 to 10. Weeks with no episodes are left out.">
+    <Card title="Average intensity" hint="Out of 10, for each week that has an episode.">
       <WeekChart weeks={weeks} ticks={[0, MAX_LEVEL / 2, MAX_LEVEL]} draw={drawLine} overlay={spokenSummary} />
     </Card>
   );

@@ -25,7 +25,7 @@ export function Done({ navigation }) {
   function rate(feelingAfter) {
     const rated = { ...session, feelingAfter };
     setSession(rated);
-    attempt(() => recordSession(rated));
+    if (canLog) attempt(() => recordSession(rated));
   }
 
   function logEpisode() {
@@ -53,10 +53,17 @@ export function Done({ navigation }) {
       actions={actions}
       failure={failure}
     >
-      <View className="grow justify-end gap-3">
+      <View className="grow justify-end gap-1">
         <View>
           <Heading size="title">How do you feel?</Heading>
-          <Text tone="muted">You can leave this blank.</Text>
+          <View className="min-h-14 flex-row items-center justify-between">
+            <Text tone="muted" className="shrink">
+              You can leave this blank.
+            </Text>
+            {session.feelingAfter !== null && (
+              <Button label="Clear" variant="text" isLarge onPress={() => rate(null)} />
+            )}
+          </View>
         </View>
         <Hint isStrong>{`${MIN_LEVEL} is ${SCALE_ENDS[MIN_LEVEL]}`}</Hint>
         <LevelPicker

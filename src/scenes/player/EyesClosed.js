@@ -12,14 +12,16 @@ import { PhaseWords } from "./PhaseWords";
 
 const HOLD_TO_LEAVE_MS = 1200;
 
+const FINISHED = { label: "Finished", detail: "Hold the button below when you are ready." };
+
 // A click from a keyboard or a browser's screen reader has no press count. A finger's has.
 const isAssistedClick = (event) => event?.nativeEvent?.detail === 0;
 
-export function EyesClosed({ technique, onLeave }) {
+export function EyesClosed({ run, onLeave }) {
   const insets = useSafeAreaInsets();
   const step = useReading("step");
   const lines = useDatabase(areHapticsOn)
-    ? rhythmsIn(technique).map(({ name, meaning }) => `${name}: ${meaning}`)
+    ? rhythmsIn(run.technique).map(({ name, meaning }) => `${name}: ${meaning}`)
     : ["Haptics are off, so there is no vibration to follow."];
 
   return (
@@ -31,7 +33,12 @@ export function EyesClosed({ technique, onLeave }) {
       <StatusBar hidden />
       <ScrollView contentContainerClassName="grow justify-center" {...scrollerProps}>
         <View className={`${COLUMN} gap-8 py-4`}>
-          <PhaseWords step={step} size="title" tone="onNight" minDetailLines={2} />
+          <PhaseWords
+            step={run.status === "finished" ? FINISHED : step}
+            size="title"
+            tone="onNight"
+            minDetailLines={2}
+          />
           <View className="gap-1">
             {lines.map((line) => (
               <Text key={line} size="small" tone="onNight" className="text-center">

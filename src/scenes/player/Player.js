@@ -32,15 +32,19 @@ export function Player({ navigation }) {
     [],
   );
 
+  // With the eyes closed Done waits for the hold, or it would light up a meeting and take a pocket's touches.
   useEffect(() => {
-    if (isOver(run) && navigation.isFocused()) navigation.replace(Routes.done);
-  }, [run, navigation]);
+    if (isOver(run) && !areEyesClosed && navigation.isFocused()) navigation.replace(Routes.done);
+  }, [run, areEyesClosed, navigation]);
 
   // Android's back is End, except with the eyes closed, where it is one more stray touch.
-  useLeaveGuard(isExerciseUnderway, () => {
-    if (!areEyesClosed) steer(endRun);
-    return false;
-  });
+  useLeaveGuard(
+    () => areEyesClosed || isExerciseUnderway(),
+    () => {
+      if (!areEyesClosed) steer(endRun);
+      return false;
+    },
+  );
 
   function closeEyes() {
     steer(resumeRun);
@@ -48,13 +52,13 @@ export function Player({ navigation }) {
   }
 
   // A double tap must not undo a pause, or pass over an untimed step.
-  const layoutKey = [run.status, areEyesClosed, !isTimed(run.technique) && run.position].join();
+  const layoutKey = [areEyesClosed || run.status, !isTimed(run.technique) && run.position].join();
 
   return (
     <TapGuard className="flex-1" changeKey={layoutKey}>
       {run.status === "running" && <KeepAwake />}
       {areEyesClosed ? (
-        <EyesClosed technique={run.technique} onLeave={() => setAreEyesClosed(false)} />
+        <EyesClosed run={run} onLeave={() => setAreEyesClosed(false)} />
       ) : (
         <Stage run={run} onCloseEyes={closeEyes} />
       )}

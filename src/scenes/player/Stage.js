@@ -66,12 +66,8 @@ export function Stage({ run, onCloseEyes }) {
       </View>
       <ScrollBody ref={body} className="gap-2 pt-2" paddingBottom={0} footer={<Controls run={run} />}>
         <Guide timeline={timeline} position={position} />
-        {technique.caution && (
-          <View>
-            {technique.note && <Hint className="text-center">{technique.note}</Hint>}
-            <Hint className="text-center">{technique.caution}</Hint>
-          </View>
-        )}
+        {technique.note && <Hint className="-mb-2 text-center">{technique.note}</Hint>}
+        {technique.caution && <Hint className="text-center">{technique.caution}</Hint>}
         {isTimed(technique) && <TimedOptions run={run} onCloseEyes={onCloseEyes} />}
       </ScrollBody>
     </View>

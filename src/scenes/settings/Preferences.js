@@ -10,8 +10,8 @@ const THEMES = Object.entries(THEME_NAMES).map(([value, label]) => ({ value, lab
 
 export function Preferences() {
   const { hapticsEnabled, theme } = useDatabase((state) => state.settings);
-  const [attempt, failure] = useAttempt();
-  const change = (settings) => attempt(() => updateSettings(settings));
+  const [attemptHaptics, hapticsFailure] = useAttempt();
+  const [attemptTheme, themeFailure] = useAttempt();
   return (
     <>
       <Section title="Haptics" hint="Taps that you can feel, at each phase of an exercise.">
@@ -22,12 +22,18 @@ export function Preferences() {
           aria-checked={hapticsEnabled}
           label={hapticsEnabled ? "Haptics are on" : "Haptics are off"}
           look={hapticsEnabled ? "on" : "off"}
-          onPress={() => change({ hapticsEnabled: !hapticsEnabled })}
+          onPress={() => attemptHaptics(() => updateSettings({ hapticsEnabled: !hapticsEnabled }))}
         />
+        <Problem message={hapticsFailure} />
       </Section>
       <Section title="Theme">
-        <Segments label="Theme" options={THEMES} value={theme} onChange={(chosen) => change({ theme: chosen })} />
-        <Problem message={failure} />
+        <Segments
+          label="Theme"
+          options={THEMES}
+          value={theme}
+          onChange={(chosen) => attemptTheme(() => updateSettings({ theme: chosen }))}
+        />
+        <Problem message={themeFailure} />
       </Section>
     </>
   );

@@ -17,7 +17,12 @@ export function TriggerList({ triggers }) {
         <TriggerRow key={trigger.id} trigger={trigger} />
       ))}
       {shown.length < triggers.length && (
-        <Button label={`Show all ${triggers.length}`} variant="outline" onPress={() => setIsExpanded(true)} />
+        <Button
+          label={`Show all ${triggers.length}`}
+          variant="outline"
+          shouldGuardNextTap
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </Section>
   );

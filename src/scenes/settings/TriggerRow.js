@@ -25,8 +25,8 @@ function RenameForm({ trigger, onClose }) {
       />
       <Problem message={failure} />
       <ChipRow>
-        <Button label="Save" onPress={save} />
-        <Button label="Cancel" variant="outline" onPress={onClose} />
+        <Button label="Save" shouldGuardNextTap onPress={save} />
+        <Button label="Cancel" shouldGuardNextTap variant="outline" onPress={onClose} />
       </ChipRow>
     </View>
   );
@@ -52,7 +52,7 @@ export function TriggerRow({ trigger }) {
       if (await confirm(deletionWarning(name, await triggers.countEpisodes(id)))) await triggers.remove(id);
     });
   const action = (label, onPress) => (
-    <Button label={label} aria-label={`${label} ${name}`} variant="text" onPress={onPress} />
+    <Button label={label} aria-label={`${label} ${name}`} variant="text" shouldGuardNextTap onPress={onPress} />
   );
 
   return (

@@ -36,7 +36,8 @@ export function SosSheet({ navigation }) {
   const [isQuickUnderFinger, setIsQuickUnderFinger] = useState(false);
   const top = insets.top + 12;
   const close = () => navigation.isFocused() && navigation.goBack();
-  useVisitExit();
+  // Done is where answers can be logged.
+  useVisitExit(() => navigation.replace(Routes.done));
 
   function start(techniqueId) {
     prepareExercise(techniqueId);
@@ -64,7 +65,7 @@ export function SosSheet({ navigation }) {
             }
           />
           <TechniqueGroup title="Guided" group="guided" onStart={start} />
-          <Hint className="text-center">Not while driving. Chest pain? Call for help.</Hint>
+          <Hint className="text-center">Never while driving. For chest pain, call emergency services.</Hint>
         </ScrollView>
         <TapGuard className="px-4 pt-1" style={{ paddingBottom: insets.bottom + 12 }}>
           <Button label="Close" variant="outline" isLarge onPress={close} />

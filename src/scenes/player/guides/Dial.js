@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useDerivedValue } from "react-native-reanimated";
-import { Ring } from "./Ring";
+import { TimeRing } from "./TimeRing";
 
 const MIN_SIZE = 112;
 const MAX_SIZE = 340;
@@ -11,14 +10,12 @@ export function Dial({ timeline, position, children }) {
   const window = useWindowDimensions();
   const [room, setRoom] = useState({ width: window.width - 32, height: window.height * 0.4 });
   const size = Math.floor(Math.max(MIN_SIZE, Math.min(room.width, room.height, MAX_SIZE)));
-  const { total } = timeline;
-  const remaining = useDerivedValue(() => 1 - position.get() / total);
 
   return (
     <View className="grow" style={{ minHeight: MIN_SIZE }} onLayout={(event) => setRoom(event.nativeEvent.layout)}>
       <View className="absolute inset-0 items-center justify-center">
         <View className="items-center justify-center" style={{ width: size, height: size }}>
-          <Ring size={size} width={size > 200 ? 6 : 4} fraction={remaining} />
+          <TimeRing size={size} timeline={timeline} position={position} />
           {children(size)}
         </View>
       </View>

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { FixedText, Hint } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { toggleId } from "@/entities/draft";
+import { toggleId } from "@/entities/selection";
 import { tick } from "@/stores/feedback";
 import { useReading } from "@/stores/exercise";
 import { PhaseWords } from "../PhaseWords";

@@ -22,7 +22,9 @@ function EbbingLine({ progress, isRelease }) {
   const ebb = useAnimatedStyle(() => ({ transform: [{ scaleX: 1 - progress.get() }] }));
   return (
     <View className={`flex-1 overflow-hidden rounded-full bg-tint ${isRelease ? "h-2" : "h-1"}`}>
-      <Animated.View style={[{ flex: 1, backgroundColor: isRelease ? colors.action : colors.outline }, ebb]} />
+      <Animated.View
+        style={[{ flex: 1, transformOrigin: "left", backgroundColor: isRelease ? colors.action : colors.outline }, ebb]}
+      />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { useDerivedValue } from "react-native-reanimated";
 import { Icon } from "@/components/Icon";
 import { LongTextField } from "@/components/LongTextField";
 import { Hint } from "@/components/Text";
@@ -7,18 +6,17 @@ import { ANSWER_LIMIT, answerProblem } from "@/entities/answers";
 import { useReading } from "@/stores/exercise";
 import { setAnswer, useAnswer } from "@/stores/visit";
 import { PhaseWords } from "../PhaseWords";
-import { Ring } from "./Ring";
+import { TimeRing } from "./TimeRing";
 
 const RING_SIZE = 72;
 
-export function PromptGuide({ timeline: { total }, position }) {
+export function PromptGuide({ timeline, position }) {
   const step = useReading("step");
   const answer = useAnswer(step.index);
-  const remaining = useDerivedValue(() => 1 - position.get() / total);
   return (
     <View className="gap-4 py-3">
       <View className="items-center justify-center" style={{ width: RING_SIZE, height: RING_SIZE }}>
-        <Ring size={RING_SIZE} width={4} fraction={remaining} />
+        <TimeRing size={RING_SIZE} timeline={timeline} position={position} />
         <Icon name="speech" tone="action" size={30} strokeWidth={1.6} />
       </View>
       <PhaseWords step={step} size="title" isCentered={false} />
