@@ -107,6 +107,13 @@ test("History reaches its oldest episode a page at a time, and SOS does not cove
     const [row, sos] = [await app.id("episode-row").last().boundingBox(), await app.id("sos").boundingBox()];
     expect(row.y + row.height).toBeLessThanOrEqual(sos.y);
   }).toPass({ intervals: [50] });
+
+  // It keeps its place through a visit to an episode and to another tab.
+  const place = await app.id("day-heading").last().boundingBox();
+  await app.id("episode-row").last().click();
+  await app.tap("back", "tab-learn", "tab-history");
+  await expect(app.id("day-heading").last()).toHaveText("Monday 5 January 2026");
+  expect(await app.id("day-heading").last().boundingBox()).toEqual(place);
 });
 
 test("All time covers ten years, and opens on the latest weeks", async ({ app, page }) => {

@@ -16,7 +16,7 @@ const EDGE_SWIPE = { gestureResponseDistance: 14 };
 // Each tab would otherwise put its name in the browser's title, and so in its history.
 const FIXED_TITLE = { enabled: false };
 
-const inStackScene = ({ route, children }) => <StackScene name={route.name}>{children}</StackScene>;
+const inStackScene = ({ route, children }) => <StackScene route={route}>{children}</StackScene>;
 
 // getComponent keeps a scene's code from running until the scene is opened.
 export function RootStack() {
@@ -40,6 +40,8 @@ export function RootStack() {
           cardStyle: { flex: 1 },
           animation: animate(undefined),
           gestureEnabled: Platform.OS === "ios",
+          // On web, detaching takes a screen out of the layout, and a long list loses its place.
+          detachPreviousScreen: Platform.OS === "web" ? false : undefined,
         }}
       >
         <Stack.Screen name={Routes.shell} component={Shell} />

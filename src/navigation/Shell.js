@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { View } from "react-native";
 import { TapGuard } from "@/components/TapGuard";
 import { Routes } from "@/routes";
 import { Home } from "@/scenes/home/Home";
@@ -10,13 +12,20 @@ import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator();
 
-const inBoundary = ({ children }) => <SceneBoundary>{children}</SceneBoundary>;
+// On web the other tabs lie beneath the present one, where the keyboard could still reach them.
+const TabScene = ({ children }) => (
+  <View className={useIsFocused() ? "flex-1" : "flex-1 web:invisible"}>
+    <SceneBoundary>{children}</SceneBoundary>
+  </View>
+);
+
+const inTabScene = ({ children }) => <TabScene>{children}</TabScene>;
 const renderTabBar = (props) => <TabBar {...props} />;
 
 // The tabs are mounted while the database opens, so that SOS is there from the first frame.
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={inBoundary} tabBar={renderTabBar}>
+    <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={inTabScene} tabBar={renderTabBar}>
       <Tab.Screen name={Routes.home} component={Home} />
       <Tab.Screen name={Routes.history} getComponent={() => require("@/scenes/history/History").History} />
       <Tab.Screen name={Routes.insights} getComponent={() => require("@/scenes/insights/Insights").Insights} />

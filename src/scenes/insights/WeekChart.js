@@ -69,8 +69,7 @@ export function WeekChart(props) {
       <View
         className="flex-row"
         style={{ height: CHART.height }}
-        // A hidden tab reports a width of zero.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.floor(layout.width))}
+        onLayout={({ nativeEvent: { layout } }) => setWidth(Math.floor(layout.width))}
       >
         {width > 0 && <Plot viewWidth={width - CHART.axisWidth} {...props} />}
       </View>

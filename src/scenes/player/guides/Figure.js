@@ -25,7 +25,7 @@ const FACE = {
     { d: "M24 43C17 40 18 56 25 57Z" },
     { d: "M50.4 8C32 8 23 20 23 38V47C23 68 36 81 50.4 81Z" },
     { part: "forehead", d: "M50.4 13C37 13 29 20 27.6 32Q38 28 50.4 31Z", isPatch: true },
-    { part: "eyes", d: "M37.5 38.5C25 38.5 25 53 37.5 53S50 38.5 37.5 38.5Z", isPatch: true },
+    { part: "eyes", d: "M50.4 39.5H23V47Q23 50.5 23.4 53H50.4Z", isPatch: true },
     { part: "jaw", d: "M24 56C27.5 71 38 81 50.4 81V73C40 73 31 67 24 56Z", isPatch: true },
   ],
   lines: {
