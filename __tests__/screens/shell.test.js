@@ -39,11 +39,15 @@ test("SOS works while the database is opening, without vibrating, and its sessio
   await tap("sos", "technique-calmBreath");
   expect(screen.getByTestId("phase-label")).toHaveTextContent("Breathe in");
   expect(nativeHaptics.impactAsync).not.toHaveBeenCalled();
+  await press("End");
+  await tap("feeling-4");
 
   release();
   await settle();
-  expect(screen.getByTestId("phase-label")).toBeOnTheScreen();
-  expect(rows("SELECT techniqueId FROM sessions")).toEqual([{ techniqueId: "calmBreath" }]);
+  expect(button("Log this episode")).toBeOnTheScreen();
+  expect(rows("SELECT techniqueId, feelingAfter FROM sessions")).toEqual([
+    { techniqueId: "calmBreath", feelingAfter: 4 },
+  ]);
 });
 
 test("after a failed migration SOS works, Done offers no log, and Retry opens the app", async () => {

@@ -24,13 +24,17 @@ const renderTabBar = (props) => <TabBar {...props} />;
 
 // The tabs are mounted while the database opens, so that SOS is there from the first frame.
 function Tabs() {
+  // With the database already open, they are following a tap on Continue or Retry.
+  const isLaunching = useDatabase.getState().status === "opening";
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={inTabScene} tabBar={renderTabBar}>
-      <Tab.Screen name={Routes.home} component={Home} />
-      <Tab.Screen name={Routes.history} getComponent={() => require("@/scenes/history/History").History} />
-      <Tab.Screen name={Routes.insights} getComponent={() => require("@/scenes/insights/Insights").Insights} />
-      <Tab.Screen name={Routes.learn} getComponent={() => require("@/scenes/learn/Learn").Learn} />
-    </Tab.Navigator>
+    <TapGuard className="flex-1" isOpenAtFirst={isLaunching}>
+      <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={inTabScene} tabBar={renderTabBar}>
+        <Tab.Screen name={Routes.home} component={Home} />
+        <Tab.Screen name={Routes.history} getComponent={() => require("@/scenes/history/History").History} />
+        <Tab.Screen name={Routes.insights} getComponent={() => require("@/scenes/insights/Insights").Insights} />
+        <Tab.Screen name={Routes.learn} getComponent={() => require("@/scenes/learn/Learn").Learn} />
+      </Tab.Navigator>
+    </TapGuard>
   );
 }
 
@@ -39,15 +43,5 @@ export function Shell() {
   const isNoticeDue = useDatabase((state) => state.settings?.disclaimerAcknowledged === false);
   if (failure) return <DatabaseFailure reason={failure} />;
   if (isNoticeDue) return <Notice />;
-  return <GuardedTabs />;
-}
-
-function GuardedTabs() {
-  // With the database already open, the tabs are following a tap on Continue or Retry.
-  const isLaunching = useDatabase.getState().status === "opening";
-  return (
-    <TapGuard className="flex-1" isOpenAtFirst={isLaunching}>
-      <Tabs />
-    </TapGuard>
-  );
+  return <Tabs />;
 }

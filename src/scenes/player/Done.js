@@ -18,14 +18,14 @@ const SCALE_ENDS = { [MIN_LEVEL]: "calm", [MAX_LEVEL]: "very angry" };
 export function Done({ navigation }) {
   // Its own copy, because the visit is cleared while this screen is still sliding away.
   const [session, setSession] = useState(() => latestExercise().session);
-  const canLog = useDatabase((state) => state.status === "ready");
+  const status = useDatabase((state) => state.status);
   const [attempt, failure] = useAttempt();
   useVisitExit();
 
   function rate(feelingAfter) {
     const rated = { ...session, feelingAfter };
     setSession(rated);
-    if (canLog) attempt(() => recordSession(rated));
+    if (status !== "failed") attempt(() => recordSession(rated));
   }
 
   function logEpisode() {
@@ -39,7 +39,7 @@ export function Done({ navigation }) {
 
   const actions = (
     <>
-      {canLog && <Button label="Log this episode" isLarge onPress={logEpisode} />}
+      {status === "ready" && <Button label="Log this episode" isLarge onPress={logEpisode} />}
       <Button label="Close" variant="outline" isLarge onPress={() => navigation.goBack()} />
     </>
   );

@@ -7,7 +7,7 @@ const isBrief = (step) => ["in", "hold", "out", "count"].includes(step.phase);
 
 // Makes a screen reader say each step once. Nothing that changes by the second may be inside it.
 export function PhaseRegion({ step, ...props }) {
-  useAnnouncement(isBrief(step) ? step.label : `${step.label}. ${step.detail}`);
+  useAnnouncement(isBrief(step) || !step.detail ? step.label : `${step.label}. ${step.detail}`);
   return <View accessible aria-live="polite" {...props} />;
 }
 
