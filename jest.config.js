@@ -10,6 +10,7 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: "100%",
   projects: [
     phone("ios"),
     phone("android"),

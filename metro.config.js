@@ -1,7 +1,11 @@
+const { availableParallelism } = require("node:os");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
 const config = getDefaultConfig(__dirname);
+
+// By default Metro leaves one of two cores idle.
+config.maxWorkers = Math.min(8, availableParallelism());
 
 // SQLite on web is a WebAssembly file.
 config.resolver.assetExts.push("wasm");
