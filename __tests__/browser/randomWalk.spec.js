@@ -35,27 +35,32 @@ function aim([groupChance, controlChance]) {
     spot: [x + width / 2, y + height / 2],
     name: control.dataset.testid ?? control.ariaLabel,
     isField: control.matches("input, textarea"),
-    hasCrashed: document.body.textContent.includes("Something went wrong"),
   };
 }
 
 test(`${TAPS} random taps end with no error, no dead end and a consistent database`, async ({ app, page }) => {
   test.setTimeout(480_000);
   const { next, pick } = seededRandom(SEED);
-  const tapped = new Set();
+  const tapped = [];
+  // React logs an error that a boundary has caught.
+  const errors = [];
+  page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
   await app.launch({ now: NOW, rows: (db) => fillHistory(db, { count: 20, now: Date.parse(NOW) }) });
 
   for (let tap = 0; tap < TAPS; tap++) {
     const target = await page.evaluate(aim, [next(), next()]);
-    expect(target, `tap ${tap}`).toMatchObject({ hasCrashed: false });
-    tapped.add(target.name);
+    expect({ errors, hasTarget: target !== null }, `after ${tapped.slice(-12)}`).toEqual({
+      errors: [],
+      hasTarget: true,
+    });
+    tapped.push(target.name);
     await page.mouse.click(...target.spot);
     if (target.name === "leave-eyes-closed") await page.keyboard.press("Enter");
     if (target.isField) await page.keyboard.press("ControlOrMeta+a").then(() => page.keyboard.insertText(pick(TEXTS)));
     await page.clock.fastForward(next() < 0.03 ? 45_000 : 400);
   }
 
-  expect([...tapped]).toEqual(
+  expect(tapped).toEqual(
     expect.arrayContaining(["Save", "Edit", "Pause", "Log this episode", "confirm", "haptics", "range-all"]),
   );
 

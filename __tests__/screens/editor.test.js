@@ -258,6 +258,14 @@ describe("drafts", () => {
     expect([screen.queryByTestId("editor"), rows("SELECT * FROM drafts")]).toEqual([null, []]);
   });
 
+  test("a row whose draft has just gone leads back to Home", async () => {
+    await launch(({ drafts }) => drafts.save(anEpisode()));
+    disk.db.run("DELETE FROM drafts");
+    await tap("draft-row");
+    expect([screen.queryByRole("alert"), screen.queryByTestId("draft-row")]).toEqual([null, null]);
+    expect(button("Log an episode")).toBeOnTheScreen();
+  });
+
   test("Discard lets the user out even when nothing can be written", async () => {
     await openNewLog();
     failWrites(true);

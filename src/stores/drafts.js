@@ -68,13 +68,14 @@ export function logExercises(exercises, openId) {
   return id;
 }
 
-// Opens a stored episode, a stored draft, or the one over the other.
+// Opens a stored episode, a stored draft, or the one over the other. Resolves to whether there was either.
 export async function loadForm(id) {
   const { episodes, drafts } = await getRepository();
   const [episode, draft] = await Promise.all([episodes.find(id), drafts.find(id)]);
-  if (!episode && !draft) throw new Error("There is no such episode or draft");
+  if (!episode && !draft) return false;
   const baseline = episode ? draftOf(episode) : blankDraft(id, momentAt(Date.now()));
   useForms.setState({ [id]: { draft: draft ?? baseline, baseline, isNew: !episode, wasRestored: Boolean(draft) } });
+  return true;
 }
 
 // Runs the write that ends a form. No autosave may follow it, unless it fails and the form stays.
