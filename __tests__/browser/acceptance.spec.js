@@ -1,5 +1,5 @@
 const { insertEpisode, insertSession, insertTrigger } = require("../support/rows");
-const { expect, test } = require("./support/app");
+const { expect, test } = require("./support/test");
 const { freezeClock } = require("./support/fingers");
 const { cuesIn, recordedLabels, recordLabels } = require("./support/recorders");
 

@@ -1,5 +1,5 @@
 const axe = require("axe-core");
-const { expect, test } = require("./support/app");
+const { expect, test } = require("./support/test");
 const { LEGS } = require("./support/tour");
 
 const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];

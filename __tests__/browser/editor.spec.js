@@ -1,5 +1,5 @@
 const { insertEpisode, insertTrigger } = require("../support/rows");
-const { expect, test } = require("./support/app");
+const { expect, test } = require("./support/test");
 const { centreOf, doubleTap } = require("./support/fingers");
 
 const NOW = "2026-04-10T00:10:00+02:00";

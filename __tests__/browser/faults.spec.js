@@ -1,6 +1,6 @@
 const { inconsistenciesIn, insertEpisode } = require("../support/rows");
-const { App, expect, test } = require("./support/app");
-const { openProfile } = require("./support/profile");
+const { App } = require("./support/app");
+const { expect, test } = require("./support/test");
 const { openCopy } = require("./support/storage");
 
 const oneEpisode = (db) => insertEpisode(db, { at: Date.now(), notes: "Already stored" });
@@ -40,8 +40,8 @@ test("a second tab says so, has SOS, and opens the logs once the first is closed
   }).toPass();
 });
 
-test("on a full disk Save says so and keeps the form, and succeeds once there is room", async () => {
-  const { app, close } = await openProfile(test.info().outputPath("profile"));
+test("on a full disk Save says so and keeps the form, and succeeds once there is room", async ({ startBrowser }) => {
+  const { app } = await startBrowser();
   await app.launch({ rows: oneEpisode });
   const session = await app.page.context().newCDPSession(app.page);
   await session.send("Storage.overrideQuotaForOrigin", { origin: app.url, quotaSize: 1 });
@@ -58,5 +58,4 @@ test("on a full disk Save says so and keeps the form, and succeeds once there is
   await app.press("Save");
   await expect(app.id("episode-row")).toHaveCount(2);
   expect(await app.inspect(inconsistenciesIn)).toEqual([]);
-  await close();
 });

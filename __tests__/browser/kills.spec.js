@@ -1,7 +1,6 @@
 const { inconsistenciesIn, select } = require("../support/rows");
 const { seededRandom } = require("../support/sampleHistory");
-const { expect, test } = require("./support/app");
-const { openProfile } = require("./support/profile");
+const { expect, test } = require("./support/test");
 
 const SERIES = 2;
 const KILLS_PER_SERIES = 25;
@@ -34,15 +33,16 @@ const EPISODES = `SELECT notes, intensity,
   (SELECT count(*) FROM episodeTechniques WHERE episodeId = id) AS techniques FROM episodes`;
 
 for (let series = 1; series <= SERIES; series++) {
-  test(`${KILLS_PER_SERIES} kills during saves lose nothing acknowledged and half write nothing (${series})`, async () => {
+  test(`${KILLS_PER_SERIES} kills during saves lose nothing acknowledged and half write nothing (${series})`, async ({
+    startBrowser,
+  }) => {
     test.skip(process.platform === "win32", "Windows has no process groups to kill");
     test.setTimeout(300_000);
-    const folder = test.info().outputPath("profile");
     const { below } = seededRandom(series);
     const acknowledged = [];
 
     for (let round = 0; round <= KILLS_PER_SERIES; round++) {
-      const { app, kill } = await openProfile(folder);
+      const { app, kill } = await startBrowser();
       await (round === 0 ? app.launch() : app.page.goto(app.url));
       await expect(app.button("Log an episode").or(app.alert())).toHaveText("Log an episode");
 

@@ -1,9 +1,7 @@
-const { expect, test } = require("./support/app");
-const { openProfile } = require("./support/profile");
+const { expect, test } = require("./support/test");
 
-test("SOS, the countdown and a log, which is still there after the browser restarts", async () => {
-  const folder = test.info().outputPath("profile");
-  const first = await openProfile(folder);
+test("SOS, the countdown and a log, which is still there after the browser restarts", async ({ startBrowser }) => {
+  const first = await startBrowser();
   const { app } = first;
   await app.page.goto(app.url);
   await app.press("Continue");
@@ -17,7 +15,7 @@ test("SOS, the countdown and a log, which is still there after the browser resta
   await expect(app.id("episode-row")).toHaveAccessibleName(/^Intensity 7, (Today|Yesterday), \d\d:\d\d, Work$/);
   await first.close();
 
-  const { app: restarted, close } = await openProfile(folder);
+  const { app: restarted } = await startBrowser();
   await restarted.page.goto(restarted.url);
   await restarted.tap("episode-row");
   for (const text of [
@@ -30,5 +28,4 @@ test("SOS, the countdown and a log, which is still there after the browser resta
   ]) {
     await expect(restarted.id("episode-detail")).toContainText(text);
   }
-  await close();
 });

@@ -1,4 +1,4 @@
-const { expect, test } = require("./support/app");
+const { expect, test } = require("./support/test");
 const { centreOf, doubleTap, freezeClock } = require("./support/fingers");
 
 const NOW = "2027-01-06T18:40:00+01:00";

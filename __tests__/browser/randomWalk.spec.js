@@ -1,6 +1,6 @@
 const { inconsistenciesIn } = require("../support/rows");
 const { fillHistory, seededRandom } = require("../support/sampleHistory");
-const { expect, test } = require("./support/app");
+const { expect, test } = require("./support/test");
 
 const NOW = "2027-01-06T18:40:00+01:00";
 const TAPS = 2000;

@@ -1,6 +1,6 @@
 const { insertEpisode, insertSession, insertTrigger } = require("../support/rows");
 const { fillHistory } = require("../support/sampleHistory");
-const { expect, test } = require("./support/app");
+const { expect, test } = require("./support/test");
 
 const NOW = "2027-01-10T21:00:00+01:00";
 const hoursAgo = (hours) => Date.parse(NOW) - hours * 3_600_000;

@@ -4,8 +4,8 @@ const { App } = require("./app");
 const { PHONE } = require("./site");
 
 // A browser of its own, whose storage is on disk in `folder` and outlives it.
-async function openProfile(folder) {
-  const context = await chromium.launchPersistentContext(folder, { ...launchOptions(), ...PHONE });
+async function openProfile(folder, options) {
+  const context = await chromium.launchPersistentContext(folder, { ...launchOptions(), ...PHONE, ...options });
   const app = new App(context.pages()[0]);
 
   // Ends every process of this browser at once, with no chance to tidy up.
