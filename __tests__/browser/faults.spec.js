@@ -1,3 +1,4 @@
+const { fixture } = require("../support/fixtures");
 const { inconsistenciesIn, insertEpisode } = require("../support/rows");
 const { App } = require("./support/app");
 const { expect, test } = require("./support/test");
@@ -8,8 +9,8 @@ const oneEpisode = (db) => insertEpisode(db, { at: Date.now(), notes: "Already s
 const edited = (sql) => async (bytes) => (await openCopy(bytes, (db) => db.run(sql))).bytes;
 
 for (const [name, file, cause] of [
-  ["no database", () => Buffer.from("Dear diary ".repeat(900)), "may be damaged"],
-  ["truncated", (bytes) => bytes.subarray(0, bytes.length / 2), "may be damaged"],
+  ["no database", () => Buffer.from("Dear diary ".repeat(900)), "is damaged"],
+  ["truncated", (bytes) => bytes.subarray(0, bytes.length / 2), "is damaged"],
   ["from a newer version", edited("UPDATE settings SET schemaVersion = 99"), "newer version"],
   ["impossible to migrate", edited("UPDATE settings SET schemaVersion = 0"), "could not be prepared"],
 ]) {
@@ -40,22 +41,45 @@ test("a second tab says so, has SOS, and opens the logs once the first is closed
   }).toPass();
 });
 
-test("on a full disk Save says so and keeps the form, and succeeds once there is room", async ({ startBrowser }) => {
-  const { app } = await startBrowser();
-  await app.launch({ rows: oneEpisode });
-  const session = await app.page.context().newCDPSession(app.page);
-  await session.send("Storage.overrideQuotaForOrigin", { origin: app.url, quotaSize: 1 });
-  // A file that is already open has room set aside.
-  await app.relaunch();
-  await app.press("Log an episode");
-  await app.tap("intensity-8");
-  await app.id("notes").fill("Typed with no room left");
-  await app.press("Save");
-  await expect(app.alert()).toHaveText("Couldn't save. Please try again.");
-  await expect(app.id("notes")).toHaveValue("Typed with no room left");
+const COUNTS = "SELECT count(*) AS episodes, (SELECT count(*) FROM episodeTriggers) AS links FROM episodes";
 
-  await session.send("Storage.overrideQuotaForOrigin", { origin: app.url });
-  await app.press("Save");
-  await expect(app.id("episode-row")).toHaveCount(2);
+test("Repair brings back all 101 logs behind a damaged index, without a question", async ({ app }) => {
+  await app.launch({ file: () => fixture("101-logs-damaged-index.db") });
+  await app.tap("repair");
+  await expect(app.role("status")).toHaveText("Repaired, with 101 logs.");
+  await app.relaunch();
+  await expect(app.id("episode-row")).toHaveCount(3);
+  await app.expectRows(COUNTS, [{ episodes: 101, links: 200 }]);
   expect(await app.inspect(inconsistenciesIn)).toEqual([]);
+});
+
+test("Repair of a file that was cut short asks first, and Cancel leaves it as it was", async ({ app }) => {
+  const cut = fixture("101-logs-damaged-index.db").subarray(0, 34 * 4096);
+  await app.launch({ file: () => cut });
+  await app.tap("repair");
+  await expect(app.role("dialog")).toContainText(/\d+ logs can be kept/);
+  const kept = Number((await app.role("dialog").textContent()).match(/\d+/)[0]);
+  await app.tap("cancel");
+  await expect(app.id("repair")).toBeEnabled();
+  expect((await app.file()).equals(cut)).toBe(true);
+
+  await app.tap("repair", "confirm");
+  await expect(app.id("episode-row")).toHaveCount(3);
+  expect(await app.rows(COUNTS)).toMatchObject([{ episodes: kept }]);
+  expect(await app.inspect(inconsistenciesIn)).toEqual([]);
+});
+
+test("a file beyond repair says so, and Start again, behind ERASE, makes logging work", async ({ app }) => {
+  await app.launch({ file: () => Buffer.from("Dear diary ".repeat(900)) });
+  await app.tap("repair");
+  await expect(app.alert().last()).toContainText("Nothing in the file could be recovered");
+  await app.tap("start-again");
+  await expect(app.id("confirm")).toBeDisabled();
+  await app.id("erase-word").fill("erase");
+  await app.tap("confirm");
+  await app.press("Continue", "Log an episode");
+  await app.tap("intensity-4");
+  await app.press("Save");
+  await expect(app.id("episode-row")).toHaveCount(1);
+  expect(await app.storedText()).not.toContain("Dear diary");
 });

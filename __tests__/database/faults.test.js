@@ -1,3 +1,4 @@
+import { explainFailure } from "@/entities/fault";
 import { newSession } from "@/entities/session";
 import { openRepository } from "@/services/database/repository";
 import { anEpisode, triggerIdsByName } from "../support/episodes";
@@ -35,7 +36,6 @@ const WRITES = {
   "saving a draft": ({ drafts }) => drafts.save(anEpisode({ id: "new", notes: "More" })),
   "discarding a draft": ({ drafts }) => drafts.remove("new"),
   "changing a setting": ({ settings }) => settings.update({ theme: "dark" }),
-  "erasing everything": ({ eraseAll }) => eraseAll(),
 };
 
 test.each(Object.entries(WRITES))(
@@ -66,10 +66,37 @@ test("on a full disk a save is refused whole, what was stored stays, and it work
   const large = { ...fullEpisode("new", ids), notes: "😤".repeat(2000) };
   const before = dumpTables(disk.db);
 
-  await expect(episodes.save(large)).rejects.toThrow();
+  expect(await episodes.save(large).catch(explainFailure)).toBe(
+    "Couldn't save. Please try again. There is no free space left on this device.",
+  );
   expect(dumpTables(disk.db)).toEqual(before);
 
   disk.db.run("PRAGMA max_page_count = 100000");
   await episodes.save(large);
   expect((await episodes.find("new")).notes).toBe(large.notes);
+});
+
+test("Erase removes all or nothing when any statement fails, and puts the safeguards back", async () => {
+  const outcomes = new Set();
+  for (let index = 0, didFail = () => true; didFail(); index++) {
+    disk.wipe();
+    const repository = await openWithRows();
+    const before = dumpTables(disk.db);
+    didFail = disk.failStatement(index);
+    const outcome = await repository.eraseAll().then(
+      (traces) => (traces ? "traces" : "erased"),
+      () => "refused",
+    );
+    outcomes.add(outcome);
+    const { episodes, drafts, sessions, settings } = dumpTables(disk.db);
+    if (outcome === "refused") expect(dumpTables(disk.db)).toEqual(before);
+    else expect([episodes, drafts, sessions, settings[0].needsScrub]).toEqual([[], [], [], +(outcome === "traces")]);
+
+    disk.intercept(null);
+    await repository.triggers.add("Next");
+    expect(select(disk.db, "SELECT * FROM pragma_foreign_keys, pragma_secure_delete")).toEqual([
+      { foreign_keys: 1, secure_delete: 1 },
+    ]);
+  }
+  expect(outcomes).toEqual(new Set(["refused", "traces", "erased"]));
 });

@@ -1,14 +1,15 @@
-import fs from "node:fs";
-import path from "node:path";
 import { openDatabaseAsync } from "expo-sqlite";
+import { reasonFor } from "@/entities/fault";
 import { migrations } from "@/services/database/migrations";
 import { openRepository } from "@/services/database/repository";
-import { bringUpToDate } from "@/services/database/schema";
+import { seedPresets } from "@/services/database/triggers";
+import { bringUpToDate } from "@/services/database/upgrade";
 import expected from "../fixtures/format-1.json";
+import { fixture } from "../support/fixtures";
 import { dumpTables, inconsistenciesIn, select } from "../support/rows";
 import { disk } from "../support/sqliteNative";
 
-const FORMAT_1 = fs.readFileSync(path.join(__dirname, "../fixtures/format-1.db"));
+const FORMAT_1 = fixture("format-1.db");
 const PAGE_SIZE = 4096;
 
 async function editedFixture(sql) {
@@ -59,8 +60,19 @@ test.each([
 ])("a file that is %s is refused as %s, and left as it was", async (_, reason, makeFile) => {
   const bytes = await makeFile();
   disk.putFile(bytes);
-  await expect(openRepository()).rejects.toMatchObject({ reason });
+  expect(await openRepository().catch(reasonFor)).toBe(reason);
   expect(disk.shutDown().equals(bytes)).toBe(true);
+});
+
+test("a read that fails once at launch is never called damage", async () => {
+  const reasons = new Set();
+  for (let index = 0; index < 4; index++) {
+    disk.putFile(FORMAT_1);
+    disk.failStatement(index);
+    reasons.add(await openRepository().catch(reasonFor));
+    disk.wipe();
+  }
+  expect(reasons).toEqual(new Set([null]));
 });
 
 describe("a migration that fails at any statement leaves the file as it was, and a retry succeeds", () => {
@@ -79,7 +91,7 @@ describe("a migration that fails at any statement leaves the file as it was, and
     for (; ; failures++) {
       const db = await openDatabaseAsync("journal.db");
       disk.failStatement(failures);
-      const [{ status }] = await Promise.allSettled([bringUpToDate(db, steps)]);
+      const [{ status }] = await Promise.allSettled([bringUpToDate(db, steps, seedPresets)]);
       if (status === "fulfilled") break;
       expect(disk.shutDown().equals(bytes)).toBe(true);
     }

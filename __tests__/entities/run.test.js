@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import {
+  beginRun,
   catchUp,
   changeLength,
   currentStep,
@@ -12,12 +13,13 @@ import {
   readRun,
   resumeRun,
   skipIntro,
-  startRun,
+  prepareRun,
 } from "@/entities/run";
 import { findTechnique, isTimed, lengthsOf, techniques } from "@/entities/technique";
 import { buildTimeline, fullnessAt } from "@/entities/timeline";
 
 const timed = techniques.filter(isTimed);
+const startRun = (technique, now) => beginRun(prepareRun(technique), now);
 const start = (id) => startRun(findTechnique(id), 0);
 const secondsOf = (id) =>
   lengthsOf(findTechnique(id)).map((length) => buildTimeline(findTechnique(id), length).total / 1000);

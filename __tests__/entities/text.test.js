@@ -5,8 +5,8 @@ import { matchesSearch, nameKey, nameProblem, tidyName } from "@/entities/trigge
 
 const anyText = fc.string({ unit: "binary" });
 
-test("length counts code points", () =>
-  fc.assert(fc.property(anyText, (text) => expect(lengthOf(text)).toBe([...text].length))));
+test("length counts the code points that are stored", () =>
+  fc.assert(fc.property(anyText, (text) => expect(lengthOf(text)).toBe([...text.replaceAll("\0", "")].length))));
 
 test("shortening never splits a code point", () =>
   fc.assert(

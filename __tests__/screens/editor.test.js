@@ -14,6 +14,7 @@ import {
   pressBack,
   rows,
   settle,
+  stallDisk,
   tap,
   tapAtOnce,
   type,
@@ -122,9 +123,7 @@ describe("time", () => {
 describe("editing", () => {
   test("there is no Save until a slow read has finished", async () => {
     await openStoredEpisode();
-    let release;
-    const slowRead = new Promise((resolve) => (release = resolve));
-    disk.intercept(() => slowRead);
+    const release = stallDisk();
     await press("Edit");
     expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
     release();
@@ -194,9 +193,7 @@ describe("saving", () => {
   test("back waits for a slow save, so that its failure is seen", async () => {
     await openNewLog();
     await tap("intensity-5");
-    let fail;
-    const slowWrite = new Promise((_, reject) => (fail = reject));
-    disk.intercept(() => slowWrite);
+    const fail = stallDisk();
     await press("Save");
     await pressBack();
     fail(new Error("disk I/O error"));
@@ -208,9 +205,7 @@ describe("saving", () => {
   test("a slow save does not close the SOS sheet that was opened meanwhile", async () => {
     await openNewLog();
     await tap("intensity-5");
-    let release;
-    const slowWrite = new Promise((resolve) => (release = resolve));
-    disk.intercept(() => slowWrite);
+    const release = stallDisk();
     await press("Save");
     await tap("sos");
     release();

@@ -240,7 +240,7 @@ describe("Done", () => {
     await launch();
     await begin("reframe");
     await type("answer", "A private thought");
-    await press("End", "Try another exercise", "Close", "Go back", "Log this episode");
+    await press("End", "Try another exercise", "Close", "Log this episode");
     expect(screen.getByTestId("notes").props.value).toContain("A private thought");
   });
 

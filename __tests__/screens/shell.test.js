@@ -12,6 +12,7 @@ import {
   press,
   rows,
   settle,
+  stallDisk,
   start,
   tap,
   type,
@@ -32,9 +33,7 @@ test("the notice has no SOS, and never returns after Continue", async () => {
 });
 
 test("SOS works while the database is opening, without vibrating, and its session is stored after", async () => {
-  let release;
-  const opening = new Promise((resolve) => (release = resolve));
-  disk.intercept(() => opening);
+  const release = stallDisk();
   await start();
   await tap("sos", "technique-calmBreath");
   expect(screen.getByTestId("phase-label")).toHaveTextContent("Breathe in");

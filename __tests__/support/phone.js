@@ -3,8 +3,9 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, AppState, BackHandler } from "react-native";
 import { DOUBLE_TAP_MS } from "@/components/TapGuard";
 import { openRepository } from "@/services/database/repository";
-import { useDatabase } from "@/stores/database";
+import { retryOpening, useDatabase } from "@/stores/database";
 import { useDialog } from "@/stores/dialog";
+import { useSettings } from "@/stores/settings";
 import { useToast } from "@/stores/toast";
 import { clearVisit } from "@/stores/visit";
 import { App } from "../../App";
@@ -62,9 +63,18 @@ export const rows = (sql) => select(disk.db, sql);
 
 export const failWrites = (shouldFail) => disk.db.run(`PRAGMA query_only = ${shouldFail}`);
 
+// Holds every statement until the function that it returns is called: with an error to fail them, or with nothing.
+export function stallDisk() {
+  let release;
+  const stall = new Promise((resolve, reject) => (release = (error) => (error ? reject(error) : resolve())));
+  disk.intercept(() => stall);
+  return release;
+}
+
 export async function start() {
-  // A failed attempt is the one state from which the store opens the database afresh.
-  useDatabase.setState({ status: "failed", failure: null, repository: null, settings: null });
+  useDatabase.setState(useDatabase.getInitialState());
+  useSettings.setState({}, true);
+  retryOpening();
   useDialog.setState({ question: null });
   useToast.setState({ message: null });
   clearVisit();
@@ -92,6 +102,8 @@ export async function killAndRestart() {
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW, doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] });
   jest.clearAllMocks();
+  // Tests cause faults on purpose, and the app logs each one.
+  jest.spyOn(console, "warn").mockImplementation(() => {});
   listeners = [];
   for (const source of [AppState, BackHandler, AccessibilityInfo]) source.addEventListener = addListener;
   AccessibilityInfo.isReduceMotionEnabled = async () => false;

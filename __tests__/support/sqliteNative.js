@@ -37,7 +37,7 @@ class NativeDatabase {
   }
 
   async closeAsync() {
-    this.close();
+    if (connections.has(this)) this.close();
   }
 
   async execAsync(sql) {
@@ -124,6 +124,17 @@ const nativeModule = {
     NativeStatement,
     defaultDatabaseDirectory: "/db",
     ensureDatabasePathExistsAsync: async () => {},
+    async deleteDatabaseAsync(path) {
+      if ([...connections].some((connection) => connection.path === path)) throw new Error("The database is open");
+      files.delete(path);
+    },
+    // sql.js has no backup call. The browser tests run the real one.
+    async backupDatabaseAsync(destination, _name, source) {
+      await beforeStatement?.("BACKUP");
+      files.set(destination.path, Buffer.from(source.db.export()));
+      destination.db.close();
+      await destination.initAsync();
+    },
   },
 };
 

@@ -10,21 +10,22 @@ const VARIANTS = {
   onBand: { frame: "border-pill bg-transparent", tone: "onBand" },
 };
 
-// `isLarge` is for the SOS path, where the hand is shaking.
-export function Button({ label, icon, variant = "filled", isLarge = false, className = "", ...props }) {
+// `isLarge` is for the SOS path, where the hand is shaking. While `isBusy` it shows `busyLabel` and takes no taps.
+export function Button({ label, busyLabel, isBusy, icon, variant = "filled", isLarge, className = "", ...props }) {
   const { frame, tone } = VARIANTS[variant];
   const size = isLarge ? "min-h-14 min-w-14" : "min-h-12 min-w-12";
   const padding = label ? "px-3" : "px-0";
   return (
     <Touchable
       aria-label={label}
-      className={`max-w-full flex-row items-center justify-center gap-2 rounded-card border py-1 ${size} ${padding} ${frame} ${props.disabled ? "opacity-40" : "opacity-100"} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-card border py-1 ${size} ${padding} ${frame} ${props.disabled && !isBusy ? "opacity-40" : "opacity-100"} ${className}`}
       {...props}
+      {...(isBusy && { "aria-busy": true, disabled: true })}
     >
       {icon && <Icon name={icon} tone={tone} size={label ? 20 : 24} />}
       {label && (
         <Text isStrong tone={tone} className="shrink text-center">
-          {label}
+          {isBusy ? busyLabel : label}
         </Text>
       )}
     </Touchable>

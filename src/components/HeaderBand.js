@@ -5,7 +5,7 @@ import { Button } from "./Button";
 import { COLUMN } from "./ScrollBody";
 import { Heading, Text } from "./Text";
 
-export function HeaderBand({ title, subtitle, hasBack, action }) {
+export function HeaderBand({ title, subtitle, hasBack, headerButton }) {
   const navigation = useNavigation();
   return (
     <View className="bg-band" style={{ paddingTop: useSafeAreaInsets().top }}>
@@ -25,7 +25,7 @@ export function HeaderBand({ title, subtitle, hasBack, action }) {
             </Text>
           )}
         </View>
-        {action}
+        {headerButton}
       </View>
     </View>
   );

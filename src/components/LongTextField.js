@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { firstCharacters, formatCount, isRightToLeft, lengthOf } from "@/entities/text";
+import { excessMessage, firstCharacters, formatCount, isRightToLeft, lengthOf } from "@/entities/text";
 import { Button } from "./Button";
 import { PasteArea } from "./PasteArea";
 import { Problem } from "./Problem";
@@ -10,10 +10,12 @@ const COUNTER_FROM = 0.9;
 const HUGE_FROM = 2;
 
 // Grows with its text, and has no maxLength: that would cut a paste, or an emoji in half, without a word.
-export function LongTextField({ value, limit, problem, ...props }) {
+export function LongTextField({ value, limit, ...props }) {
+  const { most } = limit;
   const length = lengthOf(value);
+  const problem = excessMessage(limit, length);
   // A huge paste scrolls inside the field, so that its message stays in sight.
-  const isHuge = length > limit * HUGE_FROM;
+  const isHuge = length > most * HUGE_FROM;
   return (
     <View className="gap-2">
       <PasteArea onChangeText={props.onChangeText}>
@@ -29,16 +31,16 @@ export function LongTextField({ value, limit, problem, ...props }) {
           {...props}
         />
       </PasteArea>
-      {length >= limit * COUNTER_FROM && (
-        <Hint className="text-right">{`${formatCount(length)} / ${formatCount(limit)}`}</Hint>
+      {length >= most * COUNTER_FROM && (
+        <Hint className="text-right">{`${formatCount(length)} / ${formatCount(most)}`}</Hint>
       )}
       <Problem message={problem} />
       {isHuge && (
         <Button
-          label={`Keep only the first ${formatCount(limit)}`}
+          label={`Keep only the first ${formatCount(most)}`}
           variant="outline"
           shouldGuardNextTap
-          onPress={() => props.onChangeText(firstCharacters(value, limit))}
+          onPress={() => props.onChangeText(firstCharacters(value, most))}
         />
       )}
     </View>

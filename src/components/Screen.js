@@ -8,21 +8,21 @@ import { ScrollBody } from "./ScrollBody";
 import { SOS_CLEARANCE, SosButton } from "./SosButton";
 import { Toast } from "./Toast";
 
-// The header band, the page, and SOS: beside the pinned `actions` if there are any, and floating if not.
+// The header band, the page, and SOS: beside the pinned `footer` if there is one, and floating if not.
 // A screen whose child is its own list passes `isScrolling={false}`.
-export function Screen({ testID, actions, failure, hasSos = true, isScrolling = true, bodyRef, children, ...header }) {
+export function Screen({ testID, footer, failure, hasSos = true, isScrolling = true, bodyRef, children, ...header }) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
-  const isSosFloating = hasSos && !actions;
+  const isSosFloating = hasSos && !footer;
 
-  const footer = actions && (
+  const pinned = footer && (
     <>
       <Problem message={failure} />
       <View>
         <Toast />
         <View className="flex-row items-center gap-4">
-          <View className="flex-1 gap-2">{actions}</View>
+          <View className="flex-1 gap-2">{footer}</View>
           {hasSos && <SosButton />}
         </View>
       </View>
@@ -38,7 +38,7 @@ export function Screen({ testID, actions, failure, hasSos = true, isScrolling = 
             ref={bodyRef}
             className="gap-6 pt-5"
             paddingBottom={isSosFloating ? SOS_CLEARANCE + bottomInset : undefined}
-            footer={footer}
+            footer={pinned}
             footerClassName="border-t border-line bg-page"
           >
             {children}

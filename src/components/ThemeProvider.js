@@ -5,7 +5,7 @@ import { vars } from "nativewind";
 import { useMemo } from "react";
 import { useColorScheme, View } from "react-native";
 import { ThemeContext, useTheme } from "@/hooks/useTheme";
-import { useDatabase } from "@/stores/database";
+import { useSettings } from "@/stores/settings";
 import { themes } from "@/styles/palette";
 
 const SYSTEM_FONTS = { regular: {}, strong: { fontWeight: "600" } };
@@ -29,7 +29,7 @@ export function ThemeProvider({ children }) {
   // The first paint does not wait: the system font stands in until these arrive.
   const [areFontsLoaded] = useFonts({ SourceSans3_400Regular, SourceSans3_600SemiBold });
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
-  const choice = useDatabase((state) => state.settings?.theme ?? "system");
+  const choice = useSettings((settings) => settings.theme ?? "system");
   const scheme = choice === "system" ? systemScheme : choice;
 
   const theme = useMemo(

@@ -1,9 +1,9 @@
 import { findTechnique } from "./technique";
-import { excessMessage } from "./text";
+import { excessMessage, lengthOf } from "./text";
 
-export const ANSWER_LIMIT = 300;
+export const ANSWER_LIMIT = { subject: "This answer is", most: 300 };
 
-export const answerProblem = (answer) => excessMessage("This answer is", answer, ANSWER_LIMIT);
+export const answerProblem = (answer) => excessMessage(ANSWER_LIMIT, lengthOf(answer));
 
 // Every answer that was given in these exercises, under its prompt.
 export const answersAsNotes = (exercises) =>

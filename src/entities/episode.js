@@ -3,9 +3,9 @@ import { LEVELS } from "./intensity";
 import { dayOf, isSameMoment, MINUTE_MS, momentAt, timeOfDay, yesterdayAt } from "./moment";
 import { problemWith } from "./refusal";
 import { findTechnique } from "./technique";
-import { excessMessage, withoutNul } from "./text";
+import { excessMessage, lengthOf } from "./text";
 
-export const NOTES_LIMIT = 2000;
+export const NOTES_LIMIT = { subject: "The notes are", most: 2000 };
 const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
 const YEARS_BACK = 10;
 
@@ -52,8 +52,7 @@ export function probablyMeant(moment, now) {
 
 export const intensityProblem = (level) => problemWith(shapes.intensity, level);
 
-export const notesProblem = (notes) =>
-  problemWith(shapes.notes, notes) ?? excessMessage("The notes are", withoutNul(notes), NOTES_LIMIT);
+export const notesProblem = (notes) => problemWith(shapes.notes, notes) ?? excessMessage(NOTES_LIMIT, lengthOf(notes));
 
 // The first thing wrong, in the order of the form, as `{ field, message }`.
 export function firstProblemIn(episode, storedMoment, now) {

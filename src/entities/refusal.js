@@ -1,7 +1,5 @@
-export const SAVE_FAILED = "Couldn't save. Please try again.";
-
 // Input that breaks a rule, as opposed to a write that failed. Its message is for the user.
-class Refusal extends Error {
+export class Refusal extends Error {
   name = "Refusal";
 }
 
@@ -10,5 +8,3 @@ export function refuseIf(message) {
 }
 
 export const problemWith = (schema, value) => schema.safeParse(value).error?.issues[0].message ?? null;
-
-export const explainFailure = (error) => (error instanceof Refusal ? error.message : SAVE_FAILED);

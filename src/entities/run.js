@@ -6,10 +6,12 @@ import { buildTimeline, stepAt } from "./timeline";
 
 const CUE_EXPIRES_AFTER_MS = 500;
 
-export function startRun(technique, now) {
+export function prepareRun(technique) {
   const length = defaultLengthOf(technique);
-  return { technique, length, timeline: buildTimeline(technique, length), status: "running", position: 0, since: now };
+  return { technique, length, timeline: buildTimeline(technique, length), status: "ready", position: 0, since: 0 };
 }
+
+export const beginRun = (run, now) => ({ ...run, status: "running", since: now });
 
 export const isOver = (run) => run.status === "finished" || run.status === "ended";
 

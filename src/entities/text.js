@@ -1,7 +1,7 @@
 const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
-// In code points, as SQLite counts.
-export const lengthOf = (text) => text.replace(SURROGATE_PAIRS, "_").length;
+// In code points, as SQLite counts what it is given.
+export const lengthOf = (text) => withoutNul(text).replace(SURROGATE_PAIRS, "_").length;
 
 export const firstCharacters = (text, count) => [...text.slice(0, count * 2)].slice(0, count).join("");
 
@@ -15,7 +15,8 @@ export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, 
 
 export const countOf = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? "" : "s"}`;
 
-export function excessMessage(subject, text, limit) {
-  const excess = lengthOf(text) - limit;
-  return excess > 0 ? `${subject} ${countOf(excess, "character")} over the limit of ${formatCount(limit)}.` : null;
+// A limit is `{ subject, most }`: how its message begins, and the most characters that it allows.
+export function excessMessage({ subject, most }, length) {
+  const excess = length - most;
+  return excess > 0 ? `${subject} ${countOf(excess, "character")} over the limit of ${formatCount(most)}.` : null;
 }

@@ -1,8 +1,8 @@
-import { excessMessage, withoutNul } from "./text";
+import { excessMessage, lengthOf, withoutNul } from "./text";
 
 export const PRESET_NAMES = ["Work", "Family", "Traffic", "Money", "Health", "Relationships"];
 
-const NAME_LIMIT = 30;
+const NAME_LIMIT = { subject: "That name is", most: 30 };
 
 // Zero-width marks and emoji style selectors, which change nothing that a reader sees as a letter.
 const INVISIBLE = /[\u00AD\u200B-\u200F\u2060\uFE0E\uFE0F]/g;
@@ -20,7 +20,7 @@ export const nameKey = (name) =>
 export function nameProblem(name, otherTriggers) {
   const key = nameKey(name);
   if (key === "") return { message: "Type a name for the trigger." };
-  const excess = excessMessage("That name is", tidyName(name), NAME_LIMIT);
+  const excess = excessMessage(NAME_LIMIT, lengthOf(tidyName(name)));
   if (excess) return { message: excess };
   const duplicate = otherTriggers.find((trigger) => nameKey(trigger.name) === key);
   if (!duplicate) return null;

@@ -1,21 +1,31 @@
-import { useState } from "react";
-import { explainFailure } from "@/entities/refusal";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { explainFailure } from "@/entities/fault";
+import { logFault } from "@/services/logFault";
 import { useDatabase } from "@/stores/database";
 
-// Runs a write, and holds the message to show if it failed.
+const AT_REST = { isWorking: false, failure: null };
+
+// Runs a write. `attempt(write)` resolves to whether it succeeded, and `failure` is the message to show if it did not.
 export function useAttempt() {
-  const [failure, setFailure] = useState(null);
+  const [state, setState] = useState(AT_REST);
+  const dismiss = useCallback(() => setState((last) => (last.failure ? AT_REST : last)), []);
+
+  // By the time that the user comes back to this screen, the message may no longer be true.
+  useFocusEffect(useCallback(() => dismiss, [dismiss]));
 
   async function attempt(write) {
-    setFailure(null);
+    setState({ isWorking: true, failure: null });
     try {
       await write(useDatabase.getState().repository);
+      setState(AT_REST);
       return true;
     } catch (error) {
-      setFailure(explainFailure(error));
+      logFault(error);
+      setState({ isWorking: false, failure: explainFailure(error) });
       return false;
     }
   }
 
-  return [attempt, failure];
+  return { attempt, dismiss, ...state };
 }

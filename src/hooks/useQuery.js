@@ -5,7 +5,7 @@ import { useDatabase } from "@/stores/database";
 // Reads from the repository while the screen is focused, and again when one of the topics changes.
 // `topics` and `load` must keep their identity between renders. `data` is undefined until it is read.
 export function useQuery(topics, load) {
-  const repository = useDatabase((state) => state.repository);
+  const repository = useDatabase((state) => state.status === "ready" && state.repository);
   const [result, setResult] = useState({});
 
   useFocusEffect(

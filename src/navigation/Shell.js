@@ -7,17 +7,21 @@ import { Home } from "@/scenes/home/Home";
 import { DatabaseFailure } from "@/scenes/launch/DatabaseFailure";
 import { Notice } from "@/scenes/launch/Notice";
 import { useDatabase } from "@/stores/database";
+import { useSettings } from "@/stores/settings";
 import { SceneBoundary } from "./SceneBoundary";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator();
 
 // On web the other tabs lie beneath the present one, where the keyboard could still reach them.
-const TabScene = ({ children }) => (
-  <View className={useIsFocused() ? "flex-1" : "flex-1 web:invisible"}>
-    <SceneBoundary>{children}</SceneBoundary>
-  </View>
-);
+function TabScene({ children }) {
+  const generation = useDatabase((state) => state.generation);
+  return (
+    <View key={generation} className={useIsFocused() ? "flex-1" : "flex-1 web:invisible"}>
+      <SceneBoundary>{children}</SceneBoundary>
+    </View>
+  );
+}
 
 const inTabScene = ({ children }) => <TabScene>{children}</TabScene>;
 const renderTabBar = (props) => <TabBar {...props} />;
@@ -40,7 +44,7 @@ function Tabs() {
 
 export function Shell() {
   const failure = useDatabase((state) => state.failure);
-  const isNoticeDue = useDatabase((state) => state.settings?.disclaimerAcknowledged === false);
+  const isNoticeDue = useSettings((settings) => settings.disclaimerAcknowledged === false);
   if (failure) return <DatabaseFailure reason={failure} />;
   if (isNoticeDue) return <Notice />;
   return <Tabs />;

@@ -1,19 +1,30 @@
 import { create } from "zustand";
+import { reasonFor } from "@/entities/fault";
+import { deleteFile } from "@/services/database/file";
 import { openRepository } from "@/services/database/repository";
+import { logFault } from "@/services/logFault";
 import { watchLeaving } from "@/services/presence";
+import { loadSettings } from "./settings";
 
-// `status` is "opening", "ready" or "failed". `settings` caches the settings row once it has been read.
-export const useDatabase = create(() => ({ status: "opening", failure: null, repository: null, settings: null }));
+// `status` is "opening", "ready" or "failed", and `failure` is the reason for the last.
+// `generation` counts the times that the stored data was replaced as a whole.
+export const useDatabase = create(() => ({ status: "opening", failure: null, repository: null, generation: 0 }));
 
 let opening = null;
 
+// Damage that the check at launch did not see leads to Repair too.
+const noticeDamage = (error) =>
+  reasonFor(error) === "damaged" && useDatabase.setState({ status: "failed", failure: "damaged" });
+
 async function open() {
   try {
-    const repository = await openRepository();
-    useDatabase.setState({ status: "ready", failure: null, repository, settings: await repository.settings.get() });
+    const repository = await openRepository(noticeDamage);
+    useDatabase.setState({ repository });
+    await loadSettings(repository);
+    useDatabase.setState({ status: "ready", failure: null });
     return repository;
   } catch (error) {
-    useDatabase.setState({ status: "failed", failure: error.reason ?? "unavailable" });
+    useDatabase.setState({ status: "failed", failure: reasonFor(error) ?? "unreadable" });
     throw error;
   }
 }
@@ -22,24 +33,25 @@ async function open() {
 export const getRepository = () => (opening ??= open());
 
 // The outcome is in the store, so the promise never rejects.
-export function openDatabase() {
-  if (useDatabase.getState().status === "failed") {
-    opening = null;
-    useDatabase.setState({ status: "opening" });
-  }
-  return getRepository().catch(() => {});
+export const openDatabase = () => getRepository().catch(logFault);
+
+// Remounts the tabs, so that none keeps a row, a figure or a filter of the data that has gone.
+export const forgetData = () => useDatabase.setState(({ generation }) => ({ generation: generation + 1 }));
+
+// Closes the file, lets `change()` work on it, and opens what is there then, whether or not the change succeeded.
+export async function reopenAfter(change) {
+  const { repository } = useDatabase.getState();
+  useDatabase.setState({ status: "opening", repository: null });
+  const changing = Promise.resolve(repository?.close().catch(logFault)).then(change);
+  opening = changing.then(open, open);
+  await openDatabase();
+  forgetData();
+  return changing;
 }
+
+export const retryOpening = () => reopenAfter(() => {});
+
+export const startAgain = () => reopenAfter(deleteFile);
 
 // Nobody is waiting for a screen then. A scrub that fails is still owed the next time.
-export const scrubOnLeaving = () =>
-  watchLeaving(() =>
-    useDatabase
-      .getState()
-      .repository?.scrub()
-      .catch(() => {}),
-  );
-
-export async function updateSettings(change) {
-  const repository = await getRepository();
-  useDatabase.setState({ settings: await repository.settings.update(change) });
-}
+export const scrubOnLeaving = () => watchLeaving(() => useDatabase.getState().repository?.scrub().catch(logFault));

@@ -1,10 +1,11 @@
 import { v4 as newId } from "react-native-uuid/dist/v4";
 import { create } from "zustand";
-import { catchUp, dueCue, endRun, isAdvancing, isOver, readRun, startRun } from "@/entities/run";
+import { beginRun, catchUp, dueCue, endRun, isAdvancing, isOver, readRun, prepareRun } from "@/entities/run";
 import { closeSession, newSession } from "@/entities/session";
 import { findTechnique } from "@/entities/technique";
-import { stopRhythm } from "@/services/haptics";
-import { cuePhase } from "./feedback";
+import { playRhythm, stopRhythm } from "@/services/haptics";
+import { logFault } from "@/services/logFault";
+import { useSettings } from "./settings";
 import { addExercise, latestExercise, recordSession } from "./visit";
 
 export const useExercise = create(() => ({ run: null, reading: null }));
@@ -15,14 +16,14 @@ let nextReading;
 let lastCueAt;
 
 // A session that cannot be written never holds up an exercise. Saving a log writes it again.
-const recordQuietly = (session) => recordSession(session).catch(() => {});
+const recordQuietly = (session) => recordSession(session).catch(logFault);
 
 function playDueCue(run, now) {
   if (run.status === "paused" || run.status === "ended") stopRhythm();
   const cue = dueCue(run, now);
   if (!cue || cue.at === lastCueAt) return;
   lastCueAt = cue.at;
-  cuePhase(cue.phase);
+  if (useSettings.getState().hapticsEnabled) playRhythm(cue.phase);
 }
 
 // The one timer only says when to read the clock again. It never counts, so a late one adds no drift.
@@ -49,7 +50,7 @@ export function steer(change, ...details) {
 
 // Gives the player its first picture. The clock starts only once that is on screen, so the first breath is whole.
 export function prepareExercise(techniqueId) {
-  const run = startRun(findTechnique(techniqueId), performance.now());
+  const run = prepareRun(findTechnique(techniqueId));
   useExercise.setState({ run, reading: readRun(run, run.since) });
 }
 
@@ -60,7 +61,6 @@ export function startExercise() {
   addExercise(session);
   recordQuietly(session);
   lastCueAt = null;
-  const now = performance.now();
-  present(startRun(technique, now), now);
+  steer(beginRun);
   return () => latestExercise()?.session.id === session.id && steer(endRun);
 }

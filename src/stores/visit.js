@@ -1,7 +1,8 @@
 import { create } from "zustand";
 import { getRepository } from "./database";
 
-// The exercises done since SOS was pressed, each as `{ session, answers }`. Answers live only here.
+// The exercises done since SOS was pressed, each as `{ session, answers }`. A session and its answers live only here
+// until they are logged.
 export const useVisit = create(() => ({ exercises: [] }));
 
 export const latestExercise = (state = useVisit.getState()) => state.exercises.at(-1);
@@ -20,7 +21,9 @@ export function addExercise(session) {
 export const setAnswer = (stepIndex, answer) =>
   changeLatest({ answers: { ...latestExercise().answers, [stepIndex]: answer } });
 
-export async function recordSession(session) {
+// `change` is some fields of the latest session.
+export async function recordSession(change) {
+  const session = { ...latestExercise().session, ...change };
   changeLatest({ session });
   await (await getRepository()).sessions.save(session);
 }

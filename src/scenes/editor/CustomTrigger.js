@@ -3,12 +3,10 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Problem } from "@/components/Problem";
 import { TextField } from "@/components/TextField";
-import { useAttempt } from "@/hooks/useAttempt";
 import { useField } from "./useField";
 
-export function CustomTrigger({ id, entry, focusRequests }) {
-  const [name, setName] = useField(id, "triggerName");
-  const [attempt, failure] = useAttempt();
+export function CustomTrigger({ entry, focusRequests }) {
+  const [name, setName] = useField("triggerName");
   const field = useRef(null);
   const problem = entry.problem?.name === name ? entry.problem : null;
   const duplicate = problem?.duplicate;
@@ -19,7 +17,7 @@ export function CustomTrigger({ id, entry, focusRequests }) {
 
   function add() {
     field.current?.focus();
-    attempt(entry.add);
+    entry.add();
   }
 
   return (
@@ -41,13 +39,13 @@ export function CustomTrigger({ id, entry, focusRequests }) {
         />
         <Button testID="confirm-trigger" label="Add" shouldGuardNextTap onPress={add} />
       </View>
-      <Problem message={failure ?? problem?.message} />
+      <Problem message={entry.failure ?? problem?.message} />
       {duplicate && (
         <Button
           label={`${duplicate.archived ? "Restore" : "Select"} “${duplicate.name}”`}
           variant="outline"
           shouldGuardNextTap
-          onPress={() => attempt(entry.adoptDuplicate)}
+          onPress={entry.adoptDuplicate}
         />
       )}
     </View>

@@ -1,25 +1,27 @@
 import { useEffect, useState } from "react";
+import { useStore } from "zustand";
 import { Screen } from "@/components/Screen";
-import { closeScreens } from "@/services/closeScreens";
-import { watchLeaving } from "@/services/presence";
-import { flushAutosave, loadForm, releaseForm, useForms } from "@/stores/drafts";
+import { useClose } from "@/hooks/useClose";
+import { createForm } from "@/stores/form";
 import { Form } from "./Form";
+import { FormContext } from "./useField";
+import { useDraftChoice, useLeaveQuestion } from "./useQuestions";
 
-// There is no form, and so no Save, until the episode or its draft has been read.
-export function Editor({ navigation, route }) {
-  const { id } = route.params;
-  const isLoaded = useForms((forms) => id in forms);
-  const [loadError, setLoadError] = useState(null);
+// Opens `{ id }`, an episode, or `{ id, isDraftWanted }`, a draft. With no id it is a new log.
+// Done passes `exercises`, to a new log or to the one that is already open.
+export function Editor({ route: { params = {} } }) {
+  const [form] = useState(() => createForm(params));
+  const status = useStore(form, (state) => state.status);
+  // There is no form, and so no Save, until the episode or its draft has been read and chosen.
+  const hasForm = useStore(form, (state) => state.draft !== undefined) && status !== "choosing";
+  const loadError = useStore(form, (state) => state.loadError);
 
-  useEffect(() => {
-    if (isLoaded) return;
-    // A row can be tapped just before its list learns that it is gone.
-    const closeIfGone = (wasFound) => wasFound || closeScreens(navigation, ({ key }) => key === route.key);
-    loadForm(id).then(closeIfGone, setLoadError);
-  }, [id, isLoaded, navigation, route.key]);
-  useEffect(() => () => releaseForm(id), [id]);
-  useEffect(() => watchLeaving(() => flushAutosave(id)), [id]);
+  useEffect(() => form.start(), [form]);
+  useEffect(() => params.exercises && form.addExercises(params.exercises), [form, params.exercises]);
+  useDraftChoice(form, status === "choosing");
+  useLeaveQuestion(form);
+  useClose(status === "closed");
 
   if (loadError) throw loadError;
-  return isLoaded ? <Form id={id} /> : <Screen hasBack />;
+  return <FormContext value={form}>{hasForm ? <Form /> : <Screen hasBack />}</FormContext>;
 }

@@ -4,16 +4,17 @@ import { Problem } from "@/components/Problem";
 import { Heading, Text } from "@/components/Text";
 import { intensityProblem } from "@/entities/episode";
 import { wordFor } from "@/entities/intensity";
-import { formOf } from "@/stores/drafts";
-import { tick } from "@/stores/feedback";
+import { useTick } from "@/hooks/useTick";
 import { IntensityGauge } from "./IntensityGauge";
-import { useField } from "./useField";
+import { useField, useForm } from "./useField";
 
-export function IntensityField({ id, refusalCount }) {
-  const [level, setLevel] = useField(id, "intensity");
+export function IntensityField({ refusalCount }) {
+  const form = useForm();
+  const tick = useTick();
+  const [level, setLevel] = useField("intensity");
 
   function choose(chosen) {
-    if (chosen === formOf(id).draft.intensity) return;
+    if (chosen === form.getState().draft.intensity) return;
     tick();
     setLevel(chosen);
   }

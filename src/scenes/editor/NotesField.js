@@ -1,11 +1,11 @@
 import { Section } from "@/components/Card";
 import { LongTextField } from "@/components/LongTextField";
-import { NOTES_LIMIT, notesProblem, TIMINGS } from "@/entities/episode";
+import { NOTES_LIMIT, TIMINGS } from "@/entities/episode";
 import { useField } from "./useField";
 
-export function NotesField({ id }) {
-  const [notes, setNotes] = useField(id, "notes");
-  const [timing] = useField(id, "timing");
+export function NotesField() {
+  const [notes, setNotes] = useField("notes");
+  const [timing] = useField("timing");
   return (
     <Section title="Notes">
       <LongTextField
@@ -14,7 +14,6 @@ export function NotesField({ id }) {
         placeholder={TIMINGS[timing].notesHint}
         value={notes}
         limit={NOTES_LIMIT}
-        problem={notesProblem(notes)}
         onChangeText={setNotes}
       />
     </Section>

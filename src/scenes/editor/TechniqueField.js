@@ -12,9 +12,9 @@ const APPEARANCES = {
   helped: { caption: "helped", look: "filled", mark: "leaf" },
 };
 
-export function TechniqueField({ id }) {
-  const [uses, setUses] = useField(id, "techniques");
-  const [session] = useField(id, "session");
+export function TechniqueField() {
+  const [uses, setUses] = useField("techniques");
+  const [session] = useField("session");
   const cell = useCellStyle(136);
   return (
     <Section title="Techniques" hint="Tap once if you used it, and again if it helped.">

@@ -4,10 +4,10 @@ import { ChipRow } from "@/components/Chip";
 import { LiveText } from "@/components/LiveText";
 import { Problem } from "@/components/Problem";
 import { probablyMeant, timeProblem } from "@/entities/episode";
+import { storedMomentOf } from "@/entities/form";
 import { HOUR_MS, momentAt, momentFromWallTime, wallTimeOf, yesterdayAt } from "@/entities/moment";
 import { formatTime, nameMoment } from "@/services/timeWords";
 import { readClock, useNow, useToday } from "@/stores/device";
-import { storedMomentOf } from "@/stores/drafts";
 import { useField, useFormValue } from "./useField";
 import { WallTimePicker } from "./WallTimePicker";
 
@@ -17,9 +17,9 @@ const SHORTCUTS = {
   "Last night": (now) => yesterdayAt("21:00", now),
 };
 
-export function TimeField({ id }) {
-  const [moment, setMoment] = useField(id, "moment");
-  const storedMoment = useFormValue(id, storedMomentOf);
+export function TimeField() {
+  const [moment, setMoment] = useField("moment");
+  const storedMoment = useFormValue(storedMomentOf);
   const today = useToday();
   const now = useNow();
   const meant = probablyMeant(moment, now);

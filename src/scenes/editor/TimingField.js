@@ -11,8 +11,8 @@ const OPTIONS = Object.entries(TIMINGS).map(([value, { name, meaning }]) => ({
   testID: `timing-${value}`,
 }));
 
-export function TimingField({ id }) {
-  const [timing, setTiming] = useField(id, "timing");
+export function TimingField() {
+  const [timing, setTiming] = useField("timing");
   return (
     <Section title="Timing">
       <Segments label="Timing" options={OPTIONS} value={timing} onChange={setTiming} />

@@ -7,12 +7,12 @@ import { useTriggers } from "@/hooks/useTriggers";
 import { CustomTrigger } from "./CustomTrigger";
 import { useField, useFormValue } from "./useField";
 
-export function TriggerField({ id, entry }) {
+export function TriggerField({ entry }) {
   const triggers = useTriggers() ?? [];
-  const [selectedIds, setSelectedIds] = useField(id, "triggerIds");
+  const [selectedIds, setSelectedIds] = useField("triggerIds");
   // An archived trigger that the form opened with stays on offer, so unticking it can be undone.
   const [openedWithIds] = useState(selectedIds);
-  const hasTypedName = useFormValue(id, (form) => form.draft.triggerName !== "");
+  const hasTypedName = useFormValue((form) => form.draft.triggerName !== "");
   const [wasRestoredWithName] = useState(hasTypedName);
   const [focusRequests, setFocusRequests] = useState(0);
 
@@ -30,9 +30,7 @@ export function TriggerField({ id, entry }) {
           onPress={() => setFocusRequests(focusRequests + 1)}
         />
       </TriggerChips>
-      {(focusRequests > 0 || wasRestoredWithName) && (
-        <CustomTrigger id={id} entry={entry} focusRequests={focusRequests} />
-      )}
+      {(focusRequests > 0 || wasRestoredWithName) && <CustomTrigger entry={entry} focusRequests={focusRequests} />}
     </Section>
   );
 }

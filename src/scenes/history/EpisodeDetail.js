@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from "react";
+import { useCallback } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -7,19 +7,19 @@ import { DeleteEpisodeButton } from "@/components/DeleteEpisodeButton";
 import { IntensityChip } from "@/components/IntensityChip";
 import { LinkedSession } from "@/components/LinkedSession";
 import { Screen } from "@/components/Screen";
-import { Heading, Text } from "@/components/Text";
+import { Heading, Hint, Text } from "@/components/Text";
 import { TIMINGS } from "@/entities/episode";
 import { outOfTen, wordFor } from "@/entities/intensity";
 import { techniques } from "@/entities/technique";
 import { useAttempt } from "@/hooks/useAttempt";
+import { useClose } from "@/hooks/useClose";
 import { useQuery } from "@/hooks/useQuery";
 import { useTriggers } from "@/hooks/useTriggers";
 import { Routes } from "@/routes";
-import { closeScreens } from "@/services/closeScreens";
 import { nameMoment } from "@/services/timeWords";
 import { useToday } from "@/stores/device";
 
-const TOPICS = ["episodes"];
+const TOPICS = ["episodes", "drafts"];
 
 function Facts({ episode, triggers }) {
   const { moment, intensity, timing, notes, session } = episode;
@@ -67,16 +67,17 @@ function Facts({ episode, triggers }) {
 
 export function EpisodeDetail({ navigation, route }) {
   const { id } = route.params;
-  const loadEpisode = useCallback(({ episodes }) => episodes.find(id), [id]);
-  const episode = useQuery(TOPICS, loadEpisode);
+  const load = useCallback(
+    async ({ episodes, drafts }) => ({ episode: await episodes.find(id), hasDraft: (await drafts.find(id)) !== null }),
+    [id],
+  );
+  const { episode, hasDraft } = useQuery(TOPICS, load) ?? {};
   const triggers = useTriggers();
-  const [attempt, failure] = useAttempt();
+  const { attempt, failure } = useAttempt();
 
   const remove = () => attempt(({ episodes }) => episodes.remove(id));
 
-  useEffect(() => {
-    if (episode === null) closeScreens(navigation, ({ key }) => key === route.key);
-  }, [episode, navigation, route.key]);
+  useClose(episode === null);
 
   return (
     <Screen
@@ -84,10 +85,16 @@ export function EpisodeDetail({ navigation, route }) {
       title="Episode"
       hasBack
       failure={failure}
-      actions={<Button label="Edit" isLarge onPress={() => navigation.navigate(Routes.editor, { id })} />}
+      footer={<Button label="Edit" isLarge onPress={() => navigation.navigate(Routes.editor, { id, isEdit: true })} />}
     >
       {episode && triggers && (
         <>
+          {hasDraft && (
+            <View testID="has-draft" className="rounded-card bg-tint px-4 py-3">
+              <Text isStrong>This episode has unsaved changes</Text>
+              <Hint>Edit lets you go on with them, or discard them.</Hint>
+            </View>
+          )}
           <Facts episode={episode} triggers={triggers} />
           <DeleteEpisodeButton onConfirm={remove} />
         </>

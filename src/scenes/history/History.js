@@ -83,7 +83,7 @@ export function History() {
       title="History"
       subtitle={summary || undefined}
       isScrolling={false}
-      action={
+      headerButton={
         <Button
           aria-label="Filter"
           aria-expanded={areFiltersOpen}

@@ -17,7 +17,7 @@ export function DraftRow({ draft }) {
       testID="draft-row"
       aria-label={`${title}, ${when}`}
       className="min-h-14 flex-row items-center gap-3 rounded-card bg-tint px-4 py-2"
-      onPress={() => navigation.navigate(Routes.editor, { id: draft.id })}
+      onPress={() => navigation.navigate(Routes.editor, { id: draft.id, isDraftWanted: true, isEdit: draft.isEdit })}
     >
       <Icon name="pencil" tone="action" size={20} />
       <View className="flex-1">

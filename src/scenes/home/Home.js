@@ -67,7 +67,7 @@ export function Home({ navigation }) {
   );
 
   return (
-    <Screen title={greeting} action={data && settingsButton}>
+    <Screen title={greeting} headerButton={data && settingsButton}>
       {data && <HomeContent {...data} />}
     </Screen>
   );

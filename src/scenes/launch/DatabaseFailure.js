@@ -1,26 +1,71 @@
 import { Button } from "@/components/Button";
+import { Section } from "@/components/Card";
 import { Problem } from "@/components/Problem";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
+import { useAttempt } from "@/hooks/useAttempt";
 import { useDatabase } from "@/stores/database";
-import { retryOpening, UNAVAILABLE_ADVICE } from "./retryOpening";
+import { confirmStartAgain, repair } from "./recovery";
+import { retry } from "./retry";
 
-const EXPLANATIONS = {
-  damaged: "The file that holds your logs could not be read. It may be damaged.",
-  newer: "Your logs were saved by a newer version of this app. Update the app to open them.",
-  migration: "Your logs could not be prepared for this version of the app. Check that the phone has free space.",
-  unavailable: `The file that holds your logs could not be opened. ${UNAVAILABLE_ADVICE}`,
+const CASES = {
+  damaged: { message: "The file that holds your logs is damaged.", canRepair: true, canStartAgain: true },
+  migration: {
+    message: "Your logs could not be prepared for this version of the app.",
+    canRepair: true,
+    canStartAgain: true,
+  },
+  newer: {
+    message: "Your logs were saved by a newer version of this app. Update the app to open them.",
+    canStartAgain: true,
+  },
+  unreadable: {
+    message: "The file that holds your logs could not be read just now. This often passes, so try again.",
+    canStartAgain: true,
+  },
+  full: { message: "There is no free space left on this device. Free a little, then try again." },
+  inUse: { message: "The app is open in another tab. Close that tab, then try again." },
 };
 
 export function DatabaseFailure({ reason }) {
-  const isRetrying = useDatabase((state) => state.status === "opening");
+  const { message, canRepair, canStartAgain } = CASES[reason];
+  const isOpening = useDatabase((state) => state.status === "opening");
+  const repairing = useAttempt();
+  const erasing = useAttempt();
+  const button = (props) => <Button isLarge disabled={isOpening} {...props} />;
+
   return (
     <Screen
       title="Your logs did not open"
-      actions={<Button label="Retry" isLarge disabled={isRetrying} onPress={retryOpening} />}
+      footer={button({ label: "Retry", variant: canRepair ? "outline" : "filled", onPress: retry })}
     >
-      <Problem message={isRetrying ? null : EXPLANATIONS[reason]} />
-      <Text>Nothing has been changed or deleted. SOS and all the exercises still work.</Text>
+      <Section>
+        <Problem message={isOpening ? null : message} />
+        <Text>Nothing has been changed or deleted. SOS and all the exercises still work.</Text>
+      </Section>
+      {canRepair && (
+        <Section title="Get your logs back" hint="Repair works on a copy, and asks first if anything would be lost.">
+          <Problem message={repairing.failure} />
+          {button({
+            testID: "repair",
+            label: "Repair",
+            busyLabel: "Repairing…",
+            isBusy: repairing.isWorking,
+            onPress: () => repairing.attempt(repair),
+          })}
+        </Section>
+      )}
+      {canStartAgain && (
+        <Section title="If nothing else works" hint="Erase the file, and begin with no logs.">
+          <Problem message={erasing.failure} />
+          {button({
+            testID: "start-again",
+            label: "Start again",
+            variant: "caution",
+            onPress: () => erasing.attempt(confirmStartAgain),
+          })}
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -2,17 +2,17 @@ import { Button } from "@/components/Button";
 import { Disclaimer } from "@/components/Disclaimer";
 import { Screen } from "@/components/Screen";
 import { useAttempt } from "@/hooks/useAttempt";
-import { updateSettings } from "@/stores/database";
+import { saveSettings } from "@/stores/settings";
 
 export function Notice() {
-  const [attempt, failure] = useAttempt();
-  const acknowledge = () => attempt(() => updateSettings({ disclaimerAcknowledged: true }));
+  const { attempt, failure } = useAttempt();
+  const acknowledge = () => attempt((repository) => saveSettings(repository, { disclaimerAcknowledged: true }));
   return (
     <Screen
       title="Before you start"
       hasSos={false}
       failure={failure}
-      actions={<Button label="Continue" isLarge onPress={acknowledge} />}
+      footer={<Button label="Continue" isLarge onPress={acknowledge} />}
     >
       <Disclaimer />
     </Screen>

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { LevelPicker } from "@/components/LevelPicker";
@@ -7,34 +6,29 @@ import { Heading, Hint, Text } from "@/components/Text";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 import { describeSession } from "@/entities/session";
 import { useAttempt } from "@/hooks/useAttempt";
-import { useVisitExit } from "@/hooks/useVisitExit";
+import { useLastPresent } from "@/hooks/useLastPresent";
 import { Routes } from "@/routes";
 import { useDatabase } from "@/stores/database";
-import { logExercises } from "@/stores/drafts";
 import { clearVisit, latestExercise, recordSession, useVisit } from "@/stores/visit";
+import { useVisitExit } from "./useVisitExit";
 
 const SCALE_ENDS = { [MIN_LEVEL]: "calm", [MAX_LEVEL]: "very angry" };
 
 export function Done({ navigation }) {
-  // Its own copy, because the visit is cleared while this screen is still sliding away.
-  const [session, setSession] = useState(() => latestExercise().session);
+  const { session } = useLastPresent(useVisit(latestExercise));
   const status = useDatabase((state) => state.status);
-  const [attempt, failure] = useAttempt();
+  const { attempt, failure } = useAttempt();
   useVisitExit();
 
-  function rate(feelingAfter) {
-    const rated = { ...session, feelingAfter };
-    setSession(rated);
-    if (status !== "failed") attempt(() => recordSession(rated));
-  }
+  const rate = (feelingAfter) => attempt(() => recordSession({ feelingAfter }));
 
   function logEpisode() {
+    const { exercises } = useVisit.getState();
     const beneath = navigation.getState().routes.at(-2);
-    const openId = beneath.name === Routes.editor ? beneath.params.id : null;
-    const id = logExercises(useVisit.getState().exercises, openId);
+    const isNewLogBeneath = beneath.name === Routes.editor && !beneath.params?.isEdit;
     clearVisit();
-    if (id === openId) navigation.goBack();
-    else navigation.replace(Routes.editor, { id });
+    if (isNewLogBeneath) navigation.popTo(Routes.editor, { exercises }, { merge: true });
+    else navigation.replace(Routes.editor, { exercises });
   }
 
   const actions = (
@@ -50,8 +44,8 @@ export function Done({ navigation }) {
       title="Done"
       subtitle={describeSession(session)}
       hasSos={false}
-      actions={actions}
-      failure={failure}
+      footer={actions}
+      failure={status === "failed" ? null : failure}
     >
       <View className="grow justify-end gap-1">
         <View>
@@ -74,7 +68,7 @@ export function Done({ navigation }) {
           nameLevel={(level) => SCALE_ENDS[level]}
         />
         <Hint isStrong className="text-right">{`${MAX_LEVEL} is ${SCALE_ENDS[MAX_LEVEL]}`}</Hint>
-        <Button label="Try another exercise" variant="text" isLarge onPress={() => navigation.replace(Routes.sos)} />
+        <Button label="Try another exercise" variant="text" isLarge onPress={() => navigation.navigate(Routes.sos)} />
       </View>
     </Screen>
   );

@@ -1,13 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLUMN } from "@/components/ScrollBody";
 import { scrollerProps } from "@/components/keyboardProps";
+import { COLUMN } from "@/components/ScrollBody";
 import { Text } from "@/components/Text";
 import { rhythmsIn } from "@/entities/rhythm";
-import { useDatabase } from "@/stores/database";
-import { areHapticsOn } from "@/stores/feedback";
 import { useReading } from "@/stores/exercise";
+import { useSettings } from "@/stores/settings";
 import { PhaseWords } from "./PhaseWords";
 
 const HOLD_TO_LEAVE_MS = 1200;
@@ -20,7 +19,7 @@ const isAssistedClick = (event) => event?.nativeEvent?.detail === 0;
 export function EyesClosed({ run, onLeave }) {
   const insets = useSafeAreaInsets();
   const step = useReading("step");
-  const lines = useDatabase(areHapticsOn)
+  const lines = useSettings((settings) => settings.hapticsEnabled)
     ? rhythmsIn(run.technique).map(({ name, meaning }) => `${name}: ${meaning}`)
     : ["Haptics are off, so there is no vibration to follow."];
 

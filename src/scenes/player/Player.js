@@ -40,10 +40,7 @@ export function Player({ navigation }) {
   // Android's back is End, except with the eyes closed, where it is one more stray touch.
   useLeaveGuard(
     () => areEyesClosed || isExerciseUnderway(),
-    () => {
-      if (!areEyesClosed) steer(endRun);
-      return false;
-    },
+    () => areEyesClosed || steer(endRun),
   );
 
   function closeEyes() {

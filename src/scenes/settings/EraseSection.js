@@ -1,7 +1,10 @@
 import { Button } from "@/components/Button";
 import { Section } from "@/components/Card";
 import { Problem } from "@/components/Problem";
+import { withCause } from "@/entities/fault";
+import { refuseIf } from "@/entities/refusal";
 import { useAttempt } from "@/hooks/useAttempt";
+import { forgetData } from "@/stores/database";
 import { confirm } from "@/stores/dialog";
 import { showToast } from "@/stores/toast";
 
@@ -12,18 +15,23 @@ const QUESTION = {
   requiredWord: "ERASE",
 };
 
-export function EraseSection() {
-  const [attempt, failure] = useAttempt();
+const TRACES_REMAIN = "Your data is erased, but traces of it are still in the app's file. Please erase again.";
 
-  async function erase() {
-    if (!(await confirm(QUESTION))) return;
-    if (await attempt((repository) => repository.eraseAll())) showToast("All data has been erased.");
-  }
+async function eraseAll(repository) {
+  const scrubError = await repository.eraseAll();
+  forgetData();
+  refuseIf(scrubError && withCause(TRACES_REMAIN, scrubError));
+  showToast("All data has been erased.");
+}
+
+export function EraseSection() {
+  const { attempt, failure, isWorking } = useAttempt();
+  const erase = async () => (await confirm(QUESTION)) && attempt(eraseAll);
 
   return (
     <Section title="Your data" hint="Erasing keeps your theme and haptics settings.">
       <Problem message={failure} />
-      <Button label="Erase all data" variant="caution" onPress={erase} />
+      <Button label="Erase all data" busyLabel="Erasing…" isBusy={isWorking} variant="caution" onPress={erase} />
     </Section>
   );
 }

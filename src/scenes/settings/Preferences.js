@@ -4,14 +4,14 @@ import { Problem } from "@/components/Problem";
 import { Segments } from "@/components/Segments";
 import { THEME_NAMES } from "@/entities/settings";
 import { useAttempt } from "@/hooks/useAttempt";
-import { updateSettings, useDatabase } from "@/stores/database";
+import { saveSettings, useSettings } from "@/stores/settings";
 
 const THEMES = Object.entries(THEME_NAMES).map(([value, label]) => ({ value, label, testID: `theme-${value}` }));
 
 export function Preferences() {
-  const { hapticsEnabled, theme } = useDatabase((state) => state.settings);
-  const [attemptHaptics, hapticsFailure] = useAttempt();
-  const [attemptTheme, themeFailure] = useAttempt();
+  const { hapticsEnabled, theme } = useSettings();
+  const { attempt: attemptHaptics, failure: hapticsFailure } = useAttempt();
+  const { attempt: attemptTheme, failure: themeFailure } = useAttempt();
   return (
     <>
       <Section title="Haptics" hint="Taps that you can feel, at each phase of an exercise.">
@@ -22,7 +22,7 @@ export function Preferences() {
           aria-checked={hapticsEnabled}
           label={hapticsEnabled ? "Haptics are on" : "Haptics are off"}
           look={hapticsEnabled ? "on" : "off"}
-          onPress={() => attemptHaptics(() => updateSettings({ hapticsEnabled: !hapticsEnabled }))}
+          onPress={() => attemptHaptics((repository) => saveSettings(repository, { hapticsEnabled: !hapticsEnabled }))}
         />
         <Problem message={hapticsFailure} />
       </Section>
@@ -31,7 +31,7 @@ export function Preferences() {
           label="Theme"
           options={THEMES}
           value={theme}
-          onChange={(chosen) => attemptTheme(() => updateSettings({ theme: chosen }))}
+          onChange={(chosen) => attemptTheme((repository) => saveSettings(repository, { theme: chosen }))}
         />
         <Problem message={themeFailure} />
       </Section>

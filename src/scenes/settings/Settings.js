@@ -15,7 +15,7 @@ export function Settings({ navigation }) {
       testID="settings"
       title="Settings"
       hasBack
-      actions={<Button label="Close" variant="outline" isLarge onPress={() => navigation.goBack()} />}
+      footer={<Button label="Close" variant="outline" isLarge onPress={() => navigation.goBack()} />}
     >
       <Preferences />
       {triggers && (

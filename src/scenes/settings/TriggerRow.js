@@ -11,7 +11,7 @@ import { confirm } from "@/stores/dialog";
 
 function RenameForm({ trigger, onClose }) {
   const [name, setName] = useState(trigger.name);
-  const [attempt, failure] = useAttempt();
+  const { attempt, failure } = useAttempt();
   const save = async () => (await attempt(({ triggers }) => triggers.rename(trigger.id, name))) && onClose();
   return (
     <View className="gap-2">
@@ -44,7 +44,7 @@ const deletionWarning = (name, episodeCount) => ({
 export function TriggerRow({ trigger }) {
   const { id, name, isPreset, archived } = trigger;
   const [isRenaming, setIsRenaming] = useState(false);
-  const [attempt, failure] = useAttempt();
+  const { attempt, failure } = useAttempt();
 
   const toggleArchived = () => attempt(({ triggers }) => triggers.setArchived(id, !archived));
   const remove = () =>

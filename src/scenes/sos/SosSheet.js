@@ -6,9 +6,7 @@ import { ChipRow } from "@/components/Chip";
 import { TapGuard } from "@/components/TapGuard";
 import { Heading, Hint } from "@/components/Text";
 import { techniques } from "@/entities/technique";
-import { useVisitExit } from "@/hooks/useVisitExit";
-import { Routes } from "@/routes";
-import { prepareExercise } from "@/stores/exercise";
+import { useStartExercise } from "@/hooks/useStartExercise";
 import { TechniqueTile } from "./TechniqueTile";
 
 // SOS and "Try another exercise" both lie within this distance of the bottom edge.
@@ -36,13 +34,7 @@ export function SosSheet({ navigation }) {
   const [isQuickUnderFinger, setIsQuickUnderFinger] = useState(false);
   const top = insets.top + 12;
   const close = () => navigation.isFocused() && navigation.goBack();
-  // Done is where answers can be logged.
-  useVisitExit(() => navigation.replace(Routes.done));
-
-  function start(techniqueId) {
-    prepareExercise(techniqueId);
-    navigation.replace(Routes.player);
-  }
+  const start = useStartExercise();
 
   return (
     <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: top }}>

@@ -1,6 +1,5 @@
 import { firstProblemIn } from "@/entities/episode";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
-import { dayOf } from "@/entities/moment";
 import { refuseIf } from "@/entities/refusal";
 import { withoutNul } from "@/entities/text";
 import { momentFrom, toIso } from "./columns";
@@ -27,21 +26,17 @@ async function findEpisode(db, id) {
   };
 }
 
-// Newest first, starting below the row `after`.
-async function listEpisodes(
-  db,
-  { limit, after, triggerId = null, minIntensity = MIN_LEVEL, maxIntensity = MAX_LEVEL },
-) {
-  const start = after ? [dayOf(after.moment), toIso(after.moment.at), after.id] : ["9999-12-31", "", ""];
+// Newest first.
+async function listEpisodes(db, { limit, triggerId = null, minIntensity = MIN_LEVEL, maxIntensity = MAX_LEVEL }) {
   const rows = await db.getAllAsync(
     `SELECT id, occurredAt, utcOffsetMinutes, intensity,
        (SELECT name FROM episodeTriggers CROSS JOIN triggers ON triggers.id = triggerId
         WHERE episodeId = episodes.id ORDER BY sortOrder LIMIT 1) AS firstTrigger
      FROM episodes
-     WHERE (localDate, occurredAt, id) < (?1, ?2, ?3) AND intensity BETWEEN ?4 AND ?5
-       AND (?6 IS NULL OR EXISTS (SELECT 1 FROM episodeTriggers WHERE triggerId = ?6 AND episodeId = episodes.id))
-     ORDER BY localDate DESC, occurredAt DESC, id DESC LIMIT ?7`,
-    [...start, minIntensity, maxIntensity, triggerId, limit],
+     WHERE intensity BETWEEN ?1 AND ?2
+       AND (?3 IS NULL OR EXISTS (SELECT 1 FROM episodeTriggers WHERE triggerId = ?3 AND episodeId = episodes.id))
+     ORDER BY localDate DESC, occurredAt DESC, id DESC LIMIT ?4`,
+    [minIntensity, maxIntensity, triggerId, limit],
   );
   return rows.map((row) => ({
     id: row.id,

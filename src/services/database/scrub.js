@@ -3,8 +3,10 @@
 
 export const noteDeletedText = (db) => db.runAsync("UPDATE settings SET needsScrub = 1");
 
-export async function scrubIfOwed({ read }) {
+export const scrub = (db) => db.execAsync("VACUUM; UPDATE settings SET needsScrub = 0");
+
+export async function scrubIfOwed({ read, inTurn }) {
   // Its own turn in the queue, so a draft that is being stored at the same moment goes before the rebuild.
   const { needsScrub } = await read((db) => db.getFirstAsync("SELECT needsScrub FROM settings"));
-  if (needsScrub) await read((db) => db.execAsync("VACUUM; UPDATE settings SET needsScrub = 0"));
+  if (needsScrub) await inTurn(scrub);
 }

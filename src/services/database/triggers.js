@@ -18,8 +18,10 @@ async function insertTrigger(db, name, isPreset) {
   return id;
 }
 
+// Adds each preset that is not there.
 export async function seedPresets(db) {
-  for (const name of PRESET_NAMES) await insertTrigger(db, name, true);
+  const present = await listTriggers(db);
+  for (const name of PRESET_NAMES) if (!nameProblem(name, present)) await insertTrigger(db, name, true);
 }
 
 async function refuseBadName(db, name, ownId) {

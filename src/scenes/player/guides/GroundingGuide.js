@@ -4,7 +4,7 @@ import { Icon } from "@/components/Icon";
 import { FixedText, Hint } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { toggleId } from "@/entities/selection";
-import { tick } from "@/stores/feedback";
+import { useTick } from "@/hooks/useTick";
 import { useReading } from "@/stores/exercise";
 import { PhaseWords } from "../PhaseWords";
 import { Dial } from "./Dial";
@@ -32,6 +32,7 @@ function Mark({ number, isNamed, onPress }) {
 
 export function GroundingGuide({ timeline, position }) {
   const step = useReading("step");
+  const tick = useTick();
   const [namedIds, setNamedIds] = useState([]);
   const marks = Array.from({ length: step.count }, (_, index) => ({ number: index + 1, id: `${step.index}-${index}` }));
 

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { LongTextField } from "@/components/LongTextField";
 import { Hint } from "@/components/Text";
-import { ANSWER_LIMIT, answerProblem } from "@/entities/answers";
+import { ANSWER_LIMIT } from "@/entities/answers";
 import { useReading } from "@/stores/exercise";
 import { setAnswer, useAnswer } from "@/stores/visit";
 import { PhaseWords } from "../PhaseWords";
@@ -26,7 +26,6 @@ export function PromptGuide({ timeline, position }) {
         placeholder="Write it, or just think it"
         value={answer}
         limit={ANSWER_LIMIT}
-        problem={answerProblem(answer)}
         onChangeText={(text) => setAnswer(step.index, text)}
       />
       <Hint>Answers are kept only if you log this episode.</Hint>

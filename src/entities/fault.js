@@ -1,0 +1,33 @@
+import { Refusal } from "./refusal";
+
+const SAVE_FAILED = "Couldn't save. Please try again.";
+
+// SQLite's own words are the one part of an error that all three platforms pass on alike.
+const SIGNS = {
+  full: /disk is full|QuotaExceeded/,
+  damaged: /malformed|not a database/,
+  inUse: /NoModificationAllowed/,
+};
+
+const ADVICE = {
+  full: "There is no free space left on this device.",
+  damaged: "The file that holds your logs is damaged. Go back to Home to repair it.",
+};
+
+// A fault whose cause the app has worked out for itself.
+export class StorageFault extends Error {
+  name = "StorageFault";
+
+  constructor(reason, cause) {
+    super(`The database cannot be used: ${reason}`, { cause });
+    this.reason = reason;
+  }
+}
+
+// "full", "damaged", "inUse", "newer" or "migration", and null when the error does not say.
+export const reasonFor = (error) =>
+  error.reason ?? Object.keys(SIGNS).find((reason) => SIGNS[reason].test(error.message)) ?? null;
+
+export const withCause = (message, error) => [message, ADVICE[reasonFor(error)]].filter(Boolean).join(" ");
+
+export const explainFailure = (error) => (error instanceof Refusal ? error.message : withCause(SAVE_FAILED, error));

@@ -1,0 +1,40 @@
+import { blankDraft, draftOf, isChanged } from "./draft";
+
+// A form is `{ status, isNew, draft, baseline, storedDraft }`, and a few things that its screen has to say.
+// `baseline` is what it would hold if nobody had touched it. `storedDraft` is its draft as last given to the database:
+// null for none, and undefined after a write that failed.
+//
+//   loading ─▶ choosing ─▶ editing ⇄ writing ─▶ closed
+//
+// "choosing" is an edit that has both a saved episode and a draft, until the user has said which to use.
+
+export const LOADING = { status: "loading" };
+
+const opened = (baseline, isNew, storedDraft) => ({
+  status: "editing",
+  isNew,
+  baseline,
+  draft: storedDraft ?? baseline,
+  storedDraft,
+  isFromDraft: storedDraft !== null,
+});
+
+export const newForm = (id, moment, timing) => opened(blankDraft(id, moment, timing), true, null);
+
+// A form on a stored episode, a stored draft, or both. A draft that was not asked for is never used unasked.
+export function storedForm({ episode, draft, isDraftWanted }, moment) {
+  if (!episode) return draft ? opened(blankDraft(draft.id, moment), true, draft) : { status: "closed" };
+  const form = opened(draftOf(episode), false, draft);
+  return draft && !isDraftWanted ? { ...form, status: "choosing" } : form;
+}
+
+export const withoutDraft = (form) => ({ ...form, status: "editing", draft: form.baseline, isFromDraft: false });
+
+export const isDirty = (form) => form.draft !== undefined && isChanged(form.draft, form.baseline);
+
+// What the database should hold for this form: its draft, or null when there is nothing to keep.
+export const draftToKeep = (form) => (isDirty(form) ? form.draft : null);
+
+export const needsAutosave = (form) => form.status === "editing" && draftToKeep(form) !== form.storedDraft;
+
+export const storedMomentOf = (form) => (form.isNew ? null : form.baseline.moment);

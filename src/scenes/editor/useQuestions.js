@@ -1,0 +1,46 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { withCause } from "@/entities/fault";
+import { isDirty } from "@/entities/form";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { ask } from "@/stores/dialog";
+import { showToast } from "@/stores/toast";
+
+const WHICH_TO_USE = {
+  title: "Use your unsaved changes?",
+  message: "This episode has a draft from an earlier edit. You can go on with it, or start from what is saved.",
+  confirmLabel: "Discard the draft",
+  alternativeLabel: "Use the draft",
+};
+
+const LEAVING = {
+  title: "Leave without saving?",
+  message: "You can discard what you entered, or keep it as a draft on Home.",
+  confirmLabel: "Discard",
+  alternativeLabel: "Keep as a draft",
+  cancelLabel: "Keep editing",
+};
+
+// The question waits while SOS is open over the editor.
+export function useDraftChoice(form, isChoosing) {
+  const shouldAsk = useIsFocused() && isChoosing;
+  useEffect(() => {
+    const outcomes = { confirm: form.dropDraft, alternative: form.resumeDraft, cancel: form.close };
+    if (shouldAsk) ask(WHICH_TO_USE).then((choice) => outcomes[choice]());
+  }, [form, shouldAsk]);
+}
+
+const sayDraftStays = (error) => showToast(withCause("The stored draft could not be removed.", error));
+
+// Either answer closes the form, and the screen follows. A write that is under way does that too, or shows its failure.
+export function useLeaveQuestion(form) {
+  const isIn = (status) => form.getState().status === status;
+  useLeaveGuard(
+    () => isIn("writing") || (isIn("editing") && isDirty(form.getState())),
+    async () => {
+      const choice = isIn("editing") && (await ask(LEAVING));
+      if (choice === "alternative") form.keepDraft();
+      if (choice === "confirm") form.discard().catch(sayDraftStays);
+    },
+  );
+}

@@ -1,0 +1,1 @@
+export { retryOpening as retry } from "@/stores/database";

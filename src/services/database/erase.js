@@ -1,0 +1,24 @@
+import { inTransaction } from "./connection";
+import { noteDeletedText, scrub } from "./scrub";
+import { seedPresets } from "./triggers";
+
+const tableNamesIn = async (db) =>
+  (await db.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name")).map(({ name }) => name);
+
+async function emptyTables(db) {
+  for (const table of await tableNamesIn(db)) if (table !== "settings") await db.execAsync(`DELETE FROM ${table}`);
+  await seedPresets(db);
+  await noteDeletedText(db);
+}
+
+// With the safeguards on, SQLite would copy every page into its journal, which takes as much room as the file has.
+// With them off it only unlinks the pages, and the scrub then cuts them from the file.
+// Resolves to the error that stopped the scrub, if one did: the rows are gone by then, and the scrub stays owed.
+export const eraseAll = (connection) =>
+  connection.withoutSafeguards(async (db) => {
+    await inTransaction(db, emptyTables);
+    return scrub(db).then(
+      () => null,
+      (error) => error,
+    );
+  });

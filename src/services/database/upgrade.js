@@ -1,0 +1,36 @@
+import { reasonFor, StorageFault } from "@/entities/fault";
+import { inTransaction } from "./connection";
+
+const isSound = async (db) => (await db.getFirstAsync("PRAGMA quick_check(1)")).quick_check === "ok";
+
+// The format of a file, which is 0 while it is empty.
+async function readVersion(db) {
+  const tables = await db.getAllAsync("SELECT name FROM sqlite_master");
+  if (tables.length === 0) return 0;
+  const hasSettings = tables.some(({ name }) => name === "settings");
+  const row = hasSettings && (await db.getFirstAsync("SELECT schemaVersion FROM settings"));
+  if (!row) throw new StorageFault("damaged");
+  return row.schemaVersion;
+}
+
+export async function migrate(db, steps) {
+  for (const statement of steps.flat()) await db.execAsync(statement);
+}
+
+// Checks the file before anything is written to it, then migrates it in one transaction, or not at all.
+// `seed(db)` fills a file that is new.
+export async function bringUpToDate(db, migrations, seed) {
+  const version = await readVersion(db);
+  if (version > migrations.length) throw new StorageFault("newer");
+  // The check reports a page that it failed to read as damage, so damage has to show twice.
+  if (!(await isSound(db)) && !(await isSound(db))) throw new StorageFault("damaged");
+  if (version === migrations.length) return;
+
+  await inTransaction(db, async () => {
+    await migrate(db, migrations.slice(version));
+    if (version === 0) await seed(db);
+    await db.runAsync("UPDATE settings SET schemaVersion = ?", migrations.length);
+  }).catch((error) => {
+    throw reasonFor(error) ? error : new StorageFault("migration", error);
+  });
+}

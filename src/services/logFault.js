@@ -1,0 +1,7 @@
+import { Refusal } from "@/entities/refusal";
+
+// The user gets a plain message. A developer needs the error behind it.
+export function logFault(error) {
+  // eslint-disable-next-line no-console
+  if (__DEV__ && !(error instanceof Refusal)) console.warn(error);
+}

@@ -1,0 +1,115 @@
+import { v4 as newId } from "react-native-uuid/dist/v4";
+import { createStore } from "zustand";
+import { withExercises } from "@/entities/draft";
+import { explainFailure, withCause } from "@/entities/fault";
+import { draftToKeep, LOADING, needsAutosave, newForm, storedForm, withoutDraft } from "@/entities/form";
+import { momentAt } from "@/entities/moment";
+import { logFault } from "@/services/logFault";
+import { watchLeaving } from "@/services/presence";
+import { getRepository } from "./database";
+
+const AUTOSAVE_DELAY_MS = 250;
+const RETRY_DELAY_MS = 2000;
+const AUTOSAVE_FAILED = "The draft could not be stored. What you entered is still here.";
+
+function firstState({ id, exercises }) {
+  if (id) return LOADING;
+  return newForm(newId(), exercises?.[0].session.started ?? momentAt(Date.now()), exercises ? "during" : "after");
+}
+
+// The one owner of an open form (entities/form.js). Its editor alone holds it, so nothing outlives the screen.
+// With no `id` it is a new log, which `exercises` may have led to.
+export function createForm(source) {
+  const store = createStore(() => firstState(source));
+  const { getState, setState } = store;
+  let nextAutosave = null;
+
+  async function storeDraft() {
+    const form = getState();
+    const storedDraft = draftToKeep(form);
+    setState({ storedDraft });
+    try {
+      const { drafts } = await getRepository();
+      await (storedDraft ? drafts.save(storedDraft) : drafts.remove(form.draft.id));
+      setState({ autosaveFailure: null });
+    } catch (error) {
+      setState({ storedDraft: undefined, autosaveFailure: withCause(AUTOSAVE_FAILED, error) });
+      throw error;
+    }
+  }
+
+  function autosave() {
+    clearTimeout(nextAutosave);
+    nextAutosave = null;
+    if (needsAutosave(getState())) storeDraft().catch(logFault);
+  }
+
+  // The timer is not restarted by later changes, so steady typing is stored as it goes.
+  function scheduleAutosave(form) {
+    if (!needsAutosave(form)) return;
+    nextAutosave ??= setTimeout(autosave, form.autosaveFailure ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
+  }
+
+  async function load() {
+    const { episodes, drafts } = await getRepository();
+    const found = { episode: await episodes.find(source.id), draft: await drafts.find(source.id) };
+    setState(storedForm({ ...found, isDraftWanted: source.isDraftWanted }, momentAt(Date.now())));
+  }
+
+  // Loads the form and keeps its draft stored, until the function that it returns is called.
+  function start() {
+    if (getState().status === "loading") load().catch((loadError) => setState({ loadError }));
+    const stops = [store.subscribe(scheduleAutosave), watchLeaving(autosave)];
+    scheduleAutosave(getState());
+    return () => {
+      stops.forEach((stop) => stop());
+      autosave();
+    };
+  }
+
+  // `changeOf(draft)` gives the fields that change.
+  function change(changeOf) {
+    const { status, draft } = getState();
+    if (status === "editing") setState({ draft: { ...draft, ...changeOf(draft) } });
+  }
+
+  function addExercises(exercises) {
+    change((draft) => withExercises(draft, exercises));
+    autosave();
+  }
+
+  // Runs a write that ends the form, with edits and autosaves held. If it fails, the form stays as it was and says why.
+  async function finish(write) {
+    if (getState().status !== "editing") return false;
+    setState({ status: "writing", failure: null });
+    try {
+      await write(await getRepository(), getState());
+      setState({ status: "closed" });
+      return true;
+    } catch (error) {
+      logFault(error);
+      setState({ status: "editing", failure: explainFailure(error) });
+      return false;
+    }
+  }
+
+  // The form closes first, so that the text is never stored again, even if the stored draft cannot be removed.
+  async function discard() {
+    const { draft } = getState();
+    setState({ status: "closed" });
+    await (await getRepository()).drafts.remove(draft.id);
+  }
+
+  return {
+    ...store,
+    start,
+    change,
+    addExercises,
+    finish,
+    discard,
+    keepDraft: () => finish(storeDraft),
+    resumeDraft: () => setState({ status: "editing" }),
+    dropDraft: () => setState(withoutDraft),
+    close: () => setState({ status: "closed" }),
+  };
+}
