@@ -1,3 +1,4 @@
+const { fixture } = require("../../support/fixtures");
 const { insertEpisode, insertTrigger } = require("../../support/rows");
 const { fillHistory } = require("../../support/sampleHistory");
 
@@ -33,9 +34,12 @@ const LEGS = {
   },
 
   async failure(app, visit) {
-    await app.launch({ file: () => Buffer.from("not a database ".repeat(400)) });
+    await app.launch({ file: () => fixture("101-logs-damaged-index.db").subarray(0, 34 * 4096) });
     await app.button("Retry").waitFor();
     await visit("database-failure");
+    await app.tap("repair");
+    await app.id("confirm").waitFor();
+    await visit("repair-dialog");
   },
 
   async exercises(app, visit) {
@@ -100,6 +104,15 @@ const LEGS = {
     await app.press("Save");
     await app.id("episode-row").waitFor();
     await visit("home-saved");
+    await app.tap("episode-row");
+    await app.press("Edit");
+    await app.tap("intensity-2", "back");
+    await app.press("Keep as a draft");
+    await app.id("has-draft").waitFor();
+    await visit("detail-draft");
+    await app.press("Edit");
+    await app.id("confirm").waitFor();
+    await visit("draft-dialog");
   },
 
   async records(app, visit) {

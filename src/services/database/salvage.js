@@ -26,7 +26,7 @@ export async function salvageByRowid(db, table, columns) {
       limit = 1;
     } else {
       // Row by row at first, then in longer strides, because the damage may run to the end of the table.
-      next += Math.floor(1.01 ** misses++);
+      next += Math.ceil(1.05 ** (misses++ - 50));
       isWhole = false;
     }
   }
