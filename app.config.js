@@ -41,6 +41,8 @@ module.exports = {
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: GROUND }],
     // The text is English, so a phone set to Arabic or Hebrew must not mirror the slider and the charts.
     ["expo-localization", { supportsRTL: false }],
+    // Built with Xcode 27, an app without the UIScene life cycle crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "./plugins/withNoBackup",
     "./plugins/withPrivateRecents",
   ],

@@ -86,9 +86,18 @@ describe("iOS", () => {
     expect(read("ios/Sage/Supporting/Expo.plist")).toMatch(/<key>EXUpdatesEnabled<\/key>\s*<false\/>/);
   });
 
+  test("starts from a scene, as a build with Xcode 27 must", () => {
+    expect(read("ios/Sage/Info.plist")).toMatch(
+      /UIApplicationSceneManifest[^]*<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+    );
+    const appDelegate = read("ios/Sage/AppDelegate.swift");
+    expect(appDelegate).toContain("class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider");
+    expect(appDelegate).not.toMatch(/UIWindow\(frame|startReactNative/);
+  });
+
   test("keeps the database's folder out of iCloud before the app starts", () => {
     expect(read("ios/Sage/AppDelegate.swift")).toMatch(
-      /"SQLite"[^]*isExcludedFromBackup = true[^]*ReactNativeDelegate\(\)/,
+      /didFinishLaunchingWithOptions[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*ReactNativeDelegate\(\)/,
     );
   });
 });
