@@ -1,25 +1,42 @@
+import { getCalendars } from "expo-localization";
 import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 import { MINUTE_MS, momentAt, wallTimeOf } from "@/entities/moment";
+import { presentZoneOffsets } from "@/entities/utcOffset";
 import { watchReturn } from "@/services/presence";
+import { showToast } from "./toast";
 
 function clockReading() {
   const now = Date.now();
   return { now, wallTime: wallTimeOf(momentAt(now)) };
 }
 
-const useDevice = create(() => ({ ...clockReading(), isMotionReduced: false }));
+const useDevice = create(() => ({ clock: null, isMotionReduced: false }));
+
+// The first screen draws before watchDevice has run.
+let firstReading;
+const useClock = (select) => useDevice((state) => select(state.clock ?? (firstReading ??= clockReading())));
 
 // As of the last reading, which is at most a minute old.
-export const useNow = () => useDevice((state) => state.now);
+export const useNow = () => useClock((clock) => clock.now);
 
-export const useToday = () => useDevice((state) => state.wallTime.slice(0, 10));
+export const useToday = () => useClock((clock) => clock.wallTime.slice(0, 10));
 
-export const useHour = () => useDevice((state) => Number(state.wallTime.slice(11, 13)));
+export const useHour = () => useClock((clock) => Number(clock.wallTime.slice(11, 13)));
 
 export const useIsMotionReduced = () => useDevice((state) => state.isMotionReduced);
 
-export const readClock = () => useDevice.setState(clockReading());
+export const readClock = () => useDevice.setState({ clock: clockReading() });
+
+// Where Intl gives no offset, times stay in the zone of the launch, and only a restart moves them.
+function watchStaleZone() {
+  if (presentZoneOffsets([Date.now()])[0] !== null) return () => {};
+  const zoneName = () => getCalendars()[0].timeZone;
+  const launchZone = zoneName();
+  return watchReturn(() => {
+    if (zoneName() !== launchZone) showToast("Your time zone has changed. Restart the app to use local time.");
+  });
+}
 
 // Follows the date and the reduce-motion setting. Reanimated reads that setting only at launch.
 export function watchDevice() {
@@ -35,9 +52,11 @@ export function watchDevice() {
   AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
   const motion = AccessibilityInfo.addEventListener("reduceMotionChanged", setIsMotionReduced);
   const stopWatchingReturn = watchReturn(readEachMinute);
+  const stopWatchingZone = watchStaleZone();
   return () => {
     clearTimeout(nextMinute);
     motion.remove();
     stopWatchingReturn();
+    stopWatchingZone();
   };
 }
