@@ -1,4 +1,4 @@
-import { momentAt } from "@/entities/moment";
+import { momentAt, momentFromWallTime } from "@/entities/moment";
 import { removeIntl, travelTo } from "../support/timeZone";
 
 const AT = Date.parse("2027-01-06T18:40:00+01:00");
@@ -37,6 +37,12 @@ test.each([
 ])("with %s, the offset is the engine's own", (_, breakRuntime) => {
   breakRuntime();
   expect(momentAt(AT).offset).toBe(60);
+});
+
+test("a mistyped year, from before there were zones, still has an offset in whole minutes", () => {
+  travelTo("Europe/Berlin");
+  Date.prototype.getTimezoneOffset.mockReturnValue(-53.4666);
+  expect(momentFromWallTime("0026-04-09T12:00").offset).toBe(53);
 });
 
 test("importing the clock reads no time zone", () => {

@@ -14,7 +14,7 @@ const FIELDS = {
 // A phone's own setting can overrule `hourCycle`.
 const hourOfDay = ({ hour, dayPeriod }) => (dayPeriod ? (hour % 12) + { AM: 0, PM: 12 }[dayPeriod] : hour % 24);
 
-// Null unless the parts add up to an offset that a zone can have.
+// Null unless the parts add up to an offset that a zone can have today.
 function offsetFrom(parts, at) {
   const wall = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
   const utc = new Date(at);
@@ -36,4 +36,4 @@ export function presentZoneOffsets(instants) {
 }
 
 // Hermes answers this for the zone it started in, however far the phone has travelled since.
-export const launchZoneOffset = (at) => 0 - new Date(at).getTimezoneOffset();
+export const launchZoneOffset = (at) => 0 - Math.round(new Date(at).getTimezoneOffset());
