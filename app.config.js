@@ -12,6 +12,10 @@ const blockedPermissions = [
   "READ_EXTERNAL_STORAGE",
   "WRITE_EXTERNAL_STORAGE",
   "SYSTEM_ALERT_WINDOW",
+  // Media3, the player inside expo-audio, brings these two for streams.
+  "ACCESS_NETWORK_STATE",
+  "WAKE_LOCK",
+  "RECORD_AUDIO",
 ].map((name) => `android.permission.${name}`);
 
 module.exports = {
@@ -28,7 +32,7 @@ module.exports = {
   android: {
     package: IDENTIFIER,
     allowBackup: false,
-    permissions: ["android.permission.VIBRATE"],
+    permissions: ["android.permission.VIBRATE", "android.permission.MODIFY_AUDIO_SETTINGS"],
     blockedPermissions,
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",

@@ -7,6 +7,8 @@ const { makeTemporaryFolder, ROOT, runExpo } = require("./project");
 
 const ANDROID_MAIN = "android/app/src/main";
 
+const ALLOWED = ["MODIFY_AUDIO_SETTINGS", "VIBRATE"];
+
 let project;
 let manifest;
 
@@ -30,9 +32,10 @@ beforeAll(async () => {
 }, 240_000);
 
 describe("Android", () => {
-  test("asks for VIBRATE alone, and blocks INTERNET", () => {
-    expect(permissionsIn(manifest, false)).toEqual(["VIBRATE"]);
-    expect(permissionsIn(manifest, true)).toContain("INTERNET");
+  test("asks only for what haptics and playback need, and blocks INTERNET and the microphone", () => {
+    expect(permissionsIn(manifest, false).sort()).toEqual(ALLOWED);
+    expect(permissionsIn(manifest, true)).toEqual(expect.arrayContaining(["INTERNET", "RECORD_AUDIO"]));
+    expect(manifest.manifest.application[0].service).toBeUndefined();
   });
 
   test("blocks every other permission that a linked library would merge in", () => {
@@ -42,7 +45,7 @@ describe("Android", () => {
       .map((name) => path.join(ROOT, "node_modules", name, "android/src/main/AndroidManifest.xml"))
       .filter((file) => fs.existsSync(file))
       .flatMap((file) => fs.readFileSync(file, "utf8").match(/(?<=android\.permission\.)\w+/g) ?? []);
-    expect(requested.filter((name) => !permissionsIn(manifest, true).includes(name))).toEqual(["VIBRATE"]);
+    expect(requested.filter((name) => !permissionsIn(manifest, true).includes(name)).sort()).toEqual(ALLOWED);
   });
 
   test("keeps the database out of backup and device transfer", () => {
