@@ -7,6 +7,7 @@ import { Dialog } from "@/components/Dialog";
 import { PrivacyCover } from "@/components/PrivacyCover";
 import { ThemeProvider } from "@/components/ThemeProvider";
 import { RootStack } from "@/navigation/RootStack";
+import { watchSound } from "@/stores/cues";
 import { openDatabase, scrubOnLeaving } from "@/stores/database";
 import { watchDevice } from "@/stores/device";
 
@@ -16,6 +17,7 @@ export function App() {
     return scrubOnLeaving();
   }, []);
   useEffect(watchDevice, []);
+  useEffect(watchSound, []);
 
   return (
     <GestureHandlerRootView>

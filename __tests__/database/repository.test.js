@@ -23,6 +23,9 @@ test("a new database has the six presets and safe defaults", async () => {
   expect(await repository.settings.get()).toEqual({
     hapticsEnabled: true,
     theme: "system",
+    sound: "off",
+    noHolds: false,
+    routines: {},
     disclaimerAcknowledged: false,
   });
 });

@@ -1,3 +1,4 @@
+import { lineFor, secondsToSay } from "@/entities/script";
 import { articlesOfKind, findArticle } from "@/entities/article";
 import { rhythmOf, rhythmsIn } from "@/entities/rhythm";
 import { findTechnique, techniques } from "@/entities/technique";
@@ -34,4 +35,19 @@ test("the six cues differ in rhythm, and Eyes closed explains those that it play
   const rhythms = ["in", "hold", "out", "tense", "release", "finish"].map((phase) => String(rhythmOf(phase).gaps));
   expect(new Set(rhythms).size).toBe(6);
   expect(rhythmsIn(findTechnique("box"))).toEqual(["in", "hold", "out", "finish"].map(rhythmOf));
+});
+
+test("the voice has a line for every step, which fits it, and says what to do with each muscle group", () => {
+  for (const technique of techniques) {
+    for (const step of [...(technique.intro ?? []), ...technique.steps]) {
+      expect(secondsToSay(lineFor(step))).toBeLessThanOrEqual(step.seconds ?? Infinity);
+      if (["ready", "notice"].includes(step.phase)) expect(lineFor(step)).toBe(`${step.label}. ${step.detail}`);
+    }
+  }
+  expect(lineFor({ label: "Far too many words for this", seconds: 1 })).toBeNull();
+});
+
+test("a motor has a tenth of a second to stop between any two taps", () => {
+  const gaps = techniques.flatMap(rhythmsIn).flatMap((rhythm) => rhythm.gaps);
+  expect(Math.min(...gaps) - 70).toBeGreaterThanOrEqual(100);
 });

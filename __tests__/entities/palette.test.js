@@ -20,14 +20,14 @@ const pairs = (inks, grounds, minimum) => inks.flatMap((ink) => grounds.map((gro
 
 // The fade blends in near-linear light, so its luminance lies between that of its ends.
 const PAIRS = [
-  ...pairs(["ink", "muted", "action"], ["page", "card", "tint", "fadeStart", "fadeEnd"], 4.5),
+  ...pairs(["ink", "muted", "action"], ["page", "card", "sheet", "tint", "fadeStart", "fadeEnd"], 4.5),
   ...pairs(["caution"], ["page", "card", "cautionTint"], 4.5),
   ...pairs(["onBand", "onBandMuted"], ["band", "bar"], 4.5),
   ...pairs(["onBand"], ["pill"], 4.5),
   ...pairs(["onAction"], ["action"], 4.5),
   ...pairs(["page"], ["ink"], 4.5),
   ...pairs(["onWarm"], ["warm"], 4.5),
-  ...pairs(["onNight"], ["night"], 4.5),
+  ...pairs(["onNight"], ["night", "nightFill"], 4.5),
   ...pairs(["outline", "warm"], ["page", "card"], 3),
   ...pairs(["ink"], ["guide"], 3),
 ];

@@ -2,7 +2,6 @@ import * as fc from "fast-check";
 import {
   beginRun,
   catchUp,
-  changeLength,
   currentStep,
   dueCue,
   endRun,
@@ -11,28 +10,41 @@ import {
   pauseRun,
   positionAt,
   readRun,
+  replan,
   resumeRun,
   skipIntro,
+  skipPart,
   prepareRun,
 } from "@/entities/run";
-import { findTechnique, isTimed, lengthsOf, techniques } from "@/entities/technique";
+import { findTechnique, isTimed, lengthsOf, planFor, techniques } from "@/entities/technique";
 import { buildTimeline, fullnessAt } from "@/entities/timeline";
 
 const timed = techniques.filter(isTimed);
-const startRun = (technique, now) => beginRun(prepareRun(technique), now);
+const startRun = (technique, now, settings = {}) => beginRun(prepareRun(technique, planFor(technique, settings)), now);
+const changeLength = (run, now, length) => replan(run, now, { length });
+const toggleHolds = (run, now) => replan(run, now, { hasHolds: !run.plan.hasHolds });
 const start = (id) => startRun(findTechnique(id), 0);
-const secondsOf = (id) =>
-  lengthsOf(findTechnique(id)).map((length) => buildTimeline(findTechnique(id), length).total / 1000);
+const secondsOf = (id, hasHolds = true) =>
+  lengthsOf(findTechnique(id)).map(
+    (length) => buildTimeline(findTechnique(id), { length, hasHolds, hasIntro: true }).total / 1000,
+  );
 
 describe("timelines", () => {
   test.each([
     ["countdown10", [10]],
     ["calmBreath", [30]],
     ["box", [108, 300, 600]],
-    ["breath478", [152, 314]],
+    ["breath478", [76, 152, 314]],
     ["pmr", [300]],
   ])("%s lasts %j seconds", (id, seconds) => {
     expect(secondsOf(id)).toEqual(seconds);
+  });
+
+  test("with no holds a length in minutes keeps its minutes, and one in breaths its breaths", () => {
+    expect([secondsOf("box", false), secondsOf("breath478", false)]).toEqual([
+      [60, 300, 600],
+      [48, 96, 202],
+    ]);
   });
 
   test.each(timed)("the sheet's length for $id is its real one", (technique) => {
@@ -59,7 +71,7 @@ describe("steering", () => {
   test("Resume takes a breath again from its inhale", () => {
     const resumed = resumeRun(pauseRun(start("box"), 37_000), 97_000);
     expect(positionAt(resumed, 97_000)).toBe(28_000);
-    expect(dueCue(resumed, 97_000).phase).toBe("in");
+    expect(dueCue(resumed, 97_000).step.phase).toBe("in");
   });
 
   test("other exercises resume where they were, with no cue", () => {
@@ -74,8 +86,17 @@ describe("steering", () => {
     expect(catchUp(shortened, 140_000).status).toBe("finished");
   });
 
+  test("No holds ends the present hold at once, with the next phase's cue", () => {
+    const run = toggleHolds(start("breath478"), 6000);
+    expect([dueCue(run, 6000).step.phase, readRun(run, 6000).stepSecondsLeft]).toEqual(["out", 8]);
+  });
+
+  test("skipping a part goes to the next group's start, and skipping the last to the rest", () => {
+    expect([33_000, 250_000].map((now) => skipPart(start("pmr"), now).position)).toEqual([50_000, 260_000]);
+  });
+
   test("a cue that was missed is dropped", () => {
-    expect(dueCue(start("box"), 16_200).phase).toBe("hold");
+    expect(dueCue(start("box"), 16_200).step.phase).toBe("hold");
     expect(dueCue(start("box"), 17_000)).toBeNull();
     expect(dueCue(catchUp(start("box"), 360_000), 360_000)).toBeNull();
   });
@@ -88,19 +109,23 @@ describe("steering", () => {
   });
 });
 
-describe("any sequence of pause, resume, skip, length change and end", () => {
+describe("any sequence of pause, resume, skip, length change, No holds and end", () => {
   const ACTIONS = {
     wait: catchUp,
     pause: pauseRun,
     resume: resumeRun,
     skip: skipIntro,
+    part: skipPart,
     length: changeLength,
+    holds: toggleHolds,
     end: endRun,
   };
   const moves = fc.array(
     fc.record({
       action: fc.constantFrom(
-        ...Array(3).fill(["wait", "pause", "resume", "resume", "skip", "length", "length"]).flat(),
+        ...Array(3)
+          .fill(["wait", "pause", "resume", "resume", "skip", "part", "length", "length", "holds", "holds"])
+          .flat(),
         "end",
       ),
       delay: fc.oneof(fc.nat(5000), fc.nat(90_000)),
@@ -111,10 +136,10 @@ describe("any sequence of pause, resume, skip, length change and end", () => {
 
   const holdsAtEveryMove = (check) =>
     fc.assert(
-      fc.property(fc.constantFrom(...timed), moves, (technique, sequence) => {
+      fc.property(fc.constantFrom(...timed), fc.boolean(), moves, (technique, isIntroKnown, sequence) => {
         const lengths = lengthsOf(technique);
         let now = 0;
-        let run = startRun(technique, now);
+        let run = startRun(technique, now, { routines: { [technique.id]: { isIntroKnown } } });
         for (const { action, delay, choice } of sequence) {
           now += delay;
           const previous = run;
@@ -143,13 +168,39 @@ describe("any sequence of pause, resume, skip, length change and end", () => {
   test("never cuts a breath", () =>
     holdsAtEveryMove(({ previous, run, now, action }) => {
       const { steps } = run.timeline;
-      expect(steps.filter((step) => step.cycleStart !== null).length % run.technique.steps.length).toBe(0);
+      const cycle = run.technique.steps.filter(({ phase }) => run.plan.hasHolds || phase !== "hold");
+      expect(steps.filter((step) => step.cycleStart !== null)).toHaveLength(cycle.length * run.timeline.cycleCount);
       expect(steps.at(-1).fullnessTo).toBe(0);
       const before = catchUp(previous, now);
       if (action === "length" && !isOver(before) && currentStep(before, now).cycleStart !== null) {
         expect([run.status, positionAt(run, now)]).toEqual([before.status, positionAt(before, now)]);
         expect(currentStep(run, now)).toEqual(currentStep(before, now));
       }
+    }));
+
+  test("has no hold left once No holds is on, and keeps the lungs and the minutes as they were", () =>
+    holdsAtEveryMove(({ previous, run, now, action }) => {
+      if (!run.plan.hasHolds) expect(run.timeline.steps.some(({ phase }) => phase === "hold")).toBe(false);
+      const before = catchUp(previous, now);
+      if (action !== "holds" || isOver(before)) return;
+      const fullness = (some) => fullnessAt(some.timeline, positionAt(some, now));
+      if (before.status === "running") expect(fullness(run)).toBeCloseTo(fullness(before));
+      const change = readRun(run, now).secondsLeft - readRun(before, now).secondsLeft;
+      const pausedRewind = before.status === "paused" ? 8 : 0;
+      if (run.plan.length.isInMinutes) expect(Math.abs(change)).toBeLessThanOrEqual(16 + pausedRewind);
+    }));
+
+  test("skips exactly the present part, and nothing outside one", () =>
+    holdsAtEveryMove(({ previous, run, now, action }) => {
+      const before = catchUp(previous, now);
+      if (action !== "part" || isOver(before)) return;
+      const [from, to] = [currentStep(before, now), currentStep(run, now)];
+      if (!from.part) return expect(run).toBe(before);
+      expect([run.timeline.steps[to.index - 1].part, to.part === from.part, run.position]).toEqual([
+        from.part,
+        false,
+        to.start,
+      ]);
     }));
 
   test("never resumes by itself, and stays over once it is over", () =>

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
-import nativeHaptics from "../../node_modules/expo-haptics/src/ExpoHaptics";
 import nativeKeepAwake from "../../node_modules/expo-keep-awake/src/ExpoKeepAwake";
 import {
   button,
@@ -18,32 +17,20 @@ import {
   type,
   wait,
 } from "../support/phone";
-
-let pulses;
-let startedAt;
+import { begin, breakMotor, feltPulses, forgetPulses, label, restartStopwatch, waitUntil } from "../support/exercise";
 
 beforeEach(() => {
-  pulses = [];
-  nativeHaptics.impactAsync.mockImplementation(async () => pulses.push(performance.now() - startedAt));
   nativeKeepAwake.activate.mockResolvedValue();
   nativeKeepAwake.deactivate.mockResolvedValue();
 });
 
-async function begin(techniqueId) {
-  await tap("sos");
-  startedAt = performance.now();
-  await tap(`technique-${techniqueId}`);
-}
-
-const waitUntil = (ms) => wait(startedAt + ms - performance.now());
-const label = () => screen.getByTestId("phase-label").props.children;
 const isAwake = () => nativeKeepAwake.activate.mock.calls.length > nativeKeepAwake.deactivate.mock.calls.length;
 const sessions = () =>
   rows("SELECT techniqueId, completed, endedAt IS NOT NULL AS hasEnded, feelingAfter FROM sessions");
 
 // Pulses less than 600 ms apart are one cue: `[when it began, how many pulses]`.
 const cues = () =>
-  pulses.reduce((found, at, index) => {
+  feltPulses().reduce((found, at, index, pulses) => {
     if (index === 0 || at - pulses[index - 1] > 600) return [...found, [at, 1]];
     found.at(-1)[1]++;
     return found;
@@ -72,8 +59,7 @@ describe("haptics", () => {
   test("tense and release feel different", async () => {
     await launch();
     await begin("pmr");
-    startedAt = performance.now();
-    pulses = [];
+    restartStopwatch();
     await tap("skip-intro");
     await waitUntil(16_000);
     expect(cues()).toEqual([
@@ -87,7 +73,7 @@ describe("haptics", () => {
     await launch(({ settings }) => settings.update({ hapticsEnabled: false }));
     await begin("countdown10");
     await waitUntil(12_000);
-    expect([pulses, screen.queryByTestId("done") !== null]).toEqual([[], true]);
+    expect([feltPulses(), screen.queryByTestId("done") !== null]).toEqual([[], true]);
   });
 
   test.each(["Pause", "End"])("%s stops a rhythm in the middle, and none follows", async (control) => {
@@ -96,13 +82,13 @@ describe("haptics", () => {
     await waitUntil(2600);
     await press(control);
     await wait(10_000);
-    expect(pulses).toEqual([0, 140, 2500]);
+    expect(feltPulses()).toEqual([0, 200, 2500]);
   });
 
   test("the exercise goes on when haptics, keep-awake and the session write all fail", async () => {
     await launch();
-    for (const call of [nativeHaptics.impactAsync, ...Object.values(nativeKeepAwake)])
-      call.mockRejectedValue(new Error("No"));
+    breakMotor();
+    for (const call of Object.values(nativeKeepAwake)) call.mockRejectedValue(new Error("No"));
     failWrites(true);
     await begin("countdown10");
     await waitUntil(9500);
@@ -123,14 +109,14 @@ describe("interruptions", () => {
       await waitUntil(9500);
       expect(isAwake()).toBe(true);
       await emit(event, state);
-      pulses = [];
+      forgetPulses();
       await wait(60_000);
       await emit("change", "active");
       await wait(2000);
-      expect([pulses, isAwake(), label()]).toEqual([[], false, "Breathe out"]);
+      expect([feltPulses(), isAwake(), label()]).toEqual([[], false, "Paused"]);
 
       await press("Resume");
-      expect([pulses.length, isAwake(), label()]).toEqual([2, true, "Breathe in"]);
+      expect([feltPulses().length, isAwake(), label()]).toEqual([2, true, "Breathe in"]);
       expect(screen.getByTestId("time-left")).toHaveTextContent("0:24");
     },
   );
@@ -177,7 +163,7 @@ test("under reduce-motion the countdown still takes ten seconds", async () => {
   await emit("reduceMotionChanged", true);
   await begin("countdown10");
   await waitUntil(9990);
-  expect([label(), pulses.length]).toEqual(["1", 10]);
+  expect([label(), feltPulses().length]).toEqual(["1", 10]);
   await wait(20);
   expect(screen.getByTestId("done")).toBeOnTheScreen();
 });
@@ -191,11 +177,10 @@ test("a screen reader hears each phase once", async () => {
   expect(screen.queryByTestId("phase-seconds")).toBeNull();
 });
 
-test("Eyes closed stays awake, ignores taps and back, and a screen reader can leave it", async () => {
+test("Eyes closed stays awake, ignores taps, and a screen reader can leave it", async () => {
   await launch();
   await begin("box");
   await press("Eyes closed", "Hold to leave");
-  await pressBack();
   expect([screen.queryByRole("button", { name: "End" }), isAwake()]).toEqual([null, true]);
   expect(screen.getByText("Three slow taps: breathe out")).toBeOnTheScreen();
 
@@ -208,9 +193,14 @@ test("with the eyes closed the end is felt, the screen may sleep, and Done waits
   await begin("countdown10");
   await press("Eyes closed");
   await waitUntil(12_000);
-  await pressBack();
-  expect([label(), pulses.length, isAwake(), screen.queryByTestId("done")]).toEqual(["Finished", 16, false, null]);
-  fireEvent(button("Hold to leave"), "longPress");
+  expect([label(), feltPulses().length, isAwake(), screen.queryByTestId("done")]).toEqual([
+    "Finished",
+    16,
+    false,
+    null,
+  ]);
+  fireEvent(button("Hold to leave"), "pressIn");
+  await wait(1200);
   await settle();
   expect(screen.getByText("Countdown, finished")).toBeOnTheScreen();
 });

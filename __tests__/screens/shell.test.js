@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import nativeHaptics from "../../node_modules/expo-haptics/src/ExpoHaptics";
+import { feltPulses } from "../support/exercise";
 import { anEpisode } from "../support/episodes";
 import {
   button,
@@ -37,7 +37,7 @@ test("SOS works while the database is opening, without vibrating, and its sessio
   await start();
   await tap("sos", "technique-calmBreath");
   expect(screen.getByTestId("phase-label")).toHaveTextContent("Breathe in");
-  expect(nativeHaptics.impactAsync).not.toHaveBeenCalled();
+  expect(feltPulses()).toEqual([]);
   await press("End");
   await tap("feeling-4");
 
@@ -140,6 +140,7 @@ test("every tab and an article render on this platform", async () => {
 
 test.each([
   ["haptics", () => tap("haptics")],
+  ["the sound", () => tap("sound-tones")],
   ["the theme", () => tap("theme-dark")],
   ["archiving", () => press("Archive Work")],
   ["renaming", () => press("Rename Queues", "Save")],

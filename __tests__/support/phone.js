@@ -107,6 +107,7 @@ beforeEach(() => {
   listeners = [];
   for (const source of [AppState, BackHandler, AccessibilityInfo]) source.addEventListener = addListener;
   AccessibilityInfo.isReduceMotionEnabled = async () => false;
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
 });
 
 afterEach(() => {

@@ -7,7 +7,13 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "DateTimePicker",
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock("expo-localization", () => ({ getCalendars: () => [{ uses24hourClock: false }] }));
+jest.mock("expo-audio", () => require("./speaker").audioModule);
+jest.mock("expo-speech", () => require("./speaker").speechModule);
+jest.mock("expo-navigation-bar", () => ({ NavigationBar: "NavigationBar" }));
+jest.mock("expo-localization", () => ({
+  getCalendars: () => [{ uses24hourClock: false }],
+  getLocales: () => [{ languageTag: "en-GB" }],
+}));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 jest.mock("../../node_modules/expo-haptics/src/ExpoHaptics", () => ({

@@ -9,12 +9,12 @@ export const choiceFrame = (look) => `rounded-control border-2 ${FRAMES[look]}`;
 
 // `look` is "off", "on" or "filled". A chip shows a mark as well as a colour, and keeps its width so that nothing
 // moves under the thumb.
-export function Chip({ label, caption, look, mark = "check", className = "", ...props }) {
+export function Chip({ label, caption, look, mark = "check", isLarge, className = "", ...props }) {
   const textTone = look === "filled" ? "onAction" : undefined;
   return (
     <Touchable
       aria-label={caption ? `${label}, ${caption}` : label}
-      className={`min-h-12 max-w-full flex-row items-center gap-2 px-3 py-1.5 ${choiceFrame(look)} ${className}`}
+      className={`${isLarge ? "min-h-14" : "min-h-12"} max-w-full flex-row items-center gap-2 px-3 py-1.5 ${choiceFrame(look)} ${className}`}
       {...props}
     >
       <View

@@ -10,6 +10,7 @@ const SIZES = {
   cue: "text-cue",
   header: "text-header",
   pinned: "text-pinned",
+  caption: "text-caption",
 };
 
 export function Text({ size = "body", tone = "ink", isStrong = false, className = "", style, ...props }) {

@@ -7,6 +7,7 @@ import { useColorScheme, View } from "react-native";
 import { ThemeContext, useTheme } from "@/hooks/useTheme";
 import { useSettings } from "@/stores/settings";
 import { themes } from "@/styles/palette";
+import { SystemNavigationBar } from "./SystemNavigationBar";
 
 const SYSTEM_FONTS = { regular: {}, strong: { fontWeight: "600" } };
 const OWN_FONTS = {
@@ -39,6 +40,7 @@ export function ThemeProvider({ children }) {
 
   return (
     <ThemeContext value={theme}>
+      <SystemNavigationBar style={scheme === "dark" ? "light" : "dark"} hidden={false} />
       <ThemeScope>{children}</ThemeScope>
     </ThemeContext>
   );

@@ -1,18 +1,12 @@
 import { mondayOf, shiftDay } from "./calendar";
+import { effectsOf } from "./effects";
+import { averageOf, formatAverage, percentOf } from "./figures";
 import { techniques } from "./technique";
 import { countOf } from "./text";
 import { compareNames } from "./trigger";
 
 export const MIN_EPISODES = 3;
-const MIN_USES = 2;
 const TOP_TRIGGER_COUNT = 5;
-
-// In whole numbers, because toFixed turns 87 / 20 into 4.3.
-const roundHalfUp = (numerator, denominator) => Math.floor((2 * numerator + denominator) / (2 * denominator));
-
-const percentOf = (part, whole) => roundHalfUp(100 * part, whole);
-
-const averageOf = (sum, count) => (count > 0 ? roundHalfUp(10 * sum, count) / 10 : null);
 
 // The first and last day of the present week and those before it. No week count means all time.
 export function rangeOf(weekCount, today) {
@@ -43,16 +37,6 @@ function weeksOf(days, range, today) {
   return weeks;
 }
 
-function effectsOf(uses, feelings) {
-  const rows = techniques.flatMap(({ id, name }) => {
-    const { used = 0, helped } = uses.find((row) => row.techniqueId === id) ?? {};
-    const { count = 0, sum } = feelings.find((row) => row.techniqueId === id) ?? {};
-    if (used < MIN_USES) return [];
-    return { id, name, used, helped, percent: percentOf(helped, used), feelingAfter: averageOf(sum, count) };
-  });
-  return rows.sort((a, b) => b.helped * a.used - a.helped * b.used || b.used - a.used);
-}
-
 // Turns the repository's tallies for a range into the figures on the screen.
 export function buildInsights({ days, triggers, uses, feelings }, range, today) {
   const episodeCount = days.reduce((sum, day) => sum + day.count, 0);
@@ -63,11 +47,9 @@ export function buildInsights({ days, triggers, uses, feelings }, range, today) 
       .sort((a, b) => b.count - a.count || compareNames(a, b))
       .slice(0, TOP_TRIGGER_COUNT)
       .map((trigger) => ({ ...trigger, percent: percentOf(trigger.count, episodeCount) })),
-    effects: effectsOf(uses, feelings),
+    effects: effectsOf(techniques, uses, feelings),
   };
 }
-
-export const formatAverage = (average) => average.toFixed(1);
 
 export const describeWeek = ({ count, average }) =>
   count > 0 ? `${countOf(count, "episode")}, average ${formatAverage(average)}` : countOf(0, "episode");

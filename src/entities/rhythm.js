@@ -1,12 +1,13 @@
-// A rhythm is the pause, in ms, before each tap after the first. Strength alone is hard to feel on Android.
+// A rhythm is the time, in ms, from each tap to the next. Strength alone is hard to feel on Android, and a cheap
+// motor runs two taps together unless it has about a tenth of a second to stop.
 const STAY = { gaps: [], name: "One tap", meaning: "hold, or stay as you are" };
 
 const RHYTHMS = {
-  in: { gaps: [140], name: "Two quick taps", meaning: "breathe in" },
-  out: { gaps: [300, 300], name: "Three slow taps", meaning: "breathe out" },
-  tense: { gaps: [100, 100, 100], name: "Four fast taps", meaning: "tense" },
-  release: { gaps: [480], name: "Two slow taps", meaning: "release" },
-  finish: { gaps: [110, 260, 110, 260, 110], name: "Three double taps", meaning: "finished" },
+  in: { gaps: [200], name: "Two quick taps", meaning: "breathe in" },
+  out: { gaps: [400, 400], name: "Three slow taps", meaning: "breathe out" },
+  tense: { gaps: [180, 180, 180], name: "Four fast taps", meaning: "tense" },
+  release: { gaps: [560], name: "Two slow taps", meaning: "release" },
+  finish: { gaps: [180, 400, 180, 400, 180], name: "Three double taps", meaning: "finished" },
   count: { ...STAY, meaning: "one second" },
   ready: { ...STAY, meaning: "get ready, or rest" },
 };

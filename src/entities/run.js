@@ -1,14 +1,15 @@
-import { defaultLengthOf, isTimed } from "./technique";
-import { buildTimeline, stepAt } from "./timeline";
+import { isTimed } from "./technique";
+import { breathsPerCycle, buildTimeline, stepAt } from "./timeline";
 
 // A run stood at `position` when the monotonic clock read `since`, and has had its `status` from then on.
 // These functions are pure: the caller reads that clock and passes it as `now`.
 
 const CUE_EXPIRES_AFTER_MS = 500;
 
-export function prepareRun(technique) {
-  const length = defaultLengthOf(technique);
-  return { technique, length, timeline: buildTimeline(technique, length), status: "ready", position: 0, since: 0 };
+const FINISH = { phase: "finish", label: "Finished" };
+
+export function prepareRun(technique, plan) {
+  return { technique, plan, timeline: buildTimeline(technique, plan), status: "ready", position: 0, since: 0 };
 }
 
 export const beginRun = (run, now) => ({ ...run, status: "running", since: now });
@@ -47,15 +48,23 @@ export const pauseRun = stopAs("paused");
 
 export const endRun = stopAs("ended");
 
-export const resumeRun = whileUnderway((run, now) => {
-  if (run.status !== "paused") return run;
-  const breathStart = run.technique.guide === "breath" ? currentStep(run, now).cycleStart : null;
-  return seek({ ...run, status: "running" }, breathStart ?? run.position, now);
-});
+// A breath that was interrupted is taken again from its start.
+const resumingPosition = (run, now) =>
+  (run.technique.guide === "breath" ? currentStep(run, now).cycleStart : null) ?? run.position;
+
+export const resumeRun = whileUnderway((run, now) =>
+  run.status === "paused" ? seek({ ...run, status: "running" }, resumingPosition(run, now), now) : run,
+);
 
 export const skipIntro = whileUnderway((run, now) =>
   positionAt(run, now) < run.timeline.introEnd ? seek(run, run.timeline.introEnd, now) : run,
 );
+
+// Passes over what is left of the present muscle group.
+export const skipPart = whileUnderway((run, now) => {
+  const { part } = currentStep(run, now);
+  return part ? seek(run, run.timeline.steps.findLast((step) => step.part === part).end, now) : run;
+});
 
 // Next and Back in an untimed exercise. Either one also lifts a pause.
 export const moveBySteps = whileUnderway((run, now, count) => {
@@ -63,17 +72,32 @@ export const moveBySteps = whileUnderway((run, now, count) => {
   return seek({ ...run, status: "running" }, target?.start ?? run.timeline.total, now);
 });
 
-export const changeLength = whileUnderway((run, now, length) => {
-  const changed = { ...run, length, timeline: buildTimeline(run.technique, length, currentStep(run, now).cycle) };
-  return positionAt(run, now) >= changed.timeline.total ? finish(changed, now) : changed;
+// The cycle that `step` belongs to once the breaths are `ratio` times as many.
+const scaleCycle = (step, ratio) =>
+  step.cycleStart === null ? Math.round(step.cycle * ratio) : Math.floor((step.cycle - 1) * ratio) + 1;
+
+// Changes the length or the holds. The run stays in its step, or goes on to the next if that step is no more.
+export const replan = whileUnderway((run, now, change) => {
+  const { technique } = run;
+  const plan = { ...run.plan, ...change };
+  const isRetaken = run.status === "paused" && plan.hasHolds !== run.plan.hasHolds;
+  const position = isRetaken ? resumingPosition(run, now) : positionAt(run, now);
+  const step = stepAt(run.timeline, position);
+  const withNewHolds = { ...run.plan, hasHolds: plan.hasHolds };
+  const cycle = scaleCycle(step, breathsPerCycle(technique, withNewHolds) / breathsPerCycle(technique, run.plan));
+  const timeline = buildTimeline(technique, plan, cycle);
+
+  const next = timeline.steps.find((other) => (other.cycle - cycle || other.slot - step.slot) >= 0);
+  const elapsed = next?.cycle === cycle && next.slot === step.slot ? position - step.start : 0;
+  return seek({ ...run, plan, timeline }, next ? next.start + elapsed : timeline.total, now);
 });
 
 // The cue that has just fallen due, if any. One that was missed is gone for good.
 export function dueCue(run, now) {
   const step = currentStep(run, now);
   let cue = null;
-  if (run.status === "finished") cue = { phase: "finish", at: run.since };
-  if (run.status === "running" && step.start >= run.position) cue = { phase: step.phase, at: timeOf(run, step.start) };
+  if (run.status === "finished") cue = { step: FINISH, at: run.since };
+  if (run.status === "running" && step.start >= run.position) cue = { step, at: timeOf(run, step.start) };
   return cue && now - cue.at < CUE_EXPIRES_AFTER_MS ? cue : null;
 }
 

@@ -3,13 +3,26 @@ import { problemWith } from "./refusal";
 
 export const THEME_NAMES = { system: "System", light: "Light", dark: "Dark" };
 
-const settingsChange = z
-  .object({
-    hapticsEnabled: z.boolean({ message: "Haptics are either on or off." }),
-    theme: z.enum(Object.keys(THEME_NAMES), { message: "The theme must be system, light or dark." }),
-    disclaimerAcknowledged: z.boolean(),
-  })
-  .partial()
-  .strict();
+export const SOUND_NAMES = { off: "Off", tones: "Tones", voice: "Voice" };
 
-export const settingsProblem = (change) => problemWith(settingsChange, change);
+const settingsChange = () =>
+  z
+    .object({
+      hapticsEnabled: z.boolean({ message: "Haptics are either on or off." }),
+      theme: z.enum(Object.keys(THEME_NAMES), { message: "The theme must be system, light or dark." }),
+      sound: z.enum(Object.keys(SOUND_NAMES), { message: "Sound must be off, tones or voice." }),
+      noHolds: z.boolean(),
+      routines: z.record(z.object({ rounds: z.number().positive(), isIntroKnown: z.boolean() }).partial().strict()),
+      disclaimerAcknowledged: z.boolean(),
+    })
+    .partial()
+    .strict();
+
+export const settingsProblem = (change) => problemWith(settingsChange(), change);
+
+// `routines` holds what each technique remembers, and a change may name just one thing in it.
+export function withChange(settings, change) {
+  const routines = { ...settings.routines };
+  for (const [id, routine] of Object.entries(change.routines ?? {})) routines[id] = { ...routines[id], ...routine };
+  return { ...settings, ...change, routines };
+}

@@ -3,34 +3,50 @@ const UNTIMED_STEP_MS = 1000;
 
 const FULLNESS_AFTER = { in: 1, out: 0 };
 
+// A plan is `{ length, hasHolds, hasIntro }`: the user's choices for one technique.
+
+const isKept = (step, plan) => plan.hasHolds || step.phase !== "hold";
+
+const cycleSeconds = (technique, plan) =>
+  technique.steps.reduce((sum, step) => sum + (isKept(step, plan) ? step.seconds : 0), 0);
+
+// How many of a plan's breaths stand for one of the technique's own. A length in minutes keeps its minutes.
+export const breathsPerCycle = (technique, plan) =>
+  plan.length.isInMinutes ? cycleSeconds(technique, { hasHolds: true }) / cycleSeconds(technique, plan) : 1;
+
 // Lays a technique's steps end to end, in ms. `cyclesBegun` keeps a shorter length from cutting a breath.
-export function buildTimeline(technique, length, cyclesBegun = 0) {
+// A step's `cycle` and `slot` say where it stands in the script, whichever other steps the plan leaves out.
+export function buildTimeline(technique, plan, cyclesBegun = 0) {
   const { intro = [], betweenRounds = [], cyclesPerRound = 1 } = technique;
-  const cycleCount = Math.max(length.rounds * cyclesPerRound, cyclesBegun);
+  const plannedCycles = Math.round(plan.length.rounds * cyclesPerRound * breathsPerCycle(technique, plan));
+  const cycleCount = Math.max(plannedCycles, cyclesBegun);
   const steps = [];
   let end = 0;
   let fullness = 0;
 
   const append = (script, cycle, isInCycle = false) => {
     const cycleStart = isInCycle ? end : null;
-    for (const step of script) {
-      const start = end;
-      const fullnessFrom = fullness;
+    script.forEach((step, order) => {
+      if (!isKept(step, plan)) return;
+      const place = { index: steps.length, cycle, slot: order + (isInCycle ? 0 : technique.steps.length), cycleStart };
+      const [start, fullnessFrom] = [end, fullness];
       end += step.seconds === undefined ? UNTIMED_STEP_MS : step.seconds * 1000;
       fullness = FULLNESS_AFTER[step.phase] ?? fullness;
-      steps.push({ ...step, index: steps.length, start, end, cycle, cycleStart, fullnessFrom, fullnessTo: fullness });
-    }
+      steps.push({ ...step, ...place, start, end, fullnessFrom, fullnessTo: fullness });
+    });
   };
 
-  append(intro, 0);
+  if (plan.hasIntro) append(intro, 0);
   const introEnd = end;
   for (let done = 0; done < cycleCount; done++) {
     if (done > 0 && done % cyclesPerRound === 0) append(betweenRounds, done);
     append(technique.steps, done + 1, true);
   }
-  append(length.close ?? [], cycleCount);
+  append(plan.length.close ?? [], cycleCount);
 
-  return { steps, introEnd, cycleCount, total: end };
+  // The second breath, or the second muscle group.
+  const second = steps.find((step) => step.cycle > 1) ?? steps.filter((step) => step.phase === "ready")[1];
+  return { steps, introEnd, openingEnd: second?.start ?? end, cycleCount, total: end };
 }
 
 export function stepAt(timeline, position) {

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigationState } from "@react-navigation/native";
 import { View } from "react-native";
 import { TapGuard } from "@/components/TapGuard";
 import { Routes } from "@/routes";
@@ -14,16 +14,17 @@ import { TabBar } from "./TabBar";
 const Tab = createBottomTabNavigator();
 
 // On web the other tabs lie beneath the present one, where the keyboard could still reach them.
-function TabScene({ children }) {
+function TabScene({ route, children }) {
+  const isPresent = useNavigationState(({ routes, index }) => routes[index].key === route.key);
   const generation = useDatabase((state) => state.generation);
   return (
-    <View key={generation} className={useIsFocused() ? "flex-1" : "flex-1 web:invisible"}>
+    <View key={generation} className={isPresent ? "flex-1" : "flex-1 web:invisible"}>
       <SceneBoundary>{children}</SceneBoundary>
     </View>
   );
 }
 
-const inTabScene = ({ children }) => <TabScene>{children}</TabScene>;
+const inTabScene = ({ route, children }) => <TabScene route={route}>{children}</TabScene>;
 const renderTabBar = (props) => <TabBar {...props} />;
 
 // The tabs are mounted while the database opens, so that SOS is there from the first frame.

@@ -4,6 +4,7 @@ import { create } from "zustand";
 import { MINUTE_MS, momentAt, wallTimeOf } from "@/entities/moment";
 import { presentZoneOffsets } from "@/entities/utcOffset";
 import { watchReturn } from "@/services/presence";
+import { watchScreenReader } from "@/services/screenReader";
 import { showToast } from "./toast";
 
 function clockReading() {
@@ -11,7 +12,7 @@ function clockReading() {
   return { now, wallTime: wallTimeOf(momentAt(now)) };
 }
 
-const useDevice = create(() => ({ clock: null, isMotionReduced: false }));
+const useDevice = create(() => ({ clock: null, isMotionReduced: false, isScreenReaderOn: false }));
 
 // The first screen draws before watchDevice has run.
 let firstReading;
@@ -26,6 +27,10 @@ export const useHour = () => useClock((clock) => Number(clock.wallTime.slice(11,
 
 export const useIsMotionReduced = () => useDevice((state) => state.isMotionReduced);
 
+export const useIsScreenReaderOn = () => useDevice((state) => state.isScreenReaderOn);
+
+export const isScreenReaderOn = () => useDevice.getState().isScreenReaderOn;
+
 export const readClock = () => useDevice.setState({ clock: clockReading() });
 
 // Where Intl gives no offset, times stay in the zone of the launch, and only a restart moves them.
@@ -38,7 +43,7 @@ function watchStaleZone() {
   });
 }
 
-// Follows the date and the reduce-motion setting. Reanimated reads that setting only at launch.
+// Follows the date, the screen reader and the reduce-motion setting, which Reanimated reads only at launch.
 export function watchDevice() {
   let nextMinute;
   const readEachMinute = () => {
@@ -51,12 +56,14 @@ export function watchDevice() {
   readEachMinute();
   AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
   const motion = AccessibilityInfo.addEventListener("reduceMotionChanged", setIsMotionReduced);
-  const stopWatchingReturn = watchReturn(readEachMinute);
-  const stopWatchingZone = watchStaleZone();
+  const stops = [
+    watchReturn(readEachMinute),
+    watchStaleZone(),
+    watchScreenReader((isOn) => useDevice.setState({ isScreenReaderOn: isOn })),
+  ];
   return () => {
     clearTimeout(nextMinute);
     motion.remove();
-    stopWatchingReturn();
-    stopWatchingZone();
+    stops.forEach((stop) => stop());
   };
 }

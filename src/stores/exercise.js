@@ -1,10 +1,11 @@
 import { v4 as newId } from "react-native-uuid/dist/v4";
 import { create } from "zustand";
-import { beginRun, catchUp, dueCue, endRun, isAdvancing, isOver, readRun, prepareRun } from "@/entities/run";
+import { beginRun, catchUp, dueCue, endRun, isAdvancing, isOver, prepareRun, readRun, replan } from "@/entities/run";
 import { closeSession, newSession } from "@/entities/session";
-import { findTechnique } from "@/entities/technique";
-import { playRhythm, stopRhythm } from "@/services/haptics";
+import { findTechnique, planFor } from "@/entities/technique";
 import { logFault } from "@/services/logFault";
+import { remember } from "./choices";
+import { playCue, stopCues } from "./cues";
 import { useSettings } from "./settings";
 import { addExercise, latestExercise, recordSession } from "./visit";
 
@@ -19,11 +20,17 @@ let lastCueAt;
 const recordQuietly = (session) => recordSession(session).catch(logFault);
 
 function playDueCue(run, now) {
-  if (run.status === "paused" || run.status === "ended") stopRhythm();
+  if (run.status === "paused" || run.status === "ended") stopCues();
   const cue = dueCue(run, now);
   if (!cue || cue.at === lastCueAt) return;
   lastCueAt = cue.at;
-  if (useSettings.getState().hapticsEnabled) playRhythm(cue.phase);
+  playCue(cue.step);
+}
+
+function recordEnding({ technique, status }) {
+  const isFinished = status === "finished";
+  recordQuietly(closeSession(latestExercise().session, isFinished, Date.now()));
+  if (isFinished && technique.intro) remember({ routines: { [technique.id]: { isIntroKnown: true } } });
 }
 
 // The one timer only says when to read the clock again. It never counts, so a late one adds no drift.
@@ -33,7 +40,7 @@ function present(run, now) {
   playDueCue(run, now);
   useExercise.setState({ run, reading });
   if (isAdvancing(run)) nextReading = setTimeout(() => steer(catchUp), Math.ceil(reading.msToNextReading));
-  if (isOver(run)) recordQuietly(closeSession(latestExercise().session, run.status === "finished", Date.now()));
+  if (isOver(run)) recordEnding(run);
 }
 
 export function isExerciseUnderway() {
@@ -48,19 +55,30 @@ export function steer(change, ...details) {
   present(change(useExercise.getState().run, now, ...details), now);
 }
 
+// The length and the holds follow the settings, whether the user changes them or they are only now being read.
+function followSettings(settings) {
+  const { technique, plan } = useExercise.getState().run;
+  const { length, hasHolds } = planFor(technique, settings);
+  if (length !== plan.length || hasHolds !== plan.hasHolds) steer(replan, { length, hasHolds });
+}
+
 // Gives the player its first picture. The clock starts only once that is on screen, so the first breath is whole.
 export function prepareExercise(techniqueId) {
-  const run = prepareRun(findTechnique(techniqueId));
+  const technique = findTechnique(techniqueId);
+  const run = prepareRun(technique, planFor(technique, useSettings.getState()));
   useExercise.setState({ run, reading: readRun(run, run.since) });
 }
 
 // Returns a function that ends this exercise, if it is still underway when its player goes.
 export function startExercise() {
-  const { technique } = useExercise.getState().run;
-  const session = newSession(newId(), technique.id, Date.now());
+  const session = newSession(newId(), useExercise.getState().run.technique.id, Date.now());
   addExercise(session);
   recordQuietly(session);
   lastCueAt = null;
   steer(beginRun);
-  return () => latestExercise()?.session.id === session.id && steer(endRun);
+  const stopFollowing = useSettings.subscribe(followSettings);
+  return () => {
+    stopFollowing();
+    if (latestExercise()?.session.id === session.id) steer(endRun);
+  };
 }

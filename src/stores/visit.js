@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { setIsMuted } from "./cues";
 import { getRepository } from "./database";
 
 // The exercises done since SOS was pressed, each as `{ session, answers }`. A session and its answers live only here
@@ -7,7 +8,10 @@ export const useVisit = create(() => ({ exercises: [] }));
 
 export const latestExercise = (state = useVisit.getState()) => state.exercises.at(-1);
 
-export const clearVisit = () => useVisit.setState({ exercises: [] });
+export function clearVisit() {
+  useVisit.setState({ exercises: [] });
+  setIsMuted(false);
+}
 
 const changeLatest = (change) =>
   useVisit.setState(({ exercises }) => ({

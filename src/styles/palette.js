@@ -32,7 +32,8 @@ const shared = {
   pill: sage[600],
   scrim: "rgba(8, 14, 10, 0.62)",
   night: "#040605",
-  onNight: "#76837A",
+  onNight: "#859289",
+  nightFill: "#1B251E",
 };
 
 const themes = {
@@ -40,6 +41,7 @@ const themes = {
     ...shared,
     page: sage[25],
     card: white,
+    sheet: sage[25],
     line: "#D2DFCE",
     outline: "#748C77",
     ink: "#1A291F",
@@ -62,6 +64,7 @@ const themes = {
     ...shared,
     page: sage[950],
     card: "#19251D",
+    sheet: "#202F25",
     line: "#2E4033",
     outline: "#6F8873",
     ink: "#EAF1E8",

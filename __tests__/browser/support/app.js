@@ -8,7 +8,7 @@ const firstLaunchPool = () => deserialize(gunzipSync(Buffer.from(process.env.FIR
 
 function watchVibrations() {
   window.vibrations = [];
-  navigator.vibrate = () => window.vibrations.push(performance.now());
+  navigator.vibrate = (pattern) => pattern !== 0 && window.vibrations.push(performance.now());
 }
 
 // The app as a user meets it, on one page.

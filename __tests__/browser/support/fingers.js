@@ -19,4 +19,19 @@ async function doubleTap({ page }, locator) {
   await page.clock.resume();
 }
 
-module.exports = { centreOf, doubleTap, freezeClock };
+// Puts a finger down, and leaves it there.
+async function fingerOn(page, [startX, startY]) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) => session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  await touch("touchStart", { x: startX, y: startY });
+  return {
+    async moveBy(right, down) {
+      for (let step = 1; step <= 12; step++) {
+        await touch("touchMove", { x: startX + (right * step) / 12, y: startY + (down * step) / 12 });
+      }
+    },
+    lift: () => touch("touchEnd"),
+  };
+}
+
+module.exports = { centreOf, doubleTap, fingerOn, freezeClock };

@@ -6,6 +6,7 @@ const isOutside = (url) => !/^(data|blob):/.test(url) && !url.startsWith(process
 
 const test = base.extend({
   // Every test fails on an uncaught error, and on any request that leaves the app's own origin.
+  // eslint-disable-next-line no-empty-pattern
   watch: async ({}, provide) => {
     const faults = [];
     await provide((context) => {

@@ -1,3 +1,4 @@
+const { expect } = require("@playwright/test");
 const { fixture } = require("../../support/fixtures");
 const { insertEpisode, insertTrigger } = require("../../support/rows");
 const { fillHistory } = require("../../support/sampleHistory");
@@ -47,37 +48,57 @@ const LEGS = {
       await app.press("End", "Try another exercise");
       await app.tap(`technique-${techniqueId}`);
     };
-    await app.launch({ now: NOW });
+    await app.launch({ now: NOW, rows: richHistory });
     await app.tap("sos");
+    await app.id("helps-most").waitFor();
     await visit("sheet");
-    await app.tap("technique-countdown10");
+    await app.tap("technique-box");
     await app.press("Pause");
-    await visit("countdown");
-    await open("box");
-    await app.press("Pause");
-    await visit("box-intro");
+    await visit("box-paused");
+    await app.tap("sound-tones");
     await app.press("Resume");
-    await app.page.clock.fastForward(16_500);
-    await visit("box-hold");
+    await visit("box-start");
+    await app.page.clock.fastForward(30_000);
+    await expect(app.id("options")).toHaveCSS("opacity", "0");
+    await visit("box-quiet");
+    await app.press("Pause");
+    await app.tap("sound-off");
+    await open("countdown10");
+    await visit("countdown");
+    await app.page.clock.fastForward(10_000);
+    await app.id("done").waitFor();
+    await visit("done");
+    await app.tap("feeling-8");
+    await visit("done-rated");
+    await app.press("Try another exercise");
+    await app.tap("technique-breath478");
+    await visit("breath478");
+  },
+
+  async otherGuides(app, visit) {
+    await app.launch({ now: NOW, rows: (db) => db.run("UPDATE settings SET hapticsEnabled = 0") });
+    await app.startExercise("pmr");
+    await visit("muscles-start");
+    await app.page.clock.fastForward(90_000);
+    await expect(app.id("options")).toHaveCSS("opacity", "0");
+    await visit("muscles-tense");
+    await app.press("Pause");
+    await visit("muscles-paused");
     await app.press("Eyes closed");
+    await visit("eyes-closed-no-cue");
+    await app.press("Turn on haptics");
     await visit("eyes-closed");
     await app.button("Hold to leave").press("Enter");
-    await open("breath478");
-    await visit("breath478");
-    await open("grounding54321");
+    await app.press("End", "Close");
+    await app.startExercise("grounding54321");
     await app.tap("mark-1", "mark-2");
     await visit("grounding");
-    await open("pmr");
-    await app.page.clock.fastForward(91_000);
-    await visit("muscles-tense");
-    await app.page.clock.fastForward(39_000);
-    await visit("muscles-release");
-    await open("reframe");
+    await app.press("End", "Close");
+    await app.startExercise("reframe");
     await app.id("answer").fill("He closed the laptop while I was still talking.");
     await visit("reframing");
-    await app.press("End");
-    await app.tap("feeling-4");
-    await visit("done");
+    await app.press("Pause");
+    await visit("reframing-paused");
   },
 
   async editor(app, visit) {

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { LevelPicker } from "@/components/LevelPicker";
+import { LevelBars } from "@/components/LevelBars";
 import { Problem } from "@/components/Problem";
 import { Heading, Text } from "@/components/Text";
 import { intensityProblem } from "@/entities/episode";
@@ -33,7 +33,7 @@ export function IntensityField({ refusalCount }) {
         </Text>
       </View>
       <IntensityGauge level={level} onChange={choose} />
-      <LevelPicker label="Intensity" testIDPrefix="intensity" value={level} onChange={choose} nameLevel={wordFor} />
+      <LevelBars label="Intensity" testIDPrefix="intensity" value={level} onChange={choose} nameLevel={wordFor} />
       {/* The key makes a screen reader say it again at each Save. */}
       {refusalCount > 0 && <Problem key={refusalCount} message={intensityProblem(level)} />}
     </View>

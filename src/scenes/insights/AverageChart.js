@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Path } from "react-native-svg";
 import { Card } from "@/components/Card";
-import { formatAverage } from "@/entities/insights";
+import { formatAverage } from "@/entities/figures";
 import { MAX_LEVEL } from "@/entities/intensity";
 import { useTheme } from "@/hooks/useTheme";
 import { nameWeek } from "./chartScale";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { Hint, Text } from "@/components/Text";
-import { formatAverage } from "@/entities/insights";
+import { formatAverage } from "@/entities/figures";
 import { formatCount } from "@/entities/text";
 
 function RankRow({ testID, name, part, whole, percent, note }) {

@@ -1,54 +1,87 @@
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Button } from "@/components/Button";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import { answerProblem } from "@/entities/answers";
-import { endRun, moveBySteps, pauseRun, resumeRun } from "@/entities/run";
+import { moveBySteps, pauseRun, resumeRun } from "@/entities/run";
 import { isTimed } from "@/entities/technique";
+import { setIsMuted, useCues } from "@/stores/cues";
 import { steer, useReading } from "@/stores/exercise";
+import { useSettings } from "@/stores/settings";
 import { useAnswer } from "@/stores/visit";
+import { endExercise } from "./endExercise";
 
-const SIDE = { minWidth: 88 };
-const MAIN = { minWidth: "48%" };
-
-const ButtonPair = ({ children }) => <View className="flex-row justify-between gap-6">{children}</View>;
-
-function StepButtons() {
-  const { index } = useReading("step");
-  const isAnswerTooLong = Boolean(answerProblem(useAnswer(index)));
+function RoundButton({ label, icon, isMain, ...props }) {
   return (
-    <ButtonPair>
-      <Button
-        label="Back"
-        variant="outline"
-        isLarge
-        style={SIDE}
-        disabled={index === 0}
-        onPress={() => steer(moveBySteps, -1)}
-      />
-      <Button label="Next" isLarge style={MAIN} disabled={isAnswerTooLong} onPress={() => steer(moveBySteps, 1)} />
-    </ButtonPair>
+    <View className="flex-1 items-center">
+      <Touchable aria-label={label} className="min-w-16 items-center gap-0.5" {...props}>
+        <View className="h-16 justify-center">
+          <View
+            className={`items-center justify-center rounded-full border ${isMain ? "h-16 w-16 border-action bg-action" : "h-14 w-14 border-outline bg-card"}`}
+          >
+            <Icon name={icon} tone={isMain ? "onAction" : "action"} size={isMain ? 28 : 24} />
+          </View>
+        </View>
+        <Text size="caption" tone="action" isStrong maxFontSizeMultiplier={1.3} className="text-center">
+          {label}
+        </Text>
+      </Touchable>
+    </View>
   );
 }
 
-export function Controls({ run }) {
+function MuteButton() {
+  const isMuted = useCues((cues) => cues.isMuted);
+  return (
+    <RoundButton
+      testID="mute"
+      label={isMuted ? "Unmute" : "Mute"}
+      icon={isMuted ? "muted" : "sound"}
+      shouldGuardNextTap
+      onPress={() => setIsMuted(!isMuted)}
+    />
+  );
+}
+
+function StepButtons({ timeline }) {
+  const { index } = useReading("step");
+  const isAnswerTooLong = Boolean(answerProblem(useAnswer(index)));
+  const stepBy = (count) => ({ isLarge: true, className: "flex-1", onPress: () => steer(moveBySteps, count) });
+  return (
+    <View className="flex-row gap-3">
+      <Button label="Back" variant="outline" disabled={index === 0 || isAnswerTooLong} {...stepBy(-1)} />
+      <Button
+        label={index === timeline.steps.length - 1 ? "Finish" : "Next"}
+        disabled={isAnswerTooLong}
+        {...stepBy(1)}
+      />
+    </View>
+  );
+}
+
+export function Controls({ run, onCloseEyes }) {
   const isPaused = run.status === "paused";
-  const hasSteps = !isTimed(run.technique);
+  const hasClock = isTimed(run.technique);
+  const hasSound = useSettings(({ sound = "off" }) => sound !== "off");
   // On a small phone the keyboard leaves room for the answer and Next, and no more.
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && hasSteps;
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && !hasClock && !isPaused;
   return (
     <>
-      {hasSteps && <StepButtons />}
+      {!hasClock && !isPaused && <StepButtons timeline={run.timeline} />}
       {!isTyping && (
-        <ButtonPair>
-          <Button label="End" variant="outline" isLarge style={SIDE} onPress={() => steer(endRun)} />
-          <Button
+        <View className="flex-row">
+          <RoundButton label="End" icon="cross" onPress={endExercise} />
+          <RoundButton
             label={isPaused ? "Resume" : "Pause"}
-            variant={hasSteps ? "outline" : "filled"}
-            isLarge
-            style={MAIN}
+            icon={isPaused ? "play" : "pause"}
+            isMain={hasClock || isPaused}
             onPress={() => steer(isPaused ? resumeRun : pauseRun)}
           />
-        </ButtonPair>
+          {hasClock && <RoundButton label="Eyes closed" icon="moon" onPress={onCloseEyes} />}
+          {hasSound && <MuteButton />}
+        </View>
       )}
     </>
   );

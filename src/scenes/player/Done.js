@@ -1,26 +1,30 @@
+import { StatusBar } from "expo-status-bar";
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
-import { LevelPicker } from "@/components/LevelPicker";
-import { Screen } from "@/components/Screen";
-import { Heading, Hint, Text } from "@/components/Text";
-import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
+import { ChipRow } from "@/components/Chip";
+import { Plant } from "@/components/Plant";
+import { Problem } from "@/components/Problem";
+import { ScrollBody } from "@/components/ScrollBody";
+import { Heading, Text } from "@/components/Text";
 import { describeSession } from "@/entities/session";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLastPresent } from "@/hooks/useLastPresent";
+import { useStartExercise } from "@/hooks/useStartExercise";
+import { useTheme } from "@/hooks/useTheme";
 import { Routes } from "@/routes";
 import { useDatabase } from "@/stores/database";
 import { clearVisit, latestExercise, recordSession, useVisit } from "@/stores/visit";
+import { Feeling } from "./Feeling";
 import { useVisitExit } from "./useVisitExit";
-
-const SCALE_ENDS = { [MIN_LEVEL]: "calm", [MAX_LEVEL]: "very angry" };
 
 export function Done({ navigation }) {
   const { session } = useLastPresent(useVisit(latestExercise));
   const status = useDatabase((state) => state.status);
   const { attempt, failure } = useAttempt();
+  const start = useStartExercise();
+  const { scheme } = useTheme();
   useVisitExit();
-
-  const rate = (feelingAfter) => attempt(() => recordSession({ feelingAfter }));
 
   function logEpisode() {
     const { exercises } = useVisit.getState();
@@ -31,45 +35,58 @@ export function Done({ navigation }) {
     else navigation.replace(Routes.editor, { exercises });
   }
 
-  const actions = (
+  const footer = (
     <>
+      <Problem message={status === "failed" ? null : failure} />
       {status === "ready" && <Button label="Log this episode" isLarge onPress={logEpisode} />}
-      <Button label="Close" variant="outline" isLarge onPress={() => navigation.goBack()} />
+      {/* The player's End was in this row's corner, so a second tap on it must find nothing here. */}
+      <View className="h-18 items-center justify-end">
+        <Button
+          label="Close"
+          variant="outline"
+          isLarge
+          style={{ minWidth: "32%" }}
+          onPress={() => navigation.goBack()}
+        />
+      </View>
     </>
   );
 
   return (
-    <Screen
-      testID="done"
-      title="Done"
-      subtitle={describeSession(session)}
-      hasSos={false}
-      footer={actions}
-      failure={status === "failed" ? null : failure}
-    >
-      <View className="grow justify-end gap-1">
-        <View>
-          <Heading size="title">How do you feel?</Heading>
-          <View className="min-h-14 flex-row items-center justify-between">
-            <Text tone="muted" className="shrink">
-              You can leave this blank.
-            </Text>
-            {session.feelingAfter !== null && (
-              <Button label="Clear" variant="text" isLarge onPress={() => rate(null)} />
-            )}
-          </View>
+    <View testID="done" className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <ScrollBody className="gap-1 pt-3" paddingBottom={0} footer={footer}>
+        <View className="grow items-center justify-center">
+          <Plant name="sage" className="max-h-60 w-full grow" />
+          <Heading level={1} size="cue">
+            Done
+          </Heading>
+          <Text tone="muted" className="text-center">
+            {describeSession(session)}
+          </Text>
         </View>
-        <Hint isStrong>{`${MIN_LEVEL} is ${SCALE_ENDS[MIN_LEVEL]}`}</Hint>
-        <LevelPicker
-          label="How do you feel?"
-          testIDPrefix="feeling"
-          value={session.feelingAfter}
-          onChange={rate}
-          nameLevel={(level) => SCALE_ENDS[level]}
+        <Feeling
+          level={session.feelingAfter}
+          onChange={(feelingAfter) => attempt(() => recordSession({ feelingAfter }))}
         />
-        <Hint isStrong className="text-right">{`${MAX_LEVEL} is ${SCALE_ENDS[MAX_LEVEL]}`}</Hint>
-        <Button label="Try another exercise" variant="text" isLarge onPress={() => navigation.navigate(Routes.sos)} />
-      </View>
-    </Screen>
+        <ChipRow>
+          <Button
+            testID="again"
+            label="Again"
+            variant="outline"
+            isLarge
+            className="grow"
+            onPress={() => start(session.techniqueId)}
+          />
+          <Button
+            label="Try another exercise"
+            variant="outline"
+            isLarge
+            className="grow"
+            onPress={() => navigation.navigate(Routes.sos)}
+          />
+        </ChipRow>
+      </ScrollBody>
+    </View>
   );
 }

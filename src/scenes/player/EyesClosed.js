@@ -1,28 +1,66 @@
 import { StatusBar } from "expo-status-bar";
-import { Pressable, ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/Button";
 import { scrollerProps } from "@/components/keyboardProps";
 import { COLUMN } from "@/components/ScrollBody";
+import { useSoundChoice } from "@/components/SoundChoice";
+import { SystemNavigationBar } from "@/components/SystemNavigationBar";
 import { Text } from "@/components/Text";
 import { rhythmsIn } from "@/entities/rhythm";
+import { remember } from "@/stores/choices";
+import { useCues } from "@/stores/cues";
 import { useReading } from "@/stores/exercise";
 import { useSettings } from "@/stores/settings";
+import { HoldToLeave } from "./HoldToLeave";
 import { PhaseWords } from "./PhaseWords";
-
-const HOLD_TO_LEAVE_MS = 1200;
 
 const FINISHED = { label: "Finished", detail: "Hold the button below when you are ready." };
 
-// A click from a keyboard or a browser's screen reader has no press count. A finger's has.
-const isAssistedClick = (event) => event?.nativeEvent?.detail === 0;
+const LOW_POWER = Platform.OS === "ios" ? ["An iPhone in Low Power Mode gives no taps. Sound still works."] : [];
+
+const Note = (props) => <Text size="small" tone="onNight" className="text-center" {...props} />;
+
+function CueOffer() {
+  const { choose, problem } = useSoundChoice(remember);
+  const offer = (label, onPress) => (
+    <Button label={label} variant="onNight" isLarge shouldGuardNextTap onPress={onPress} />
+  );
+  return (
+    <View className="gap-2">
+      <Note>Nothing will vibrate or sound, so there is no cue to follow.</Note>
+      {offer("Turn on haptics", () => remember({ hapticsEnabled: true }))}
+      {offer("Turn on tones", () => choose("tones"))}
+      {offer("Turn on the voice", () => choose("voice"))}
+      {problem && <Note role="alert">{problem}</Note>}
+    </View>
+  );
+}
+
+// What there is to follow without looking.
+function Legend({ technique }) {
+  const { hapticsEnabled, sound } = useSettings();
+  const heard = useCues(({ outputs, isMuted }) => (outputs[sound] && !isMuted ? sound : null));
+  const groups = technique.steps.filter((step) => step.phase === "ready").map((step) => step.label.toLowerCase());
+  const rhythms = rhythmsIn(technique).map(({ name, meaning }) => `${name}: ${meaning}`);
+  return (
+    <>
+      {groups.length > 0 && heard !== "voice" && <Note>{`The order: ${groups.join(", ")}.`}</Note>}
+      {hapticsEnabled && (
+        <View className="gap-1">
+          {[...rhythms, ...(heard ? [] : LOW_POWER)].map((line) => (
+            <Note key={line}>{line}</Note>
+          ))}
+        </View>
+      )}
+      {!hapticsEnabled && !heard && <CueOffer />}
+    </>
+  );
+}
 
 export function EyesClosed({ run, onLeave }) {
   const insets = useSafeAreaInsets();
   const step = useReading("step");
-  const lines = useSettings((settings) => settings.hapticsEnabled)
-    ? rhythmsIn(run.technique).map(({ name, meaning }) => `${name}: ${meaning}`)
-    : ["Haptics are off, so there is no vibration to follow."];
-
   return (
     <View
       testID="eyes-closed"
@@ -30,40 +68,14 @@ export function EyesClosed({ run, onLeave }) {
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <StatusBar hidden />
+      <SystemNavigationBar hidden />
       <ScrollView contentContainerClassName="grow justify-center" {...scrollerProps}>
-        <View className={`${COLUMN} gap-8 py-4`}>
-          <PhaseWords
-            step={run.status === "finished" ? FINISHED : step}
-            size="title"
-            tone="onNight"
-            minDetailLines={2}
-          />
-          <View className="gap-1">
-            {lines.map((line) => (
-              <Text key={line} size="small" tone="onNight" className="text-center">
-                {line}
-              </Text>
-            ))}
-          </View>
+        <View className={`${COLUMN} gap-6 py-4`}>
+          <PhaseWords step={run.status === "finished" ? FINISHED : step} size="title" tone="onNight" hasLongLines />
+          <Legend technique={run.technique} />
         </View>
       </ScrollView>
-      <Pressable
-        testID="leave-eyes-closed"
-        role="button"
-        aria-label="Hold to leave"
-        accessibilityActions={[{ name: "activate" }]}
-        onAccessibilityAction={onLeave}
-        onAccessibilityTap={onLeave}
-        onAccessibilityEscape={onLeave}
-        delayLongPress={HOLD_TO_LEAVE_MS}
-        onLongPress={onLeave}
-        onPress={(event) => isAssistedClick(event) && onLeave()}
-        className="mb-6 mt-2 min-h-18 items-center justify-center self-center rounded-full border border-onNight px-10 active:opacity-60"
-      >
-        <Text tone="onNight" isStrong selectable={false}>
-          Hold to leave
-        </Text>
-      </Pressable>
+      <HoldToLeave onLeave={onLeave} />
     </View>
   );
 }

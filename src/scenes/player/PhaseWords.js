@@ -1,28 +1,32 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
+import { isBrief, wordsOf } from "@/entities/script";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-
-// A breath's phase is spoken by its label alone, because the next one is only seconds away.
-const isBrief = (step) => ["in", "hold", "out", "count"].includes(step.phase);
 
 // Makes a screen reader say each step once. Nothing that changes by the second may be inside it.
 export function PhaseRegion({ step, ...props }) {
-  useAnnouncement(isBrief(step) || !step.detail ? step.label : `${step.label}. ${step.detail}`);
+  useAnnouncement(wordsOf(step));
   return <View accessible aria-live="polite" {...props} />;
 }
 
-export function PhaseWords({ step, size = "cue", tone, isCentered = true, minDetailLines = 1 }) {
-  const alignment = isCentered ? "text-center" : "";
+// It never gets shorter, or the guide above it would change size with each line of text.
+export function PhaseWords({ step, size = "cue", tone, isCentered = true, hasLongLines }) {
+  const [tallest, setTallest] = useState(0);
   return (
-    <PhaseRegion step={step}>
-      <Text testID="phase-label" size={size} tone={tone} isStrong className={alignment}>
+    <PhaseRegion
+      step={step}
+      style={{ minHeight: tallest }}
+      onLayout={({ nativeEvent: { layout } }) => setTallest(Math.max(tallest, Math.floor(layout.height)))}
+    >
+      <Text testID="phase-label" size={size} tone={tone} isStrong className={isCentered ? "text-center" : ""}>
         {step.label}
       </Text>
       {step.detail && (
         <Text
           aria-hidden={isBrief(step)}
           tone={tone ?? "muted"}
-          className={`${alignment} ${minDetailLines > 1 ? "min-h-12" : ""}`}
+          className={`${isCentered ? "text-center" : ""} ${hasLongLines ? "min-h-12" : ""}`}
         >
           {step.detail}
         </Text>

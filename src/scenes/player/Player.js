@@ -1,13 +1,14 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useLayoutEffect, useState } from "react";
 import { TapGuard } from "@/components/TapGuard";
-import { endRun, isOver, pauseRun, resumeRun } from "@/entities/run";
+import { isOver, pauseRun, resumeRun } from "@/entities/run";
 import { isTimed } from "@/entities/technique";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { Routes } from "@/routes";
-import { stopRhythm } from "@/services/haptics";
 import { watchLeaving } from "@/services/presence";
+import { stopCues } from "@/stores/cues";
 import { isExerciseUnderway, startExercise, steer, useExercise } from "@/stores/exercise";
+import { endExercise } from "./endExercise";
 import { EyesClosed } from "./EyesClosed";
 import { Stage } from "./Stage";
 
@@ -26,7 +27,7 @@ export function Player({ navigation }) {
     () =>
       watchLeaving(() => {
         steer(pauseRun);
-        stopRhythm();
+        stopCues();
         setAreEyesClosed(false);
       }),
     [],
@@ -37,10 +38,10 @@ export function Player({ navigation }) {
     if (isOver(run) && !areEyesClosed && navigation.isFocused()) navigation.replace(Routes.done);
   }, [run, areEyesClosed, navigation]);
 
-  // Android's back is End, except with the eyes closed, where it is one more stray touch.
+  // Android's back leaves the dark view, and otherwise is End.
   useLeaveGuard(
     () => areEyesClosed || isExerciseUnderway(),
-    () => areEyesClosed || steer(endRun),
+    () => (areEyesClosed ? setAreEyesClosed(false) : endExercise()),
   );
 
   function closeEyes() {

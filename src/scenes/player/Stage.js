@@ -2,22 +2,26 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { LiveText } from "@/components/LiveText";
 import { COLUMN, ScrollBody } from "@/components/ScrollBody";
-import { Heading, Hint, Text } from "@/components/Text";
+import { SoundChoice } from "@/components/SoundChoice";
+import { Heading, Text } from "@/components/Text";
 import { formatClock } from "@/entities/duration";
 import { isTimed } from "@/entities/technique";
 import { useTheme } from "@/hooks/useTheme";
-import { useReading } from "@/stores/exercise";
+import { remember } from "@/stores/choices";
+import { useExercise, useReading } from "@/stores/exercise";
 import { Controls } from "./Controls";
 import { BreathGuide } from "./guides/BreathGuide";
 import { CountdownFade, CountdownGuide } from "./guides/CountdownGuide";
 import { GroundingGuide } from "./guides/GroundingGuide";
 import { MuscleGuide } from "./guides/MuscleGuide";
 import { PromptGuide } from "./guides/PromptGuide";
-import { TimedOptions } from "./TimedOptions";
+import { Options } from "./Options";
+import { PausedWords } from "./PausedWords";
+import { Receding } from "./Receding";
 import { usePosition } from "./usePosition";
 
+// While paused, a guide gives no instruction.
 const GUIDES = {
   breath: BreathGuide,
   countdown: CountdownGuide,
@@ -26,14 +30,16 @@ const GUIDES = {
   prompts: PromptGuide,
 };
 
+const CORNER = { size: "pinned", maxFontSizeMultiplier: 1.3, tone: "muted", isStrong: true };
+
 const TimeLeft = () => (
-  <Text testID="time-left" role="timer" tone="muted" isStrong style={{ fontVariant: ["tabular-nums"] }}>
+  <Text testID="time-left" role="timer" style={{ fontVariant: ["tabular-nums"] }} {...CORNER}>
     {formatClock(useReading("secondsLeft"))}
   </Text>
 );
 
 const StepCount = ({ timeline }) => (
-  <Text tone="muted" isStrong>{`${useReading("step").index + 1} of ${timeline.steps.length}`}</Text>
+  <Text {...CORNER}>{`${useReading("step").index + 1} of ${timeline.steps.length}`}</Text>
 );
 
 // The player with the eyes open: name and time, the technique's guide, and the controls.
@@ -42,12 +48,15 @@ export function Stage({ run, onCloseEyes }) {
   const Guide = GUIDES[technique.guide];
   const position = usePosition(run);
   const { scheme } = useTheme();
+  const isPaused = run.status === "paused";
+  const isQuiet = useExercise((state) => state.reading.step.start >= timeline.openingEnd) && !isPaused;
+  const untimedPosition = isTimed(technique) ? null : run.position;
   const body = useRef(null);
 
-  // Large text can have scrolled the last step's words out of sight.
+  // Large text can have scrolled the guide, or the last step's words, out of sight.
   useEffect(() => {
-    if (!isTimed(technique)) body.current?.scrollToTop();
-  }, [technique, run.position]);
+    body.current?.scrollToTop();
+  }, [isQuiet, isPaused, untimedPosition]);
 
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
@@ -57,18 +66,20 @@ export function Stage({ run, onCloseEyes }) {
         <Heading level={1} size="pinned" maxFontSizeMultiplier={1.3} className="flex-1">
           {technique.name}
         </Heading>
-        <View className="flex-row items-center gap-2">
-          <LiveText size="pinned" maxFontSizeMultiplier={1.3} tone="action" isStrong>
-            {run.status === "paused" ? "Paused" : ""}
-          </LiveText>
-          {isTimed(technique) ? <TimeLeft /> : <StepCount timeline={timeline} />}
-        </View>
+        {isTimed(technique) ? <TimeLeft /> : <StepCount timeline={timeline} />}
       </View>
-      <ScrollBody ref={body} className="gap-2 pt-2" paddingBottom={0} footer={<Controls run={run} />}>
-        <Guide timeline={timeline} position={position} />
-        {technique.note && <Hint className="-mb-2 text-center">{technique.note}</Hint>}
-        {technique.caution && <Hint className="text-center">{technique.caution}</Hint>}
-        {isTimed(technique) && <TimedOptions run={run} onCloseEyes={onCloseEyes} />}
+      <ScrollBody
+        ref={body}
+        className="gap-2 pt-2"
+        paddingBottom={0}
+        footer={<Controls run={run} onCloseEyes={onCloseEyes} />}
+      >
+        <Guide timeline={timeline} position={position} isPaused={isPaused} />
+        {isPaused && <PausedWords run={run} />}
+        <Receding isAway={isQuiet}>
+          <Options run={run} />
+        </Receding>
+        {isPaused && <SoundChoice isLarge onChoose={remember} />}
       </ScrollBody>
     </View>
   );

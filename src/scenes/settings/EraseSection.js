@@ -29,7 +29,7 @@ export function EraseSection() {
   const erase = async () => (await confirm(QUESTION)) && attempt(eraseAll);
 
   return (
-    <Section title="Your data" hint="Erasing keeps your theme and haptics settings.">
+    <Section title="Your data" hint="Erasing keeps your preferences.">
       <Problem message={failure} />
       <Button label="Erase all data" busyLabel="Erasing…" isBusy={isWorking} variant="caution" onPress={erase} />
     </Section>

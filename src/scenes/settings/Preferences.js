@@ -2,6 +2,7 @@ import { Section } from "@/components/Card";
 import { Chip } from "@/components/Chip";
 import { Problem } from "@/components/Problem";
 import { Segments } from "@/components/Segments";
+import { SoundChoice } from "@/components/SoundChoice";
 import { THEME_NAMES } from "@/entities/settings";
 import { useAttempt } from "@/hooks/useAttempt";
 import { saveSettings, useSettings } from "@/stores/settings";
@@ -12,6 +13,7 @@ export function Preferences() {
   const { hapticsEnabled, theme } = useSettings();
   const { attempt: attemptHaptics, failure: hapticsFailure } = useAttempt();
   const { attempt: attemptTheme, failure: themeFailure } = useAttempt();
+  const { attempt: attemptSound, failure: soundFailure } = useAttempt();
   return (
     <>
       <Section title="Haptics" hint="Taps that you can feel, at each phase of an exercise.">
@@ -25,6 +27,10 @@ export function Preferences() {
           onPress={() => attemptHaptics((repository) => saveSettings(repository, { hapticsEnabled: !hapticsEnabled }))}
         />
         <Problem message={hapticsFailure} />
+      </Section>
+      <Section title="Sound">
+        <SoundChoice onChoose={(change) => attemptSound((repository) => saveSettings(repository, change))} />
+        <Problem message={soundFailure} />
       </Section>
       <Section title="Theme">
         <Segments

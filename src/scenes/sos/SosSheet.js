@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { ChipRow } from "@/components/Chip";
@@ -7,20 +7,27 @@ import { TapGuard } from "@/components/TapGuard";
 import { Heading, Hint } from "@/components/Text";
 import { techniques } from "@/entities/technique";
 import { useStartExercise } from "@/hooks/useStartExercise";
+import { ScrollWithMoreBelow } from "./ScrollWithMoreBelow";
 import { TechniqueTile } from "./TechniqueTile";
+import { useMostHelpful } from "./useMostHelpful";
 
 // SOS and "Try another exercise" both lie within this distance of the bottom edge.
 const OPENER_REACH = 170;
 
-function TechniqueGroup({ title, group, onStart, ...guardProps }) {
+function TechniqueGroup({ title, group, markedId, onStart, ...guardProps }) {
   return (
-    <TapGuard className="gap-1.5" {...guardProps}>
+    <TapGuard className="gap-2" {...guardProps}>
       <Heading>{title}</Heading>
       <ChipRow>
         {techniques
           .filter((technique) => technique.group === group)
           .map((technique) => (
-            <TechniqueTile key={technique.id} technique={technique} onPress={() => onStart(technique.id)} />
+            <TechniqueTile
+              key={technique.id}
+              technique={technique}
+              isMarked={technique.id === markedId}
+              onPress={() => onStart(technique.id)}
+            />
           ))}
       </ChipRow>
     </TapGuard>
@@ -34,6 +41,7 @@ export function SosSheet({ navigation }) {
   const [isQuickUnderFinger, setIsQuickUnderFinger] = useState(false);
   const top = insets.top + 12;
   const close = () => navigation.isFocused() && navigation.goBack();
+  const markedId = useMostHelpful();
   const start = useStartExercise();
 
   return (
@@ -43,12 +51,13 @@ export function SosSheet({ navigation }) {
         role="dialog"
         aria-label="Choose an exercise"
         onAccessibilityEscape={close}
-        className="w-full max-w-page shrink self-center overflow-hidden rounded-t-sheet border-t border-line bg-page"
+        className="w-full max-w-page shrink self-center overflow-hidden rounded-t-sheet border-t border-outline bg-sheet"
       >
-        <ScrollView contentContainerClassName="gap-3 px-4 pb-2 pt-4">
+        <ScrollWithMoreBelow contentContainerClassName="gap-3 px-4 pb-2 pt-4">
           <TechniqueGroup
             title="Quick relief"
             group="quick"
+            markedId={markedId}
             onStart={start}
             isOpenAtFirst
             changeKey={isQuickUnderFinger}
@@ -56,9 +65,9 @@ export function SosSheet({ navigation }) {
               setIsQuickUnderFinger(top + layout.y + layout.height > height - insets.bottom - OPENER_REACH)
             }
           />
-          <TechniqueGroup title="Guided" group="guided" onStart={start} />
+          <TechniqueGroup title="Guided" group="guided" markedId={markedId} onStart={start} />
           <Hint className="text-center">Never while driving. For chest pain, call emergency services.</Hint>
-        </ScrollView>
+        </ScrollWithMoreBelow>
         <TapGuard className="px-4 pt-1" style={{ paddingBottom: insets.bottom + 12 }}>
           <Button label="Close" variant="outline" isLarge onPress={close} />
         </TapGuard>

@@ -1,10 +1,12 @@
 import { View } from "react-native";
 import { Icon } from "@/components/Icon";
-import { Hint, Text } from "@/components/Text";
+import { FixedText, Hint, Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { formatDuration } from "@/entities/duration";
-import { isTimed } from "@/entities/technique";
+import { isTimed, planFor } from "@/entities/technique";
+import { buildTimeline } from "@/entities/timeline";
 import { useCellStyle } from "@/hooks/useCellStyle";
+import { useSettings } from "@/stores/settings";
 
 // Three across and two across, which keeps all seven within a thumb's reach.
 const SHAPES = {
@@ -12,14 +14,28 @@ const SHAPES = {
   guided: { width: 136, iconSize: 22, frame: "flex-row gap-2 border-line bg-card px-3 py-2", words: "" },
 };
 
-export function TechniqueTile({ technique, onPress }) {
-  const { id, name, group, icon, summary, durationSec } = technique;
+const describeLength = (technique, settings) =>
+  isTimed(technique)
+    ? formatDuration(buildTimeline(technique, planFor(technique, settings)).total / 1000)
+    : `about ${formatDuration(technique.durationSec)}`;
+
+// It lies on the tile's edge and takes no room, so that nothing moves when the database answers.
+const Mark = () => (
+  <View testID="helps-most" className="absolute -top-3 right-2 rounded-full border border-outline bg-card px-2">
+    <FixedText fontSize={12} tone="action">
+      Helps most
+    </FixedText>
+  </View>
+);
+
+export function TechniqueTile({ technique, isMarked, onPress }) {
+  const { id, name, group, icon, summary } = technique;
   const { width, iconSize, frame, words } = SHAPES[group];
-  const length = `${isTimed(technique) ? "" : "about "}${formatDuration(durationSec)}`;
+  const length = useSettings((settings) => describeLength(technique, settings));
   return (
     <Touchable
       testID={`technique-${id}`}
-      aria-label={`${name}, ${length}`}
+      aria-label={`${name}, ${length}${isMarked ? ", helps most" : ""}`}
       accessibilityHint={summary}
       className={`min-h-18 max-w-full items-center rounded-card border ${frame}`}
       style={useCellStyle(width)}
@@ -30,8 +46,11 @@ export function TechniqueTile({ technique, onPress }) {
         <Text size="compact" isStrong className={words}>
           {name}
         </Text>
-        <Hint className={words}>{length}</Hint>
+        <Hint numberOfLines={1} className={words}>
+          {length}
+        </Hint>
       </View>
+      {isMarked && <Mark />}
     </Touchable>
   );
 }

@@ -62,4 +62,13 @@ export const migrations = [
       body TEXT NOT NULL CHECK (json_valid(body))
     ) STRICT`,
   ],
+  [
+    `ALTER TABLE settings ADD COLUMN sound TEXT NOT NULL DEFAULT 'off' CHECK (sound IN ('off', 'tones', 'voice'))`,
+    `ALTER TABLE settings ADD COLUMN noHolds INTEGER NOT NULL DEFAULT 0 CHECK (noHolds IN (0, 1))`,
+    `ALTER TABLE settings ADD COLUMN routines TEXT NOT NULL DEFAULT '{}' CHECK (json_valid(routines))`,
+    `UPDATE settings SET routines = (
+      SELECT json_group_object(techniqueId, json('{"isIntroKnown":true}'))
+      FROM (SELECT DISTINCT techniqueId FROM sessions WHERE completed AND techniqueId IN ('box', 'pmr'))
+    )`,
+  ],
 ];

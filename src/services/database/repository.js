@@ -7,7 +7,7 @@ import { migrations } from "./migrations";
 import { scrubIfOwed } from "./scrub";
 import { createSessions } from "./sessions";
 import { createSettings } from "./settings";
-import { tallyRange } from "./tallies";
+import { tallyRange, tallyTechniques } from "./tallies";
 import { createTriggers, seedPresets } from "./triggers";
 import { bringUpToDate } from "./upgrade";
 
@@ -31,6 +31,7 @@ const createRepository = (connection) => ({
   settings: createSettings(connection),
   drafts: createDrafts(connection),
   tally: (range) => connection.read((db) => tallyRange(db, range)),
+  tallyTechniques: () => connection.read(tallyTechniques),
   eraseAll: () => eraseAll(connection).finally(() => connection.announce(ALL_TOPICS)),
   scrub: () => scrubIfOwed(connection),
   subscribe: connection.subscribe,

@@ -1,27 +1,28 @@
 import { refuseIf } from "@/entities/refusal";
-import { settingsProblem } from "@/entities/settings";
+import { settingsProblem, withChange } from "@/entities/settings";
 
-async function readSettings(db) {
+export async function readSettings(db) {
   const row = await db.getFirstAsync("SELECT * FROM settings");
   return {
     hapticsEnabled: row.hapticsEnabled === 1,
     theme: row.theme,
+    sound: row.sound,
+    noHolds: row.noHolds === 1,
+    routines: JSON.parse(row.routines),
     disclaimerAcknowledged: row.disclaimerAcknowledged === 1,
   };
+}
+
+export async function updateSettings(db, change) {
+  refuseIf(settingsProblem(change));
+  const settings = withChange(await readSettings(db), change);
+  const row = { ...settings, routines: JSON.stringify(settings.routines) };
+  await db.runAsync(`UPDATE settings SET ${Object.keys(row).map((column) => `${column} = ?`)}`, Object.values(row));
+  return settings;
 }
 
 export const createSettings = ({ read, write }) => ({
   get: () => read(readSettings),
 
-  update: (change) =>
-    write(["settings"], async (db) => {
-      refuseIf(settingsProblem(change));
-      const settings = { ...(await readSettings(db)), ...change };
-      await db.runAsync("UPDATE settings SET hapticsEnabled = ?, theme = ?, disclaimerAcknowledged = ?", [
-        settings.hapticsEnabled,
-        settings.theme,
-        settings.disclaimerAcknowledged,
-      ]);
-      return settings;
-    }),
+  update: (change) => write(["settings"], (db) => updateSettings(db, change)),
 });

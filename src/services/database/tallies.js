@@ -9,10 +9,10 @@ const QUERIES = {
       SELECT triggerId, count(*) AS count FROM episodes CROSS JOIN episodeTriggers ON episodeId = episodes.id
       WHERE localDate BETWEEN ? AND ? GROUP BY triggerId
     ) CROSS JOIN triggers ON triggers.id = triggerId`,
-  uses: `SELECT techniqueId, count(*) AS used, sum(helped) AS helped
+  uses: `SELECT techniqueId AS id, count(*) AS used, sum(helped) AS helped
     FROM episodes CROSS JOIN episodeTechniques ON episodeId = episodes.id
     WHERE localDate BETWEEN ? AND ? GROUP BY techniqueId`,
-  feelings: `SELECT techniqueId, count(feelingAfter) AS count, sum(feelingAfter) AS sum
+  feelings: `SELECT techniqueId AS id, count(feelingAfter) AS count, sum(feelingAfter) AS sum
     FROM sessions WHERE localDate BETWEEN ? AND ? AND completed GROUP BY techniqueId`,
 };
 
@@ -24,3 +24,7 @@ export async function tallyRange(db, range) {
   }
   return tallies;
 }
+
+// All time, without the rest of Insights.
+export const tallyTechniques = (db) =>
+  db.getAllAsync("SELECT techniqueId AS id, count(*) AS used, sum(helped) AS helped FROM episodeTechniques GROUP BY 1");

@@ -16,22 +16,26 @@ export function CountdownFade({ total, position }) {
   return <Animated.View testID="countdown-fade" style={[StyleSheet.absoluteFill, fade]} />;
 }
 
-export function CountdownGuide({ timeline, position }) {
+export function CountdownGuide({ timeline, position, isPaused }) {
   const step = useReading("step");
   return (
     <>
-      <Dial timeline={timeline} position={position}>
-        {(size) => (
-          <PhaseRegion step={step}>
-            <FixedText testID="phase-label" fontSize={size * 0.45}>
-              {step.label}
-            </FixedText>
-          </PhaseRegion>
-        )}
+      <Dial timeline={timeline} position={position} isPaused={isPaused}>
+        {(size) =>
+          !isPaused && (
+            <PhaseRegion step={step}>
+              <FixedText testID="phase-label" fontSize={size * 0.45}>
+                {step.label}
+              </FixedText>
+            </PhaseRegion>
+          )
+        }
       </Dial>
-      <Text size="lead" className="pb-4 text-center">
-        Nothing to say or do until this ends.
-      </Text>
+      {!isPaused && (
+        <Text size="lead" className="pb-4 text-center">
+          Nothing to say or do until this ends.
+        </Text>
+      )}
     </>
   );
 }

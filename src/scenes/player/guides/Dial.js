@@ -2,18 +2,20 @@ import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { TimeRing } from "./TimeRing";
 
-const MIN_SIZE = 112;
-const MAX_SIZE = 340;
+const SMALLEST = 88;
+const LARGEST = 380;
 
 // The remaining-time ring, with `children(size)` inside it. It takes the room that words and controls leave.
-export function Dial({ timeline, position, children }) {
+// While the exercise runs, that is at least `share` of the screen's height, however large the text is.
+export function Dial({ timeline, position, isPaused, share = 0.37, children }) {
   const window = useWindowDimensions();
-  const [room, setRoom] = useState({ width: window.width - 32, height: window.height * 0.4 });
-  const size = Math.floor(Math.max(MIN_SIZE, Math.min(room.width, room.height, MAX_SIZE)));
+  const minHeight = isPaused ? SMALLEST : window.height * share;
+  const [room, setRoom] = useState({ width: window.width - 32, height: window.height * 0.45 });
+  const size = Math.floor(Math.max(SMALLEST, Math.min(room.width, room.height, LARGEST)));
 
   return (
-    <View className="grow" style={{ minHeight: MIN_SIZE }} onLayout={(event) => setRoom(event.nativeEvent.layout)}>
-      <View className="absolute inset-0 items-center justify-center">
+    <View className="grow" style={{ minHeight }} onLayout={(event) => setRoom(event.nativeEvent.layout)}>
+      <View className="absolute inset-0 items-center justify-center" style={{ opacity: isPaused ? 0.45 : 1 }}>
         <View className="items-center justify-center" style={{ width: size, height: size }}>
           <TimeRing size={size} timeline={timeline} position={position} />
           {children(size)}

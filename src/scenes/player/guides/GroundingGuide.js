@@ -30,7 +30,7 @@ function Mark({ number, isNamed, onPress }) {
   );
 }
 
-export function GroundingGuide({ timeline, position }) {
+export function GroundingGuide({ timeline, position, isPaused }) {
   const step = useReading("step");
   const tick = useTick();
   const [namedIds, setNamedIds] = useState([]);
@@ -43,7 +43,7 @@ export function GroundingGuide({ timeline, position }) {
 
   return (
     <>
-      <Dial timeline={timeline} position={position}>
+      <Dial timeline={timeline} position={position} isPaused={isPaused} share={0.16}>
         {(size) => (
           <View
             className="items-center justify-center rounded-full bg-tint"
@@ -53,13 +53,17 @@ export function GroundingGuide({ timeline, position }) {
           </View>
         )}
       </Dial>
-      <PhaseWords step={step} size="title" minDetailLines={2} />
-      <View className="-mx-1 flex-row justify-center gap-1">
-        {marks.map(({ number, id }) => (
-          <Mark key={id} number={number} isNamed={namedIds.includes(id)} onPress={() => toggle(id)} />
-        ))}
-      </View>
-      <Hint className="pb-1 text-center">Tap a circle for each thing you name.</Hint>
+      {!isPaused && (
+        <>
+          <PhaseWords step={step} size="title" hasLongLines />
+          <View className="-mx-1 flex-row justify-center gap-1">
+            {marks.map(({ number, id }) => (
+              <Mark key={id} number={number} isNamed={namedIds.includes(id)} onPress={() => toggle(id)} />
+            ))}
+          </View>
+          <Hint className="pb-1 text-center">Tap a circle for each thing you name.</Hint>
+        </>
+      )}
     </>
   );
 }

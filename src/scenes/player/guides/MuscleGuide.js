@@ -1,6 +1,5 @@
 import { View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
-import { Hint } from "@/components/Text";
 import { useTheme } from "@/hooks/useTheme";
 import { useIsMotionReduced } from "@/stores/device";
 import { useReading } from "@/stores/exercise";
@@ -8,6 +7,7 @@ import { PhaseWords } from "../PhaseWords";
 import { Dial } from "./Dial";
 import { Figure } from "./Figure";
 import { MuscleTimer } from "./MuscleTimer";
+import { OWN_LAYER } from "./ownLayer";
 import { useStepProgress } from "./useStepProgress";
 
 // The halo's size through a step: it draws in hard for a tense, and spreads slowly for a release.
@@ -23,37 +23,40 @@ function Halo({ size, phase, progress }) {
   const backgroundColor = phase === "tense" ? colors.cautionTint : colors.tint;
   return (
     <Animated.View
-      style={[{ position: "absolute", width: size, height: size, borderRadius: size / 2, backgroundColor }, motion]}
+      style={[
+        { position: "absolute", width: size, height: size, borderRadius: size / 2, backgroundColor },
+        OWN_LAYER,
+        motion,
+      ]}
     />
   );
 }
 
-function describeGroup(timeline, part) {
-  const groups = timeline.steps.filter((step) => step.phase === "ready");
-  const index = groups.findIndex((group) => group.part === part);
-  return index < 0 ? "Whole body" : `${groups[index].label}, ${index + 1} of ${groups.length}`;
-}
-
-export function MuscleGuide({ timeline, position }) {
+export function MuscleGuide({ timeline, position, isPaused }) {
   const step = useReading("step");
   const progress = useStepProgress(step, position);
   return (
     <>
-      <Dial timeline={timeline} position={position}>
+      <Dial timeline={timeline} position={position} isPaused={isPaused} share={0.3}>
         {(size) => (
           <>
-            <Halo size={size * 0.9} phase={step.phase} progress={progress} />
+            <Halo size={size * 0.9} phase={isPaused ? null : step.phase} progress={progress} />
             <View aria-hidden>
-              <Figure size={size * 0.8} part={step.part} tone={step.phase === "tense" ? "warm" : "action"} />
+              <Figure
+                size={size * 0.8}
+                part={step.part}
+                tone={step.phase === "tense" && !isPaused ? "warm" : "action"}
+              />
             </View>
           </>
         )}
       </Dial>
-      <PhaseWords step={step} minDetailLines={2} />
-      <MuscleTimer step={step} progress={progress} />
-      <Hint isStrong className="text-center">
-        {describeGroup(timeline, step.part)}
-      </Hint>
+      {!isPaused && (
+        <>
+          <PhaseWords step={step} hasLongLines />
+          <MuscleTimer step={step} progress={progress} />
+        </>
+      )}
     </>
   );
 }

@@ -3,16 +3,26 @@ import { Icon } from "@/components/Icon";
 import { LongTextField } from "@/components/LongTextField";
 import { Hint } from "@/components/Text";
 import { ANSWER_LIMIT } from "@/entities/answers";
+import { useDatabase } from "@/stores/database";
 import { useReading } from "@/stores/exercise";
 import { setAnswer, useAnswer } from "@/stores/visit";
 import { PhaseWords } from "../PhaseWords";
+import { Dial } from "./Dial";
 import { TimeRing } from "./TimeRing";
 
 const RING_SIZE = 72;
 
-export function PromptGuide({ timeline, position }) {
+export function PromptGuide({ timeline, position, isPaused }) {
   const step = useReading("step");
   const answer = useAnswer(step.index);
+  const canLog = useDatabase((state) => state.status !== "failed");
+  if (isPaused) {
+    return (
+      <Dial timeline={timeline} position={position} isPaused>
+        {(size) => <Icon name="speech" tone="action" size={size * 0.4} strokeWidth={1.1} />}
+      </Dial>
+    );
+  }
   return (
     <View className="gap-4 py-3">
       <View className="items-center justify-center" style={{ width: RING_SIZE, height: RING_SIZE }}>
@@ -28,7 +38,7 @@ export function PromptGuide({ timeline, position }) {
         limit={ANSWER_LIMIT}
         onChangeText={(text) => setAnswer(step.index, text)}
       />
-      <Hint>Answers are kept only if you log this episode.</Hint>
+      <Hint>{canLog ? "Answers are kept only if you log this episode." : "Answers are not kept."}</Hint>
     </View>
   );
 }

@@ -1,0 +1,114 @@
+import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { begin, waitUntil } from "../support/exercise";
+import { emit, launch, press, rows, tap, type, wait } from "../support/phone";
+import { audioModule, speaker, speechModule } from "../support/speaker";
+
+jest.mock("../../assets/tones/rise.wav", () => "rise");
+jest.mock("../../assets/tones/fall.wav", () => "fall");
+jest.mock("../../assets/tones/level.wav", () => "level");
+jest.mock("../../assets/tones/finish.wav", () => "finish");
+
+const VOICES = {
+  ios: ["com.apple.speech.synthesis.voice.Bells", "com.apple.voice.compact.en-GB.Daniel"],
+  android: ["en-gb-x-gba-network", "en-gb-x-gba-local"],
+}[Platform.OS].map((identifier) => ({ identifier, language: "en-GB" }));
+
+const launchWith = (sound) => launch(({ settings }) => settings.update({ sound }));
+
+beforeEach(() => Object.assign(speaker, { heard: [], playing: new Set(), isSilenced: false, voices: VOICES }));
+
+// These three come first, since a sound that has been opened stays open.
+test("with sound off, none of it is loaded", async () => {
+  await launch();
+  await begin("calmBreath");
+  await press("Pause");
+  expect([audioModule.setAudioModeAsync, speechModule.getAvailableVoicesAsync].map(({ mock }) => mock.calls)).toEqual([
+    [],
+    [],
+  ]);
+  expect(screen.queryByTestId("mute")).toBeNull();
+});
+
+test("with no English voice on the device, Voice says why and is not chosen", async () => {
+  speaker.voices = [{ identifier: "de-de-x-deb-local", language: "de-DE" }];
+  if (Platform.OS === "android") speaker.voices.push(VOICES[0]);
+  await launch();
+  await tap("open-settings", "sound-voice");
+  expect(screen.getByRole("alert")).toHaveTextContent(/no English voice/);
+  expect(rows("SELECT sound FROM settings")).toEqual([{ sound: "off" }]);
+});
+
+test("tones that cannot be opened hold up nothing", async () => {
+  audioModule.setAudioModeAsync.mockRejectedValueOnce(new Error("No"));
+  await launchWith("tones");
+  await begin("countdown10");
+  await waitUntil(10_050);
+  expect([speaker.heard, screen.queryByTestId("done") !== null]).toEqual([[], true]);
+});
+
+test("tones rise for in and fall for out, mix with music, and mark the finish", async () => {
+  await launchWith("tones");
+  await begin("calmBreath");
+  await waitUntil(31_000);
+  expect(speaker.heard).toEqual([...Array(5).fill(["rise", "fall"]).flat(), "finish"]);
+  expect(speaker.mode).toEqual({
+    playsInSilentMode: false,
+    interruptionMode: "mixWithOthers",
+    shouldPlayInBackground: false,
+  });
+});
+
+test("the voice names each muscle group and what to do, in a voice of the device's own, and never queues", async () => {
+  await launch(({ settings }) => settings.update({ sound: "voice", routines: { pmr: { isIntroKnown: true } } }));
+  await begin("pmr");
+  await waitUntil(31_000);
+  expect(speaker.heard).toEqual([
+    "Hands. Next, make two firm fists.",
+    "Tense. Make two firm fists.",
+    "Release. Let your fingers fall open.",
+    "Upper arms. Next, bend your elbows and tighten your upper arms.",
+  ]);
+  expect(speechModule.speak.mock.calls[0][1].voice).toBe(VOICES[1].identifier);
+});
+
+test("the voice reads the prompts and never the answers", async () => {
+  await launchWith("voice");
+  await begin("reframe");
+  await type("answer", "A private thought");
+  await press("Next", "Back");
+  expect(speaker.heard.map((line) => line.split("?")[0].split(" ").at(-1))).toEqual(["heard", "back", "heard"]);
+});
+
+test("the voice keeps quiet for a screen reader", async () => {
+  await launchWith("voice");
+  await emit("screenReaderChanged", true);
+  await begin("calmBreath");
+  await waitUntil(7000);
+  expect(speaker.heard).toEqual([]);
+});
+
+describe.each(["tones", "voice"])("%s", (sound) => {
+  test.each([
+    ["Pause", () => press("Pause")],
+    ["End", () => press("End")],
+    ["Mute", () => press("Mute")],
+    ["leaving", () => emit("change", "background")],
+  ])("stops at once on %s", async (_, interrupt) => {
+    await launchWith(sound);
+    await begin("calmBreath");
+    expect(speaker.playing.size).toBe(1);
+    await interrupt();
+    expect(speaker.playing.size).toBe(0);
+    await wait(7000);
+    expect(speaker.heard).toHaveLength(1);
+  });
+
+  test("obeys the silent switch", async () => {
+    speaker.isSilenced = true;
+    await launchWith(sound);
+    await begin("calmBreath");
+    await waitUntil(3000);
+    expect(speaker.heard).toEqual([]);
+  });
+});

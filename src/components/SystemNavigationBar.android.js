@@ -1,0 +1,1 @@
+export { NavigationBar as SystemNavigationBar } from "expo-navigation-bar";

@@ -1,0 +1,51 @@
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { LevelBars } from "@/components/LevelBars";
+import { Heading, Hint, Text } from "@/components/Text";
+import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+const SCALE_ENDS = { [MIN_LEVEL]: "calm", [MAX_LEVEL]: "very angry" };
+const STILL_HIGH_FROM = 7;
+const TAKE_A_BREAK = "If you can, take a break before you reply to anyone or drive.";
+
+export function Feeling({ level, onChange }) {
+  const isStillHigh = level >= STILL_HIGH_FROM;
+  useAnnouncement(isStillHigh && TAKE_A_BREAK);
+  return (
+    <View className="gap-1">
+      <View className="min-h-14 flex-row items-center justify-between gap-2">
+        <Heading className="flex-1">How do you feel?</Heading>
+        <View className="w-1/3 items-end">
+          {level === null ? (
+            <Hint size="caption">Optional</Hint>
+          ) : (
+            <Button label="Clear" variant="text" isLarge className="-mr-3" onPress={() => onChange(null)} />
+          )}
+        </View>
+      </View>
+      <LevelBars
+        label="How do you feel?"
+        testIDPrefix="feeling"
+        value={level}
+        onChange={onChange}
+        nameLevel={(other) => SCALE_ENDS[other]}
+      />
+      <View className="flex-row justify-between gap-3">
+        <Hint>Calm</Hint>
+        <Hint>Very angry</Hint>
+      </View>
+      {/* The line always takes its room, so that nothing moves when it appears. */}
+      <View aria-live="polite" collapsable={false}>
+        <Text
+          testID="take-a-break"
+          size="compact"
+          aria-hidden={!isStillHigh}
+          className={`text-center ${isStillHigh ? "opacity-100" : "opacity-0 web:invisible"}`}
+        >
+          {TAKE_A_BREAK}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+// Phones move a view without drawing it again.
+export const OWN_LAYER = {};

@@ -1,0 +1,14 @@
+import { effectsOf } from "@/entities/effects";
+import { techniques } from "@/entities/technique";
+import { useQuery } from "@/hooks/useQuery";
+import { logFault } from "@/services/logFault";
+
+const TOPICS = ["episodes"];
+
+// The sheet must work without the database, so a failed read only means no mark.
+const load = (repository) =>
+  repository
+    .tallyTechniques()
+    .then((uses) => effectsOf(techniques, uses).find(({ helped }) => helped > 0)?.id, logFault);
+
+export const useMostHelpful = () => useQuery(TOPICS, load);
