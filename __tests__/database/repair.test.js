@@ -33,6 +33,16 @@ test("a repair that is declined, or that fails at any statement, leaves the file
   expect(failures).toBeGreaterThan(30);
 });
 
+test.each(["TABLE drafts", "TABLE settings", "TABLE sessions", "INDEX episodesInOrder"])(
+  "a garbled CREATE %s costs no log",
+  async (name) => {
+    const bytes = Buffer.from(fixture("50-logs.db"));
+    bytes[bytes.indexOf(`CREATE ${name}`) + 8] ^= 1;
+    disk.putFile(bytes);
+    expect(await repairFile(accept)).toMatchObject({ recovered: 50, lost: 0 });
+  },
+);
+
 test("a file that is no database is refused by name", async () => {
   disk.putFile(Buffer.from("Dear diary ".repeat(900)));
   expect(await repairFile(accept).catch(explainFailure)).toMatch(/^Nothing in the file could be recovered/);

@@ -132,13 +132,23 @@ test("an edit that is left before it has loaded is not there for the next one", 
   expect(notes()).toBe("Since changed");
 });
 
+test("an exercise joins a draft that is slow to load, once", async () => {
+  await launch(({ drafts }) => drafts.save(anEpisode({ notes: "Mine" })));
+  const release = stallDisk();
+  await tap("draft-row", "sos", "technique-reframe");
+  await type("answer", "A thought");
+  await press("End", "Log this episode");
+  release();
+  await settle();
+  expect(notes()).toMatch(/^Mine\n\n[^\n]+\nA thought$/);
+});
+
 test("a slow Save shows that it is working", async () => {
   await typeInNewLog("Typed");
   await tap("intensity-5");
   const release = stallDisk();
   await press("Save");
-  expect(button("Save")).toBeBusy();
-  expect(button("Save")).toHaveTextContent("Saving…");
+  expect(button("Saving…")).toBeBusy();
   release();
   await settle();
   expect(screen.getByTestId("episode-row")).toBeOnTheScreen();

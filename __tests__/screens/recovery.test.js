@@ -1,7 +1,22 @@
 import { screen } from "@testing-library/react-native";
 import { anEpisode } from "../support/episodes";
 import { fixture } from "../support/fixtures";
-import { button, launch, NOW, press, rows, settle, stallDisk, start, tap, tapAtOnce, type } from "../support/phone";
+import {
+  button,
+  launch,
+  NOW,
+  press,
+  pressBack,
+  emit,
+  killAndRestart,
+  rows,
+  settle,
+  stallDisk,
+  start,
+  tap,
+  tapAtOnce,
+  type,
+} from "../support/phone";
 import { fillHistory } from "../support/sampleHistory";
 import { disk } from "../support/sqliteNative";
 
@@ -65,8 +80,14 @@ test("damage that shows only at a write leads to Repair", async () => {
   });
   await tap("theme-dark");
   expect(screen.getByRole("alert")).toHaveTextContent(/is damaged/);
-  disk.intercept(null);
-  await tap("back", "repair");
+  const statements = [];
+  disk.intercept((sql) => statements.push(sql));
+  await tap("back", "sos", "technique-box", "no-holds");
+  await press("End", "Close");
+  await emit("change", "background");
+  await emit("change", "active");
+  expect(statements).toEqual([]);
+  await tap("repair");
   expect(screen.getByTestId("episode-row")).toBeOnTheScreen();
 });
 
@@ -79,7 +100,8 @@ test("Erase shows that it is working, and leaves no row, figure or filter on a c
   await press("Erase all data");
   const release = stallDisk();
   await typeErase();
-  expect(button("Erase all data")).toHaveTextContent("Erasing…");
+  await pressBack();
+  expect(button("Erasing…")).toBeBusy();
   expect(screen.getAllByTestId(/^(episode-row|top-trigger)$/, anywhere).length).toBeGreaterThan(8);
 
   release();
@@ -90,12 +112,16 @@ test("Erase shows that it is working, and leaves no row, figure or filter on a c
 });
 
 test("Erase does not claim success while traces are left in the file", async () => {
-  await launch(({ episodes }) => episodes.save(anEpisode()));
+  await launch(({ episodes }) => episodes.save(anEpisode({ notes: "Private".repeat(280) })));
   disk.intercept((sql) => {
     if (sql.startsWith("VACUUM")) throw new Error("database or disk is full");
   });
   await tap("open-settings");
   await press("Erase all data");
   await typeErase();
-  expect(screen.getByRole("alert")).toHaveTextContent(/traces of it.*no free space/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/still in the app's file.*no free space/);
+
+  disk.intercept(null);
+  await killAndRestart();
+  expect(disk.shutDown().includes("Private")).toBe(false);
 });

@@ -50,12 +50,15 @@ test("SOS works while the database is opening, without vibrating, and its sessio
 });
 
 test("after a failed migration SOS works, Done offers no log, and Retry opens the app", async () => {
-  disk.failStatement(8);
+  disk.intercept((sql) => {
+    if (sql.startsWith("CREATE INDEX")) throw new Error("CHECK constraint failed");
+  });
   await start();
   expect(screen.getByRole("alert")).toHaveTextContent(/could not be prepared/);
   await tap("sos", "technique-countdown10");
   await press("End");
   expect(screen.queryByRole("button", { name: "Log this episode" })).toBeNull();
+  disk.intercept(null);
   await press("Close", "Retry");
   expect(button("Continue")).toBeOnTheScreen();
 });

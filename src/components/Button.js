@@ -21,7 +21,7 @@ export function Button({ label, busyLabel, isBusy, icon, variant = "filled", isL
       aria-label={label}
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-card border py-1 ${size} ${padding} ${frame} ${props.disabled && !isBusy ? "opacity-40" : "opacity-100"} ${className}`}
       {...props}
-      {...(isBusy && { "aria-busy": true, disabled: true })}
+      {...(isBusy && { "aria-label": busyLabel, "aria-busy": true, disabled: true })}
     >
       {icon && <Icon name={icon} tone={tone} size={label ? 20 : 24} />}
       {label && (

@@ -5,13 +5,14 @@ const SAVE_FAILED = "Couldn't save. Please try again.";
 // SQLite's own words are the one part of an error that all three platforms pass on alike.
 const SIGNS = {
   full: /disk is full|QuotaExceeded/,
-  damaged: /malformed|not a database/,
+  damaged: /malformed|not a database|unsupported file format/,
   inUse: /NoModificationAllowed/,
+  unreadable: /I\/O error|unable to open/,
 };
 
 const ADVICE = {
   full: "There is no free space left on this device.",
-  damaged: "The file that holds your logs is damaged. Go back to Home to repair it.",
+  damaged: "The file that holds your logs is damaged.",
 };
 
 // A fault whose cause the app has worked out for itself.
@@ -24,7 +25,7 @@ export class StorageFault extends Error {
   }
 }
 
-// "full", "damaged", "inUse", "newer" or "migration", and null when the error does not say.
+// "full", "damaged", "inUse", "unreadable", "newer" or "migration", and null when the error does not say.
 export const reasonFor = (error) =>
   error.reason ?? Object.keys(SIGNS).find((reason) => SIGNS[reason].test(error.message)) ?? null;
 

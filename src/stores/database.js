@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { reasonFor } from "@/entities/fault";
+import { reasonFor, StorageFault } from "@/entities/fault";
 import { deleteFile } from "@/services/database/file";
 import { openRepository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
@@ -22,6 +22,7 @@ async function open() {
     useDatabase.setState({ repository });
     await loadSettings(repository);
     useDatabase.setState({ status: "ready", failure: null });
+    repository.finishErasing().catch(logFault);
     return repository;
   } catch (error) {
     useDatabase.setState({ status: "failed", failure: reasonFor(error) ?? "unreadable" });
@@ -31,6 +32,13 @@ async function open() {
 
 // Everyone shares one attempt, because two opens at once fail.
 export const getRepository = () => (opening ??= open());
+
+// For the writes that the app makes unasked, which must leave a damaged file alone.
+export async function getSoundRepository() {
+  const repository = await getRepository();
+  if (useDatabase.getState().status === "failed") throw new StorageFault("damaged");
+  return repository;
+}
 
 // The outcome is in the store, so the promise never rejects.
 export const openDatabase = () => getRepository().catch(logFault);
@@ -54,4 +62,9 @@ export const retryOpening = () => reopenAfter(() => {});
 export const startAgain = () => reopenAfter(deleteFile);
 
 // Nobody is waiting for a screen then. A scrub that fails is still owed the next time.
-export const scrubOnLeaving = () => watchLeaving(() => useDatabase.getState().repository?.scrub().catch(logFault));
+export const scrubOnLeaving = () =>
+  watchLeaving(() =>
+    getSoundRepository()
+      .then((repository) => repository.scrub())
+      .catch(logFault),
+  );

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { setIsMuted } from "./cues";
-import { getRepository } from "./database";
+import { getSoundRepository } from "./database";
 
 // The exercises done since SOS was pressed, each as `{ session, answers }`. A session and its answers live only here
 // until they are logged.
@@ -29,7 +29,7 @@ export const setAnswer = (stepIndex, answer) =>
 export async function recordSession(change) {
   const session = { ...latestExercise().session, ...change };
   changeLatest({ session });
-  await (await getRepository()).sessions.save(session);
+  await (await getSoundRepository()).sessions.save(session);
 }
 
 export const useAnswer = (stepIndex) => useVisit((state) => latestExercise(state)?.answers[stepIndex] ?? "");

@@ -39,7 +39,7 @@ export function CustomTrigger({ entry, focusRequests }) {
         />
         <Button testID="confirm-trigger" label="Add" shouldGuardNextTap onPress={add} />
       </View>
-      <Problem message={entry.failure ?? problem?.message} />
+      <Problem message={problem?.message} />
       {duplicate && (
         <Button
           label={`${duplicate.archived ? "Restore" : "Select"} “${duplicate.name}”`}

@@ -9,7 +9,7 @@ import { useDraftChoice, useLeaveQuestion } from "./useQuestions";
 
 // Opens `{ id }`, an episode, or `{ id, isDraftWanted }`, a draft. With no id it is a new log.
 // Done passes `exercises`, to a new log or to the one that is already open.
-export function Editor({ route: { params = {} } }) {
+export function Editor({ navigation, route: { params = {} } }) {
   const [form] = useState(() => createForm(params));
   const status = useStore(form, (state) => state.status);
   // There is no form, and so no Save, until the episode or its draft has been read and chosen.
@@ -17,7 +17,11 @@ export function Editor({ route: { params = {} } }) {
   const loadError = useStore(form, (state) => state.loadError);
 
   useEffect(() => form.start(), [form]);
-  useEffect(() => params.exercises && form.addExercises(params.exercises), [form, params.exercises]);
+  useEffect(() => {
+    if (!params.exercises || status !== "editing") return;
+    form.addExercises(params.exercises);
+    navigation.setParams({ exercises: undefined });
+  }, [form, navigation, params.exercises, status]);
   useDraftChoice(form, status === "choosing");
   useLeaveQuestion(form);
   useClose(status === "closed");

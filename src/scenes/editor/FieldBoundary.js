@@ -5,7 +5,7 @@ import { Problem } from "@/components/Problem";
 
 const FieldFailure = ({ resetErrorBoundary }) => (
   <Section>
-    <Problem message="This part could not be shown. What you entered is still here, and Save still works." />
+    <Problem message="This part could not be shown. What you entered is still here." />
     <Button label="Try again" variant="outline" onPress={() => resetErrorBoundary()} />
   </Section>
 );

@@ -63,7 +63,7 @@ export function Form() {
       subtitle={isFromDraft ? "From your draft" : undefined}
       hasBack
       bodyRef={body}
-      failure={failure}
+      failure={triggerEntry.failure ?? failure}
       footer={<SaveButton isAdding={triggerEntry.isWorking} onPress={save} />}
     >
       <Fields>

@@ -41,7 +41,7 @@ export function DatabaseFailure({ reason }) {
     >
       <Section>
         <Problem message={isOpening ? null : message} />
-        <Text>Nothing has been changed or deleted. SOS and all the exercises still work.</Text>
+        <Text>This has not changed or deleted anything. SOS and all the exercises still work.</Text>
       </Section>
       {canRepair && (
         <Section title="Get your logs back" hint="Repair works on a copy, and asks first if anything would be lost.">

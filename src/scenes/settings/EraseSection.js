@@ -4,6 +4,7 @@ import { Problem } from "@/components/Problem";
 import { withCause } from "@/entities/fault";
 import { refuseIf } from "@/entities/refusal";
 import { useAttempt } from "@/hooks/useAttempt";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { forgetData } from "@/stores/database";
 import { confirm } from "@/stores/dialog";
 import { showToast } from "@/stores/toast";
@@ -15,7 +16,7 @@ const QUESTION = {
   requiredWord: "ERASE",
 };
 
-const TRACES_REMAIN = "Your data is erased, but traces of it are still in the app's file. Please erase again.";
+const TRACES_REMAIN = "Your data is erased, but its text is still in the app's file. Please erase again.";
 
 async function eraseAll(repository) {
   const scrubError = await repository.eraseAll();
@@ -26,6 +27,11 @@ async function eraseAll(repository) {
 
 export function EraseSection() {
   const { attempt, failure, isWorking } = useAttempt();
+  // The outcome is shown here, so this screen stays until there is one.
+  useLeaveGuard(
+    () => isWorking,
+    () => {},
+  );
   const erase = async () => (await confirm(QUESTION)) && attempt(eraseAll);
 
   return (

@@ -22,3 +22,10 @@ export const eraseAll = (connection) =>
       (error) => error,
     );
   });
+
+// For an Erase that was killed before its scrub. With no episodes the file is quick to rebuild, so this need not wait.
+export async function finishErasing(db) {
+  if (await db.getFirstAsync("SELECT 1 FROM settings WHERE needsScrub AND NOT EXISTS (SELECT 1 FROM episodes)")) {
+    await scrub(db);
+  }
+}

@@ -1,5 +1,4 @@
 import { backupDatabaseAsync } from "expo-sqlite";
-import { StorageFault } from "@/entities/fault";
 import { refuseIf } from "@/entities/refusal";
 import { openFile, openMemory } from "./file";
 import { insertRows } from "./insertRows";
@@ -10,20 +9,30 @@ import { bringUpToDate, migrate } from "./upgrade";
 
 const BEYOND_REPAIR = "Nothing in the file could be recovered. It has not been changed.";
 
+const HOLD_NO_LOGS = ["settings"];
+
 // Each table with its stored columns. Tables of links come last, since they are found through the episodes.
 const LAYOUT = `SELECT list.name, list.wr AS isLinks, group_concat(info.name) AS columns
   FROM pragma_table_list AS list, pragma_table_info(list.name) AS info
   WHERE list.schema = 'main' AND list.name NOT LIKE 'sqlite%' GROUP BY list.name ORDER BY list.wr, list.name`;
 
-// Gives the copy the file's own format. That is told by its tables, because its settings may be what was lost.
-async function matchFormat(file, copy) {
-  const tables = await readUnlessDamaged(file, LAYOUT);
-  for (const [index, migration] of migrations.entries()) {
-    await migrate(copy, [migration]);
-    if (JSON.stringify(await copy.getAllAsync(LAYOUT)) === JSON.stringify(tables))
-      return { tables, version: index + 1 };
+// The file's format is the one that most of its tables fit, because its settings may be what was lost.
+async function formatOf(file) {
+  const found = (await readUnlessDamaged(file, LAYOUT)) ?? [];
+  refuseIf(!found.some(({ name }) => name === "episodes") && BEYOND_REPAIR);
+  const isFound = (table) => found.some(({ name, columns }) => name === table.name && columns === table.columns);
+  const formats = [];
+  const scratch = await openMemory();
+  try {
+    for (const [index, migration] of migrations.entries()) {
+      await migrate(scratch, [migration]);
+      const tables = await scratch.getAllAsync(LAYOUT);
+      formats.push({ version: index + 1, tables, fit: tables.filter(isFound).length });
+    }
+  } finally {
+    await scratch.closeAsync();
   }
-  return null;
+  return formats.reduce((best, format) => (format.fit > best.fit ? format : best));
 }
 
 // Resolves to whether every row went in. One that the schema refuses was garbled, and is left out.
@@ -55,8 +64,8 @@ async function dropLinksToLostRows(copy, table) {
 const episodeIdsIn = async (db) => (await db.getAllAsync("SELECT id FROM episodes")).map(({ id }) => id);
 
 async function fillCopy(file, copy) {
-  const format = await matchFormat(file, copy);
-  refuseIf(!format && BEYOND_REPAIR);
+  const format = await formatOf(file);
+  await migrate(copy, migrations.slice(0, format.version));
   await copy.execAsync("DELETE FROM settings");
 
   const checks = [];
@@ -64,7 +73,8 @@ async function fillCopy(file, copy) {
     const { rows, isWhole } = isLinks
       ? await salvageByEpisode(file, name, await episodeIdsIn(copy))
       : await salvageByRowid(file, name, columns);
-    checks.push(isWhole, await insertSoundRows(copy, name, rows));
+    const areAllSound = await insertSoundRows(copy, name, rows);
+    if (!HOLD_NO_LOGS.includes(name)) checks.push(isWhole, areAllSound);
   }
   for (const { name } of format.tables) checks.push(await dropLinksToLostRows(copy, name));
 
@@ -82,7 +92,7 @@ async function fillCopy(file, copy) {
 
 async function refuseUnsound(copy) {
   const { integrity_check: verdict } = await copy.getFirstAsync("PRAGMA integrity_check(1)");
-  if (verdict !== "ok" || (await copy.getFirstAsync("PRAGMA foreign_key_check"))) throw new StorageFault("damaged");
+  refuseIf((verdict !== "ok" || (await copy.getFirstAsync("PRAGMA foreign_key_check"))) && BEYOND_REPAIR);
 }
 
 // Rebuilds the file's rows in memory, and puts that copy in the file's place if `mayReplace(outcome)` resolves to true.

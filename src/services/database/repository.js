@@ -1,7 +1,7 @@
 import { createConnection } from "./connection";
 import { createDrafts } from "./drafts";
 import { createEpisodes } from "./episodes";
-import { eraseAll } from "./erase";
+import { eraseAll, finishErasing } from "./erase";
 import { openFile, openMemory } from "./file";
 import { migrations } from "./migrations";
 import { scrubIfOwed } from "./scrub";
@@ -33,6 +33,7 @@ const createRepository = (connection) => ({
   tally: (range) => connection.read((db) => tallyRange(db, range)),
   tallyTechniques: () => connection.read(tallyTechniques),
   eraseAll: () => eraseAll(connection).finally(() => connection.announce(ALL_TOPICS)),
+  finishErasing: () => connection.inTurn(finishErasing),
   scrub: () => scrubIfOwed(connection),
   subscribe: connection.subscribe,
   close: () => connection.inTurn((db) => db.closeAsync()),

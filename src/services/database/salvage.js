@@ -7,7 +7,8 @@ const LAST_ROWID = 10_000_000;
 // Resolves to null where the file is damaged. Any other error may pass, so it must not count as a loss.
 export const readUnlessDamaged = (db, sql, ...params) =>
   db.getAllAsync(sql, params).catch((error) => {
-    if (reasonFor(error) !== "damaged") throw error;
+    // What a garbled definition leaves behind is "no such table".
+    if (reasonFor(error) !== "damaged" && !/no such (table|column|index)/.test(error.message)) throw error;
     return null;
   });
 
