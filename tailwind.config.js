@@ -20,13 +20,22 @@ module.exports = {
       // Titles that never scroll away stay as they are, or a small phone would have no room for the page.
       header: ["24px", "30px"],
       pinned: ["17px", "24px"],
+      badge: ["12px", "17px"],
       caption: ["14px", "20px"],
     },
     spacing: inEach(
       [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 16, 18, 24, 32, 60],
       (step) => `${step * 4}px`,
     ),
-    borderRadius: { mark: "6px", control: "16px", card: "20px", sheet: "28px", full: "9999px" },
+    borderRadius: {
+      tick: "4px",
+      mark: "6px",
+      leaf: "13px",
+      control: "16px",
+      card: "20px",
+      sheet: "28px",
+      full: "9999px",
+    },
     extend: { maxWidth: { page: "560px" } },
   },
 };

@@ -8,6 +8,7 @@ export const Routes = {
   player: "Player",
   done: "Done",
   editor: "Editor",
+  drafts: "Drafts",
   episode: "Episode",
   article: "Article",
   settings: "Settings",

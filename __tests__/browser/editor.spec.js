@@ -1,6 +1,6 @@
 const { insertEpisode, insertTrigger } = require("../support/rows");
 const { expect, test } = require("./support/test");
-const { centreOf, doubleTap } = require("./support/fingers");
+const { centreOf, doubleTap, fingerOn } = require("./support/fingers");
 
 const NOW = "2026-04-10T00:10:00+02:00";
 
@@ -17,26 +17,53 @@ test("Save without an intensity brings it into view", async ({ app }) => {
   for (const locator of [app.alert(), app.id("intensity-1")]) await expect(locator).toBeInViewport({ ratio: 1 });
 });
 
-test("dragging the slider from its left end sets the numbers", async ({ app, page }) => {
+test("the quick log fits a small phone without scrolling, and the whole form 1,000 px", async ({ app, page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.launch({ now: NOW });
+  await app.startExercise("pmr");
+  await app.press("End", "Log this episode");
+  await expect(app.role("checkbox")).toHaveCount(6);
+  const inView = ["use-pmr", "intensity-10", "timing-before", "occurred-in-words"].map(app.id);
+  for (const part of [...inView, ...(await app.role("checkbox").all())])
+    await expect(part).toBeInViewport({ ratio: 1 });
+
+  await app.tap("back", "confirm");
+  await page.setViewportSize({ width: 390, height: 1000 });
+  await app.press("Log an episode");
+  await expect(app.role("checkbox")).toHaveCount(6);
+  await expect(app.id("notes")).toBeInViewport({ ratio: 1 });
+});
+
+test("the count stays in view while typing past the limit, and each line runs its own way", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
   await openNewLog(app);
-  await app.id("intensity-track").hover({ position: { x: 8, y: 10 } });
-  const { x, y, width } = await app.id("intensity-track").boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + (width * 2) / 3, y + 10, { steps: 12 });
-  await page.mouse.up();
+  await app.id("notes").fill("שלום\n".padEnd(1999, "a "));
+  await page.keyboard.type("bcd");
+  await expect(app.text("2,002 / 2,000")).toBeInViewport({ ratio: 1 });
+  await expect(app.id("notes")).toHaveCSS("unicode-bidi", "plaintext");
+});
+
+test("a finger that drags the slider from its left end sets the numbers", async ({ app, page }) => {
+  await openNewLog(app);
+  const [, y] = await centreOf(app.id("intensity-track"));
+  const { x, width } = await app.id("intensity-track").boundingBox();
+  const finger = await fingerOn(page, [x + 10, y]);
+  await finger.moveBy(width / 3, 4);
+  await expect(app.id("intensity-4")).toBeChecked();
+  await finger.moveBy((width * 2) / 3 - 10, 6);
+  await finger.lift();
   await expect(app.id("intensity-7")).toBeChecked();
   await expect(app.role("slider", "Intensity")).toHaveAttribute("aria-valuetext", "7 of 10");
 });
 
-test("scrolling with a finger that lands on the slider leaves the intensity alone", async ({ app, page, context }) => {
+test("scrolling with a finger that lands on the slider leaves the intensity alone", async ({ app, page }) => {
   await openNewLog(app);
   await app.tap("intensity-9");
+  await page.setViewportSize({ width: 390, height: 600 });
   const [x, y] = await centreOf(app.id("intensity-track"));
-  const session = await context.newCDPSession(page);
-  const touch = (type, ...touchPoints) => session.send("Input.dispatchTouchEvent", { type, touchPoints });
-  await touch("touchStart", { x, y });
-  for (let rise = 10; rise <= 150; rise += 10) await touch("touchMove", { x, y: y - rise });
-  await touch("touchEnd");
+  const finger = await fingerOn(page, [x, y]);
+  await finger.moveBy(0, -120);
+  await finger.lift();
   await expect.poll(async () => (await app.id("intensity-track").boundingBox()).y).toBeLessThan(y - 60);
   await expect(app.id("intensity-9")).toBeChecked();
 });
@@ -51,6 +78,7 @@ test("Save with long notes shows the message at their end", async ({ app }) => {
 
 test("a double tap on a button that then goes away chooses nothing else", async ({ app }) => {
   await openNewLog(app);
+  await app.tap("change-time");
   await app.id("occurred-at").fill("2026-04-10T23:30");
   await doubleTap(app, app.button("Use yesterday, 23:30"));
   await app.tap("add-trigger");
@@ -92,7 +120,7 @@ test("the whole form works by keyboard", async ({ app, page }) => {
 
 test("a time across a clock change stays as entered, and the save says where it went", async ({ app }) => {
   await openNewLog(app);
-  await app.tap("intensity-4");
+  await app.tap("intensity-4", "change-time");
   await app.id("occurred-at").fill("2026-03-27T21:15");
   await expect(app.id("occurred-in-words")).toHaveText("Friday 27 March, 21:15");
   await app.press("Save");
@@ -102,7 +130,7 @@ test("a time across a clock change stays as entered, and the save says where it 
 
 test("each bad time is refused by name, and the one-tap choices resolve in words", async ({ app }) => {
   await openNewLog(app);
-  await app.tap("intensity-4");
+  await app.tap("intensity-4", "change-time");
   for (const [wallTime, cause] of [
     ["", "complete date and time"],
     ["0026-04-09T12:00", "more than ten years ago"],
@@ -156,6 +184,13 @@ test("200 triggers stay tidy, and any of them can be found", async ({ app }) => 
   await app.press("Show fewer");
   await expect(app.role("checkbox")).toHaveCount(13);
   await expect(app.role("checkbox", "Café 150")).toBeChecked();
+
+  await app.press("Search all 200");
+  await app.role("textbox", "Find a trigger").fill("Gym");
+  await app.tap("add-trigger");
+  await app.id("trigger-name").fill("Workout");
+  await app.tap("confirm-trigger");
+  await expect(app.role("checkbox", "Workout")).toBeChecked();
 });
 
 test("a technique goes round its three states, and the notes' hint follows the timing", async ({ app }) => {
@@ -194,6 +229,8 @@ test("a 1 MB paste is kept and counted, and awkward text then comes back exactly
   await expect(app.alert()).toHaveText("The notes are 998,000 characters over the limit of 2,000.");
   expect(await app.id("notes").evaluate((field) => field.value.length)).toBe(1_000_000);
   await app.press("Keep only the first 2,000");
+  await expect(app.role("dialog")).toContainText("The last 998,000 characters will be removed");
+  await app.tap("confirm");
   await expect(app.id("notes")).toHaveValue("so angry.\n".repeat(200));
 
   const notes = `${`'); DROP TABLE episodes;-- <img src="x"> **b**\n\nשלום `.padEnd(1999, "a")}😤`;
@@ -202,13 +239,14 @@ test("a 1 MB paste is kept and counted, and awkward text then comes back exactly
   await app.press("Save");
   await app.tap("episode-row");
   expect(await app.text("DROP TABLE").textContent()).toBe(notes);
+  await expect(app.text("DROP TABLE")).toHaveCSS("unicode-bidi", "plaintext");
 });
 
 test("a draft survives a reload with every field", async ({ app }) => {
   await openNewLog(app);
   await app.tap("intensity-6", "timing-before", "use-box", "add-trigger");
   await app.role("checkbox", "Money").click();
-  await app.press("Last night");
+  await app.press("Change", "Last night");
   await app.id("trigger-name").fill("Half a na");
   await app.id("notes").fill("Half a note");
   await app.expectRows("SELECT body ->> 'notes' AS notes FROM drafts", [{ notes: "Half a note" }]);
@@ -219,7 +257,7 @@ test("a draft survives a reload with every field", async ({ app }) => {
     await expect(choice).toBeChecked();
   }
   await expect(app.id("use-box")).toHaveAccessibleName(/, used$/);
-  await expect(app.id("occurred-at")).toHaveValue("2026-04-09T21:00");
+  await expect(app.id("occurred-in-words")).toHaveText("Yesterday, 21:00");
   await expect(app.id("trigger-name")).toHaveValue("Half a na");
   await expect(app.id("notes")).toHaveValue("Half a note");
 });
@@ -233,7 +271,7 @@ test.describe("in Los Angeles", () => {
       rows: (db) => insertEpisode(db, { at: Date.parse("2026-04-06T01:30+02:00"), offset: 120 }),
     });
     await app.tap("episode-row");
-    await app.press("Edit");
+    await app.press("Edit", "Change");
     await app.id("occurred-at").fill("2026-04-06T01:45");
     await app.press("Save");
     await expect(app.role("heading", "Monday 6 April, 1:45 AM")).toBeVisible();

@@ -2,18 +2,22 @@ import * as fc from "fast-check";
 import { buildInsights, rangeOf } from "@/entities/insights";
 import { DAY_MS } from "@/entities/moment";
 import { techniques } from "@/entities/technique";
-import { PRESET_NAMES } from "@/entities/trigger";
+import { TAG_KINDS } from "@/entities/tag";
 import { openMemoryRepository } from "@/services/database/repository";
-import { insertEpisode, insertSession } from "../support/rows";
+import { insertEpisode, insertSession, insertTag } from "../support/rows";
 import { disk } from "../support/sqliteNative";
 
 const TECHNIQUE_IDS = techniques.map(({ id }) => id);
+const PRESET_NAMES = TAG_KINDS.triggers.presets;
+const SIGN_NAMES = TAG_KINDS.signs.presets;
+const STRATEGY_IDS = ["Time-out", "Walk"];
 const WEDNESDAY = Date.UTC(2027, 0, 6);
 const toDay = (at) => new Date(at).toISOString().slice(0, 10);
 
 async function insightsFor({ episodes, sessions = [], weekCount = 4, today = WEDNESDAY }) {
   disk.wipe();
   const repository = await openMemoryRepository();
+  STRATEGY_IDS.forEach((name) => insertTag(disk.db, "strategies", { id: name, name }));
   episodes.forEach((episode) => insertEpisode(disk.db, { at: today, ...episode }));
   sessions.forEach((session) => insertSession(disk.db, session));
   const range = rangeOf(weekCount, toDay(today));
@@ -36,26 +40,28 @@ function naiveInsights({ episodes, sessions, weekCount, today }) {
     const levels = inRange.filter((episode) => weekOf(episode) === first + index).map(({ intensity }) => intensity);
     return { monday: toDay(((first + index) * 7 + 4) * DAY_MS), count: levels.length, average: mean(levels) };
   });
-  const topTriggers = [...PRESET_NAMES]
-    .sort()
-    .map((name) => ({ name, count: inRange.filter(({ triggers }) => triggers.includes(name)).length }))
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => b.count - a.count)
-    .slice(0, 5)
-    .map((row) => ({ ...row, percent: divide(100 * row.count, inRange.length) }));
-  const effects = TECHNIQUE_IDS.map((id) => {
-    const uses = inRange.map((episode) => episode.techniques[id]).filter(Boolean);
-    const helped = uses.filter((value) => value === "helped").length;
-    const rated = sessions.filter(
-      (item) => item.techniqueId === id && item.completed && item.feelingAfter && isInRange(item),
-    );
-    const feelingAfter = mean(rated.map((session) => session.feelingAfter));
-    return { id, used: uses.length, helped, percent: divide(100 * helped, uses.length), feelingAfter };
-  })
+  const ranked = (names, field) =>
+    [...names]
+      .sort()
+      .map((name) => ({ name, count: inRange.filter((episode) => episode[field].includes(name)).length }))
+      .filter(({ count }) => count > 0)
+      .sort((a, b) => b.count - a.count)
+      .map((row) => ({ ...row, percent: divide(100 * row.count, inRange.length) }));
+  const topTriggers = ranked(PRESET_NAMES, "triggers").slice(0, 5);
+  const effects = [...TECHNIQUE_IDS, ...STRATEGY_IDS]
+    .map((id) => {
+      const uses = inRange.map((episode) => episode.techniques[id] ?? episode.strategies[id]).filter(Boolean);
+      const helped = uses.filter((value) => value === "helped").length;
+      const rated = sessions.filter(
+        (item) => item.techniqueId === id && item.completed && item.feelingAfter && isInRange(item),
+      );
+      const feelingAfter = mean(rated.map((session) => session.feelingAfter));
+      return { id, used: uses.length, helped, percent: divide(100 * helped, uses.length), feelingAfter };
+    })
     .filter(({ used }) => used >= 2)
     .sort((a, b) => b.helped / b.used - a.helped / a.used || b.used - a.used);
 
-  return { episodeCount: inRange.length, weeks, topTriggers, effects };
+  return { episodeCount: inRange.length, weeks, topTriggers, effects, signs: ranked(SIGN_NAMES, "signs") };
 }
 
 test("every figure equals a naive calculation", () => {
@@ -67,6 +73,8 @@ test("every figure equals a naive calculation", () => {
     offset: fc.constantFrom(-660, -480, 0, 60, 345, 840),
     intensity: level,
     triggers: fc.subarray(PRESET_NAMES),
+    signs: fc.subarray(SIGN_NAMES),
+    strategies: fc.dictionary(fc.constantFrom(...STRATEGY_IDS), fc.constantFrom("used", "helped")),
     techniques: fc.dictionary(techniqueId, fc.constantFrom("used", "helped")),
   });
   const session = fc.record({ at, techniqueId, completed: fc.nat(1), feelingAfter: fc.option(level) });

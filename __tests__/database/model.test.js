@@ -14,13 +14,13 @@ const operations = fc.record({
   kind: fc.constantFrom("save", "save", "editNotes", "remove"),
   id: fc.constantFrom("a", "b", "c", "d", "e"),
   zone: fc.constantFrom(...ZONES),
-  failingStatement: fc.option(fc.nat(11), { freq: 2 }),
+  failingStatement: fc.option(fc.nat(16), { freq: 2 }),
   at: fc.oneof(fc.nat(2 * DAY_MS), fc.nat(400 * DAY_MS)).map((age) => NOW - age),
   timing: fc.constantFrom("before", "during", "after"),
   intensity: fc.integer({ min: 1, max: 10 }),
   triggerIndexes: fc.uniqueArray(fc.nat(5)),
   uses: fc.dictionary(techniqueIds, fc.constantFrom("used", "helped"), { noNullPrototype: true }),
-  notes: fc.string({ unit: "grapheme" }),
+  notes: fc.string({ unit: "grapheme" }).map((text) => text.trim()),
   sessionTechnique: fc.option(techniqueIds),
 });
 
@@ -31,12 +31,23 @@ function plan(operation, index, model, triggers) {
   if (kind === "editNotes" && model.has(id)) return { ...model.get(id), episode: { ...model.get(id).episode, notes } };
   const triggerIds = triggerIndexes.map((position) => triggers[position].id).sort();
   const session = sessionTechnique && newSession(`session-${index}`, sessionTechnique, at);
-  const episode = { id, moment: momentAt(at), timing, intensity, triggerIds, techniques: uses, notes, session };
-  return { episode, day: wallClockIn(zone, at).slice(0, 10) };
+  const episode = {
+    id,
+    moment: momentAt(at),
+    timing,
+    intensity,
+    triggerIds,
+    signIds: [],
+    techniques: uses,
+    strategies: {},
+    notes,
+    session,
+  };
+  return { episode, day: wallClockIn(zone, at).slice(0, 10), loggedAt: model.get(id)?.loggedAt ?? Date.now() };
 }
 
 async function expectToEqualModel({ episodes }, model) {
-  const sortKey = ({ day, episode }) => `${day} ${episode.moment.at} ${episode.id}`;
+  const sortKey = ({ day, episode, loggedAt }) => `${day} ${episode.moment.at} ${loggedAt}`;
   const expected = [...model.values()].sort((a, b) => (sortKey(a) < sortKey(b) ? 1 : -1)).map(({ episode }) => episode);
   const stored = await Promise.all((await episodes.list({ limit: 10 })).map(({ id }) => episodes.find(id)));
   expect(stored.map((episode) => ({ ...episode, triggerIds: episode.triggerIds.sort() }))).toEqual(expected);
@@ -53,6 +64,7 @@ test("saves, edits and deletes across time zones, with writes failing at random,
 
       for (const [index, operation] of sequence.entries()) {
         travelTo(operation.zone);
+        jest.spyOn(Date, "now").mockReturnValue(NOW + index);
         const entry = plan(operation, index, model, triggers);
         const didFail = disk.failStatement(operation.failingStatement ?? Infinity);
         const write = entry ? repository.episodes.save(entry.episode) : repository.episodes.remove(operation.id);

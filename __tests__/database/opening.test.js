@@ -1,8 +1,8 @@
+import { draftOf, isChanged } from "@/entities/draft";
 import { openDatabaseAsync } from "expo-sqlite";
 import { reasonFor } from "@/entities/fault";
 import { migrations } from "@/services/database/migrations";
 import { openRepository } from "@/services/database/repository";
-import { seedPresets } from "@/services/database/triggers";
 import { bringUpToDate } from "@/services/database/upgrade";
 import expected from "../fixtures/format-1.json";
 import { fixture } from "../support/fixtures";
@@ -30,6 +30,30 @@ test("a format 1 database opens whole", async () => {
   expect(await findAll(drafts)).toMatchObject(expected.drafts);
   expect(select(disk.db, "SELECT * FROM sessions ORDER BY startedAt")).toMatchObject(expected.sessions);
   expect(inconsistenciesIn(disk.db)).toEqual([]);
+});
+
+test("a format 1 file keeps two names that are now the same, and its drafts can be saved", async () => {
+  disk.putFile(
+    await editedFixture(`INSERT INTO triggers VALUES ('upper', 'İş', 'i̇ş', 0, 0, 20), ('lower', 'iş', 'iş', 0, 0, 21);
+      INSERT INTO episodeTriggers SELECT episodes.id, triggers.id FROM episodes, triggers WHERE sortOrder >= 20`),
+  );
+  const { triggers, signs, episodes, drafts, settings } = await openRepository();
+  expect((await triggers.list()).slice(-2)).toMatchObject([{ name: "İş" }, { name: "iş" }]);
+  expect((await episodes.find(expected.episodes[2].id)).triggerIds.sort()).toEqual(["lower", "upper"]);
+  await expect(triggers.add("İŞ")).rejects.toThrow("already exists");
+  expect([(await signs.list()).length, (await settings.get()).routines]).toEqual([8, { box: { isIntroKnown: true } }]);
+
+  const draft = await drafts.find(expected.drafts[1].id);
+  expect(
+    isChanged(draft, {
+      ...draftOf(await episodes.find(draft.id)),
+      intensity: 6,
+      notes: draft.notes,
+      triggerIds: draft.triggerIds,
+    }),
+  ).toBe(false);
+  await episodes.save(draft);
+  expect((await episodes.find(draft.id)).notes).toBe(expected.drafts[1].notes);
 });
 
 test("a new database and an upgraded one have the same schema", async () => {
@@ -84,6 +108,7 @@ describe("a migration that fails at any statement leaves the file as it was, and
 
   test.each([
     ["on first launch", Buffer.alloc(0), migrations],
+    ["from format 1", FORMAT_1, migrations],
     ["on a later upgrade", FORMAT_1, [...migrations, LATER_MIGRATION]],
   ])("%s", async (_, bytes, steps) => {
     disk.putFile(bytes);
@@ -91,7 +116,7 @@ describe("a migration that fails at any statement leaves the file as it was, and
     for (; ; failures++) {
       const db = await openDatabaseAsync("journal.db");
       disk.failStatement(failures);
-      const [{ status }] = await Promise.allSettled([bringUpToDate(db, steps, seedPresets)]);
+      const [{ status }] = await Promise.allSettled([bringUpToDate(db, steps)]);
       if (status === "fulfilled") break;
       expect(disk.shutDown().equals(bytes)).toBe(true);
     }

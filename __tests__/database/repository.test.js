@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { DAY_MS, momentAt } from "@/entities/moment";
 import { explainFailure } from "@/entities/fault";
 import { newSession } from "@/entities/session";
-import { PRESET_NAMES } from "@/entities/trigger";
+import { KINDS, TAG_KINDS, withTag } from "@/entities/tag";
 import { openMemoryRepository } from "@/services/database/repository";
 import { anEpisode, triggerIdsByName } from "../support/episodes";
 import { dumpTables, select } from "../support/rows";
@@ -58,6 +58,7 @@ describe("episodes", () => {
   test("notes come back exactly as typed", () =>
     fc.assert(
       fc.asyncProperty(fc.string({ unit: "grapheme" }), async (notes) => {
+        fc.pre(notes.trim() !== "");
         await repository.episodes.save(anEpisode({ notes }));
         expect((await repository.episodes.find("episode")).notes).toBe(notes);
       }),
@@ -70,6 +71,29 @@ describe("episodes", () => {
         ],
       },
     ));
+
+  test("a note of only white space is no note", async () => {
+    await repository.episodes.save(anEpisode({ notes: " \n\t\u00A0" }));
+    expect(select(disk.db, "SELECT notes FROM episodes")).toEqual([{ notes: null }]);
+  });
+
+  test("of two logs for the same time, the later one comes first", async () => {
+    const moment = momentAt(Date.now() - DAY_MS);
+    const clock = jest.spyOn(Date, "now");
+    for (const [index, id] of ["b", "c", "a"].entries()) {
+      clock.mockReturnValue(moment.at + index);
+      await repository.episodes.save(anEpisode({ id, moment }));
+    }
+    clock.mockRestore();
+    expect(await listedIds()).toEqual(["a", "c", "b"]);
+  });
+
+  test("deleting an episode deletes its linked session, and no other", async () => {
+    await repository.sessions.save(newSession("other", "box", 0));
+    await repository.episodes.save(anEpisode({ session: newSession("linked", "box", 0) }));
+    await repository.episodes.remove("episode");
+    expect(select(disk.db, "SELECT id FROM sessions")).toEqual([{ id: "other" }]);
+  });
 
   test("a pasted NUL does not cut the notes short", async () => {
     await repository.episodes.save(anEpisode({ notes: "before\0after" }));
@@ -151,13 +175,25 @@ describe("triggers", () => {
     await repository.triggers.setArchived(ids.Work, true);
     expect((await repository.triggers.list())[0]).toMatchObject({ name: "Work", archived: true });
   });
+});
 
-  test("deleting one in use removes its links and keeps the episodes", async () => {
-    const id = await repository.triggers.add("Queues");
-    await repository.episodes.save(anEpisode({ triggerIds: [id] }));
-    expect(await repository.triggers.countEpisodes(id)).toBe(1);
-    await repository.triggers.remove(id);
-    expect([await listedIds(), select(disk.db, "SELECT * FROM episodeTriggers")]).toEqual([["episode"], []]);
+describe.each(KINDS)("%s", (kind) => {
+  test("names are unique within the kind, and only there", async () => {
+    for (const other of KINDS) await repository[other].add("İş");
+    await expect(repository[kind].add("iş")).rejects.toThrow("“İş” already exists.");
+  });
+
+  test("deleting one in use counts episodes and drafts, removes its links, and keeps the episodes", async () => {
+    const id = await repository[kind].add("Queues");
+    const chosen = withTag(anEpisode(), kind, id);
+    await repository.episodes.save(anEpisode(chosen));
+    await repository.drafts.save(anEpisode({ ...chosen, id: "draft" }));
+    expect(await repository.episodes.find("episode")).toMatchObject(chosen);
+    expect(await repository[kind].countUses(id)).toEqual({ episodes: 1, drafts: 1 });
+    await repository[kind].remove(id);
+    await repository.episodes.save(await repository.drafts.find("draft"));
+    expect((await listedIds()).sort()).toEqual(["draft", "episode"]);
+    expect(JSON.stringify(dumpTables(disk.db))).not.toContain(id);
   });
 });
 
@@ -173,11 +209,13 @@ test("erasing restores the presets and keeps the settings", async () => {
     anEpisode({ triggerIds, session: newSession("s", "box", 0), techniques: { box: "used" } }),
   );
   await repository.drafts.save(anEpisode({ id: "draft" }));
+  for (const kind of ["strategies", "signs"]) await repository[kind].add("Mine");
   await repository.eraseAll();
 
-  const { settings: _kept, triggers, ...erased } = dumpTables(disk.db);
+  const { settings: _kept, triggers, signs, ...erased } = dumpTables(disk.db);
   expect(Object.values(erased).flat()).toEqual([]);
-  expect(triggers).toMatchObject(PRESET_NAMES.map((name) => ({ name, archived: 0, isPreset: 1 })));
+  expect(triggers).toMatchObject(TAG_KINDS.triggers.presets.map((name) => ({ name, archived: 0, isPreset: 1 })));
+  expect(signs.map(({ name }) => name)).toEqual(TAG_KINDS.signs.presets);
   expect(await repository.settings.get()).toEqual(settings);
 });
 

@@ -1,19 +1,23 @@
 import * as fc from "fast-check";
 import { notesProblem } from "@/entities/episode";
-import { firstCharacters, lengthOf } from "@/entities/text";
-import { matchesSearch, nameKey, nameProblem, tidyName } from "@/entities/trigger";
+import { firstCharacters } from "@/entities/shorten";
+import { lengthOf, tidy } from "@/entities/text";
+import { matchesSearch, nameKey, nameProblem } from "@/entities/tag";
 
 const anyText = fc.string({ unit: "binary" });
 
 test("length counts the code points that are stored", () =>
   fc.assert(fc.property(anyText, (text) => expect(lengthOf(text)).toBe([...text.replaceAll("\0", "")].length))));
 
-test("shortening never splits a code point", () =>
+test("shortening keeps as many whole characters as fit", () => {
+  const characters = fc.array(fc.constantFrom("a", "e\u0301", "😤", "👨‍👩‍👧", "🇩🇪", "👍🏽", "\r\n"));
   fc.assert(
-    fc.property(anyText, fc.nat(12), (text, count) =>
-      expect([...firstCharacters(text, count)]).toEqual([...text].slice(0, count)),
-    ),
-  ));
+    fc.property(characters, fc.nat(20), (parts, most) => {
+      const starts = parts.map((_, index) => parts.slice(0, index + 1).join(""));
+      expect(firstCharacters(parts.join(""), most)).toBe(starts.findLast((start) => [...start].length <= most) ?? "");
+    }),
+  );
+});
 
 test("1,999 characters and an emoji fit in the notes, and one more does not", () => {
   expect(notesProblem(`${"a".repeat(1999)}😤`)).toBeNull();
@@ -22,7 +26,7 @@ test("1,999 characters and an emoji fit in the notes, and one more does not", ()
 
 test("a name and its stored form have the same key", () =>
   fc.assert(
-    fc.property(anyText, (name) => expect(nameKey(tidyName(name))).toBe(nameKey(name))),
+    fc.property(anyText, (name) => expect(nameKey(tidy(name))).toBe(nameKey(name))),
     { numRuns: 2000 },
   ));
 
@@ -34,6 +38,10 @@ test.each([
   ["Ｗork", "Work"],
   ["Wo\u200Brk\u00A0", "Work"],
   ["Mum’s calls", "Mum's calls"],
+  ["İş", "iş"],
+  ["IŞIK", "ışık"],
+  ["STRASSE", "Straße"],
+  ["ΟΔΟΣ", "οδοσ"],
   ["❤\uFE0F", "❤"],
 ])("%j is a duplicate of %j", (typed, existing) => {
   expect(nameProblem(typed, [{ name: existing }]).duplicate).toEqual({ name: existing });
@@ -46,9 +54,10 @@ test.each([
   ["old", "“Old” already exists, and is archived."],
   [` ${"😤".repeat(30)} `, undefined],
 ])("the name %j gives %j", (name, message) => {
-  expect(nameProblem(name, [{ name: "Old", archived: true }])?.message).toBe(message);
+  expect(nameProblem(name, [{ name: "Old", archived: true }], "triggers")?.message).toBe(message);
 });
 
 test("a search ignores case, spaces and accents", () => {
   expect(["ecol", " ÉCO ", "x"].map((search) => matchesSearch({ name: "École" }, search))).toEqual([true, true, false]);
+  expect(["İŞ", "is"].map((search) => matchesSearch({ name: "iş" }, search))).toEqual([true, true]);
 });

@@ -45,6 +45,7 @@ async function openStoredEpisode(fields) {
 
 // Opens the platform's picker, and returns a function that makes a choice in it.
 async function openPicker() {
+  if (!screen.queryByTestId("occurred-at")) await tap("change-time");
   if (Platform.OS === "android") await press("Change date");
   const { onValueChange, timeZoneName } =
     Platform.OS === "android" ? DateTimePickerAndroid.open.mock.calls[0][0] : screen.getByTestId("occurred-at").props;
@@ -100,7 +101,7 @@ describe("time", () => {
 
   test("after a shortcut, an episode from another zone takes the picker's time as local", async () => {
     await openStoredEpisode({ moment: { at: Date.parse("2027-01-01T12:00Z"), offset: -300 } });
-    await press("Edit", "1 hour ago");
+    await press("Edit", "Change", "1 hour ago");
     await (
       await openPicker()
     )("2027-01-06T17:30");

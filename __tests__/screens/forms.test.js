@@ -110,7 +110,7 @@ test("a failed read of the triggers leaves the form whole, and can be tried agai
   await typeInNewLog("Unsaved");
   failWrites(true);
   disk.intercept((sql) => {
-    if (sql.includes("sortOrder")) throw new Error("disk I/O error");
+    if (sql.includes("FROM triggers")) throw new Error("disk I/O error");
   });
   await tap("sos");
   await press("Close");

@@ -6,15 +6,26 @@ const VARIANTS = {
   filled: { frame: "border-action bg-action", tone: "onAction" },
   outline: { frame: "border-outline bg-card", tone: "action" },
   text: { frame: "border-transparent bg-transparent", tone: "action" },
+  dashed: { frame: "border-dashed border-outline bg-transparent", tone: "action" },
   caution: { frame: "border-caution bg-transparent", tone: "caution" },
   onBand: { frame: "border-pill bg-transparent", tone: "onBand" },
   onNight: { frame: "border-onNight bg-transparent", tone: "onNight" },
 };
 
 // `isLarge` is for the SOS path, where the hand is shaking. While `isBusy` it shows `busyLabel` and takes no taps.
-export function Button({ label, busyLabel, isBusy, icon, variant = "filled", isLarge, className = "", ...props }) {
+export function Button({
+  label,
+  busyLabel,
+  isBusy,
+  icon,
+  variant = "filled",
+  isLarge,
+  isSmall,
+  className = "",
+  ...props
+}) {
   const { frame, tone } = VARIANTS[variant];
-  const size = isLarge ? "min-h-14 min-w-14" : "min-h-12 min-w-12";
+  const size = (isLarge && "min-h-14 min-w-14") || (isSmall ? "min-h-11 min-w-11" : "min-h-12 min-w-12");
   const padding = label ? "px-3" : "px-0";
   return (
     <Touchable
@@ -25,7 +36,7 @@ export function Button({ label, busyLabel, isBusy, icon, variant = "filled", isL
     >
       {icon && <Icon name={icon} tone={tone} size={label ? 20 : 24} />}
       {label && (
-        <Text isStrong tone={tone} className="shrink text-center">
+        <Text size={isSmall ? "compact" : "body"} isStrong tone={tone} className="shrink text-center">
           {isBusy ? busyLabel : label}
         </Text>
       )}

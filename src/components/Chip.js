@@ -1,37 +1,44 @@
 import { View } from "react-native";
-import { Icon } from "./Icon";
-import { Hint, Text } from "./Text";
+import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const FRAMES = { off: "border-line bg-card", on: "border-action bg-tint", filled: "border-action bg-action" };
 
 export const choiceFrame = (look) => `rounded-control border-2 ${FRAMES[look]}`;
 
-// `look` is "off", "on" or "filled". A chip shows a mark as well as a colour, and keeps its width so that nothing
-// moves under the thumb.
-export function Chip({ label, caption, look, mark = "check", isLarge, className = "", ...props }) {
-  const textTone = look === "filled" ? "onAction" : undefined;
+// An empty box, a tick and a leaf. They are drawn with borders, since there may be hundreds on a screen.
+const MARKS = {
+  off: "h-4 w-4 rounded-tick border-2 border-outline",
+  on: "mx-1 mb-1 h-4 w-2 rotate-45 border-b-2 border-r-2 border-action",
+  filled: "h-4 w-4 rounded-br-leaf rounded-tl-leaf bg-onAction",
+};
+
+// `look` is "off", "on" or "filled". A chip shows a mark as well as a colour, and keeps its size so that nothing
+// moves under the thumb. So its `badge`, a word for its state, lies on its edge.
+export function Chip({ label, badge, look, isLarge, className = "", ...props }) {
   return (
     <Touchable
-      aria-label={caption ? `${label}, ${caption}` : label}
-      className={`${isLarge ? "min-h-14" : "min-h-12"} max-w-full flex-row items-center gap-2 px-3 py-1.5 ${choiceFrame(look)} ${className}`}
+      aria-label={badge ? `${label}, ${badge}` : label}
+      className={`${isLarge ? "min-h-14" : "min-h-11"} max-w-full flex-row items-center gap-1.5 px-2 py-0.5 ${choiceFrame(look)} ${className}`}
       {...props}
     >
-      <View
-        className={`h-5 w-5 items-center justify-center rounded-mark border-2 ${look === "off" ? "border-outline bg-transparent" : "border-action bg-action"}`}
-      >
-        {look !== "off" && <Icon name={mark} tone="onAction" size={look === "filled" ? 20 : 14} strokeWidth={2.6} />}
-      </View>
-      <View className="shrink">
-        <Text tone={textTone}>{label}</Text>
-        {caption && <Hint tone={textTone ?? "muted"}>{caption}</Hint>}
-      </View>
+      <View key={look} className={MARKS[look]} />
+      <Text size="compact" tone={look === "filled" ? "onAction" : "ink"} className="shrink">
+        {label}
+      </Text>
+      {badge && <Badge>{badge}</Badge>}
     </Touchable>
   );
 }
 
-export const CheckChip = ({ isChecked, ...props }) => (
-  <Chip role="checkbox" aria-checked={isChecked} look={isChecked ? "on" : "off"} {...props} />
+export const Badge = ({ children, ...props }) => (
+  <View className="absolute -top-3 right-2 rounded-full border border-outline bg-card px-2" {...props}>
+    <Text size="badge" tone="action" isStrong maxFontSizeMultiplier={1.2}>
+      {children}
+    </Text>
+  </View>
 );
 
-export const ChipRow = (props) => <View className="flex-row flex-wrap gap-2" {...props} />;
+export const ChipRow = ({ className = "", ...props }) => (
+  <View className={`flex-row flex-wrap gap-2 ${className}`} {...props} />
+);

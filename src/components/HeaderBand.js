@@ -9,7 +9,7 @@ export function HeaderBand({ title, subtitle, hasBack, headerButton }) {
   const navigation = useNavigation();
   return (
     <View className="bg-band" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <View className={`${COLUMN} min-h-18 flex-row items-center gap-3 py-2`}>
+      <View className={`${COLUMN} min-h-16 flex-row items-center gap-3 py-2`}>
         {hasBack && (
           <Button testID="back" aria-label="Back" icon="back" variant="onBand" onPress={() => navigation.goBack()} />
         )}

@@ -1,5 +1,7 @@
 import { View } from "react-native";
-import { excessMessage, firstCharacters, formatCount, isRightToLeft, lengthOf } from "@/entities/text";
+import { firstCharacters } from "@/entities/shorten";
+import { countOf, excessMessage, formatCount, lengthOf } from "@/entities/text";
+import { confirm } from "@/stores/dialog";
 import { Button } from "./Button";
 import { PasteArea } from "./PasteArea";
 import { Problem } from "./Problem";
@@ -9,39 +11,50 @@ import { TextField } from "./TextField";
 const COUNTER_FROM = 0.9;
 const HUGE_FROM = 2;
 
+// Belongs in a pinned footer, where it stays in view however long the text has grown.
+export function LengthCounter({ text, limit: { most } }) {
+  // No text has more code points than it has units, so a short one need not be counted.
+  const length = text.length < most * COUNTER_FROM ? 0 : lengthOf(text);
+  if (length < most * COUNTER_FROM) return null;
+  return (
+    <Hint tone={length > most ? "caution" : "muted"} className="text-right">
+      {`${formatCount(length)} / ${formatCount(most)}`}
+    </Hint>
+  );
+}
+
 // Grows with its text, and has no maxLength: that would cut a paste, or an emoji in half, without a word.
-export function LongTextField({ value, limit, ...props }) {
-  const { most } = limit;
+export function LongTextField({ value, limit, onChangeText, ...props }) {
   const length = lengthOf(value);
   const problem = excessMessage(limit, length);
   // A huge paste scrolls inside the field, so that its message stays in sight.
-  const isHuge = length > most * HUGE_FROM;
+  const isHuge = length > limit.most * HUGE_FROM;
+
+  async function shorten() {
+    const kept = firstCharacters(value, limit.most);
+    const message = `The last ${countOf(length - lengthOf(kept), "character")} will be removed. This cannot be undone.`;
+    if (await confirm({ title: "Shorten the text?", message, confirmLabel: "Shorten" })) onChangeText(kept);
+  }
+
   return (
     <View className="gap-2">
-      <PasteArea onChangeText={props.onChangeText}>
+      <PasteArea onChangeText={onChangeText}>
         <TextField
           multiline
-          // Left to work out the direction itself, a browser freezes for many seconds on a huge paste.
-          dir={isRightToLeft(value) ? "rtl" : "ltr"}
+          // Working out each line's direction would freeze a browser for many seconds on a huge paste.
+          dir={isHuge ? "ltr" : "auto"}
           value={value}
           hasProblem={Boolean(problem)}
           scrollEnabled={isHuge}
           spellCheck={!isHuge}
-          style={{ minHeight: 104, height: isHuge ? 200 : undefined }}
+          style={{ minHeight: 76, height: isHuge ? 200 : undefined }}
+          onChangeText={onChangeText}
           {...props}
         />
       </PasteArea>
-      {length >= most * COUNTER_FROM && (
-        <Hint className="text-right">{`${formatCount(length)} / ${formatCount(most)}`}</Hint>
-      )}
       <Problem message={problem} />
       {isHuge && (
-        <Button
-          label={`Keep only the first ${formatCount(most)}`}
-          variant="outline"
-          shouldGuardNextTap
-          onPress={() => props.onChangeText(firstCharacters(value, most))}
-        />
+        <Button label={`Keep only the first ${formatCount(limit.most)}`} variant="outline" onPress={shorten} />
       )}
     </View>
   );

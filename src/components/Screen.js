@@ -10,7 +10,18 @@ import { Toast } from "./Toast";
 
 // The header band, the page, and SOS: beside the pinned `footer` if there is one, and floating if not.
 // A screen whose child is its own list passes `isScrolling={false}`.
-export function Screen({ testID, footer, failure, hasSos = true, isScrolling = true, bodyRef, children, ...header }) {
+export function Screen({
+  testID,
+  isDense,
+  footnote,
+  footer,
+  failure,
+  hasSos = true,
+  isScrolling = true,
+  bodyRef,
+  children,
+  ...header
+}) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
@@ -18,6 +29,7 @@ export function Screen({ testID, footer, failure, hasSos = true, isScrolling = t
 
   const pinned = footer && (
     <>
+      {footnote}
       <Problem message={failure} />
       <View>
         <Toast />
@@ -36,7 +48,7 @@ export function Screen({ testID, footer, failure, hasSos = true, isScrolling = t
         {isScrolling ? (
           <ScrollBody
             ref={bodyRef}
-            className="gap-6 pt-5"
+            className={isDense ? "gap-6 pt-3" : "gap-6 pt-5"}
             paddingBottom={isSosFloating ? SOS_CLEARANCE + bottomInset : undefined}
             footer={pinned}
             footerClassName="border-t border-line bg-page"

@@ -15,11 +15,13 @@ export function Segments({ label, options, value, onChange, isLarge = false }) {
           testID={option.testID}
           aria-label={option.spokenLabel ?? option.label}
           aria-checked={option.value === value}
-          className={`items-center justify-center px-2 py-1.5 ${isLarge ? "min-h-14" : "min-h-12"} ${choiceFrame(option.value === value ? "on" : "off")}`}
+          className={`items-center justify-center px-1 py-0.5 ${isLarge ? "min-h-14" : "min-h-12"} ${choiceFrame(option.value === value ? "on" : "off")}`}
           style={cell}
           onPress={() => onChange(option.value)}
         >
-          <Text isStrong={option.value === value}>{option.label}</Text>
+          <Text size={option.caption ? "compact" : "body"} isStrong={option.value === value}>
+            {option.label}
+          </Text>
           {option.caption && <Hint className="text-center">{option.caption}</Hint>}
         </Touchable>
       ))}

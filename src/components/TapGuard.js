@@ -18,9 +18,10 @@ export function TapGuard({ changeKey, isOpenAtFirst = false, ...props }) {
   }, [key]);
 
   // Were it collapsable, each change would move its children to a new native parent, and they would lose focus.
+  // On iOS "none" would turn the whole view off, which closes the keyboard.
   return (
     <GuardContext value={requestGuard}>
-      <View collapsable={false} pointerEvents={settledKey === key ? undefined : "none"} {...props} />
+      <View collapsable={false} pointerEvents={settledKey === key ? undefined : "box-only"} {...props} />
     </GuardContext>
   );
 }

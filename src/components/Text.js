@@ -10,6 +10,7 @@ const SIZES = {
   cue: "text-cue",
   header: "text-header",
   pinned: "text-pinned",
+  badge: "text-badge",
   caption: "text-caption",
 };
 
@@ -17,7 +18,7 @@ export function Text({ size = "body", tone = "ink", isStrong = false, className 
   const { colors, fonts } = useTheme();
   return (
     <NativeText
-      className={`${SIZES[size] ?? ""} ${className}`}
+      className={`min-w-0 max-w-full ${SIZES[size] ?? ""} ${className}`}
       style={[isStrong ? fonts.strong : fonts.regular, { color: colors[tone] }, style]}
       {...props}
     />

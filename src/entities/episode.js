@@ -3,7 +3,7 @@ import { LEVELS } from "./intensity";
 import { dayOf, isSameMoment, MINUTE_MS, momentAt, timeOfDay, yesterdayAt } from "./moment";
 import { problemWith } from "./refusal";
 import { findTechnique } from "./technique";
-import { excessMessage, lengthOf } from "./text";
+import { excessMessage, lengthOf, withoutNul } from "./text";
 
 export const NOTES_LIMIT = { subject: "The notes are", most: 2000 };
 const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
@@ -53,6 +53,9 @@ export function probablyMeant(moment, now) {
 export const intensityProblem = (level) => problemWith(shapes.intensity, level);
 
 export const notesProblem = (notes) => problemWith(shapes.notes, notes) ?? excessMessage(NOTES_LIMIT, lengthOf(notes));
+
+// A note of nothing but white space is no note.
+export const storedNotes = (notes) => (withoutNul(notes).trim() === "" ? null : withoutNul(notes));
 
 // The first thing wrong, in the order of the form, as `{ field, message }`.
 export function firstProblemIn(episode, storedMoment, now) {

@@ -1,9 +1,9 @@
 import { mondayOf, shiftDay } from "./calendar";
 import { effectsOf } from "./effects";
 import { averageOf, formatAverage, percentOf } from "./figures";
+import { compareNames } from "./tag";
 import { techniques } from "./technique";
 import { countOf } from "./text";
-import { compareNames } from "./trigger";
 
 export const MIN_EPISODES = 3;
 const TOP_TRIGGER_COUNT = 5;
@@ -38,16 +38,18 @@ function weeksOf(days, range, today) {
 }
 
 // Turns the repository's tallies for a range into the figures on the screen.
-export function buildInsights({ days, triggers, uses, feelings }, range, today) {
+export function buildInsights({ days, triggers, signs, strategies, uses, feelings }, range, today) {
   const episodeCount = days.reduce((sum, day) => sum + day.count, 0);
+  const ranked = (tags) =>
+    [...tags]
+      .sort((a, b) => b.count - a.count || compareNames(a, b))
+      .map((tag) => ({ ...tag, percent: percentOf(tag.count, episodeCount) }));
   return {
     episodeCount,
     weeks: weeksOf(days, range, today),
-    topTriggers: [...triggers]
-      .sort((a, b) => b.count - a.count || compareNames(a, b))
-      .slice(0, TOP_TRIGGER_COUNT)
-      .map((trigger) => ({ ...trigger, percent: percentOf(trigger.count, episodeCount) })),
-    effects: effectsOf(techniques, uses, feelings),
+    topTriggers: ranked(triggers).slice(0, TOP_TRIGGER_COUNT),
+    signs: ranked(signs),
+    effects: effectsOf([...techniques, ...[...strategies].sort(compareNames)], [...uses, ...strategies], feelings),
   };
 }
 

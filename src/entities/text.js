@@ -3,13 +3,39 @@ const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 // In code points, as SQLite counts what it is given.
 export const lengthOf = (text) => withoutNul(text).replace(SURROGATE_PAIRS, "_").length;
 
-export const firstCharacters = (text, count) => [...text.slice(0, count * 2)].slice(0, count).join("");
-
 // By the first letter: Hebrew, Arabic and their neighbours.
 export const isRightToLeft = (text) => /^\P{L}*[\u0590-\u08FF]/u.test(text.slice(0, 100));
 
 // SQLite's drivers drop everything after a NUL, which is invisible and can only be pasted.
 export const withoutNul = (text) => text.replaceAll("\0", "");
+
+export const tidy = (text) => withoutNul(text).replace(/\s+/g, " ").trim().normalize("NFC");
+
+// Zero-width marks and emoji style selectors, which change nothing that a reader sees as a letter.
+const INVISIBLE = /[\u00AD\u200B-\u200F\u2060\uFE0E\uFE0F]/g;
+
+// iOS curls an apostrophe as it is typed, and Android does not.
+const CURLY_APOSTROPHES = /[‘’]/g;
+
+// The same for two texts that differ only in case, spacing, Unicode form, invisible marks or an apostrophe's curl.
+// Going through upper case joins ß with ss, and ı with i. Lower-casing İ leaves a dot above the i, and Σ has two forms.
+export function fold(text) {
+  const plain = withoutNul(text).replace(INVISIBLE, "").replace(CURLY_APOSTROPHES, "'").normalize("NFKC");
+  return tidy(
+    plain
+      .toLowerCase()
+      .toUpperCase()
+      .toLowerCase()
+      .replace(/i\u0307+/g, "i")
+      .replaceAll("ς", "σ"),
+  );
+}
+
+export const withoutAccents = (text) =>
+  fold(text)
+    .normalize("NFD")
+    .replace(/[\u0300-\u036F]/g, "")
+    .normalize("NFC");
 
 export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ",");
 

@@ -65,6 +65,7 @@ export function RootStack() {
           getComponent={() => require("@/scenes/editor/Editor").Editor}
           options={EDGE_SWIPE}
         />
+        <Stack.Screen name={Routes.drafts} getComponent={() => require("@/scenes/home/Drafts").Drafts} />
         <Stack.Screen
           name={Routes.episode}
           getComponent={() => require("@/scenes/history/EpisodeDetail").EpisodeDetail}

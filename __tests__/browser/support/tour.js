@@ -1,17 +1,21 @@
 const { expect } = require("@playwright/test");
 const { fixture } = require("../../support/fixtures");
-const { insertEpisode, insertTrigger } = require("../../support/rows");
+const { insertDraft, insertEpisode, insertTrigger } = require("../../support/rows");
 const { fillHistory } = require("../../support/sampleHistory");
 
+const LONGEST_NAME = "W".repeat(30);
 const NOW = "2027-01-06T18:40:00+01:00";
 
 function richHistory(db) {
   fillHistory(db, { count: 60, now: Date.parse(NOW) - 3_600_000 });
   insertTrigger(db, "Being interrupted in meetings");
+  insertTrigger(db, LONGEST_NAME);
+  for (let count = 0; count < 20; count++)
+    insertEpisode(db, { at: Date.parse(NOW) - 600_000 - count * 86_400_000, triggers: [LONGEST_NAME] });
   insertEpisode(db, {
-    at: Date.parse(NOW) - 1_800_000,
+    at: Date.parse(NOW) - 60_000,
     intensity: 7,
-    triggers: ["Work", "Being interrupted in meetings"],
+    triggers: ["Work", "Being interrupted in meetings", LONGEST_NAME],
     techniques: { box: "helped", countdown10: "used" },
     notes: "Cut off twice in the review. Went outside before I answered.",
   });
@@ -108,6 +112,7 @@ const LEGS = {
     await app.tap("add-trigger");
     await app.id("trigger-name").fill("work ");
     await app.tap("confirm-trigger");
+    await app.tap("change-time");
     await app.id("occurred-at").fill("2027-01-06T23:30");
     await app.id("notes").fill("Too long. ".repeat(201));
     await app.press("Save");
@@ -115,6 +120,10 @@ const LEGS = {
     await app.press("Select “Work”", "Use yesterday, 23:30");
     await app.id("notes").fill("Cut off twice in the review.");
     await app.tap("use-box", "use-box", "use-countdown10", "intensity-7");
+    await app.tap("change-time", "add-strategy");
+    await app.id("strategy-name").fill(LONGEST_NAME);
+    await app.tap("confirm-strategy", "open-signs");
+    await app.role("checkbox", "Tight jaw").click();
     await visit("editor-full");
     await app.tap("back");
     await visit("leave-dialog");
@@ -134,6 +143,21 @@ const LEGS = {
     await app.press("Edit");
     await app.id("confirm").waitFor();
     await visit("draft-dialog");
+  },
+
+  async logAfterExercise(app, visit) {
+    await app.launch({
+      now: NOW,
+      rows: (db) => [3, null, 8].forEach((intensity) => insertDraft(db, { at: Date.parse(NOW), intensity })),
+    });
+    await visit("home-drafts");
+    await app.tap("all-drafts");
+    await app.id("drafts").waitFor();
+    await visit("drafts");
+    await app.startExercise("box");
+    await app.press("End", "Log this episode");
+    await app.id("use-box").waitFor();
+    await visit("editor-after-exercise");
   },
 
   async records(app, visit) {

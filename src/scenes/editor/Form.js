@@ -3,32 +3,30 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { DeleteEpisodeButton } from "@/components/DeleteEpisodeButton";
 import { Screen } from "@/components/Screen";
+import { useLastPresent } from "@/hooks/useLastPresent";
+import { ExerciseField } from "./ExerciseField";
 import { FieldBoundary } from "./FieldBoundary";
 import { IntensityField } from "./IntensityField";
-import { NotesField } from "./NotesField";
+import { NotesCounter, NotesField } from "./NotesField";
+import { SignField, TagField } from "./TagField";
 import { TechniqueField } from "./TechniqueField";
 import { TimeField } from "./TimeField";
 import { TimingField } from "./TimingField";
-import { TriggerField } from "./TriggerField";
 import { useForm, useFormValue } from "./useField";
 import { useSave } from "./useSave";
-import { useTriggerEntry } from "./useTriggerEntry";
+import { useTagEntry } from "./useTagEntry";
+
+const isWriting = (form) => form.status === "writing";
 
 function SaveButton({ isAdding, onPress }) {
-  const isWriting = useFormValue((form) => form.status === "writing");
-  return <Button label="Save" busyLabel="Saving…" isBusy={isWriting || isAdding} isLarge onPress={onPress} />;
+  const isBusy = useFormValue(isWriting) || isAdding;
+  return <Button label="Save" busyLabel="Saving…" isBusy={isBusy} isLarge onPress={onPress} />;
 }
 
 // While a write is under way the fields take no touches, and look it.
 function Fields(props) {
-  const isWriting = useFormValue((form) => form.status === "writing");
   return (
-    <View
-      className="gap-6"
-      style={isWriting && { opacity: 0.6, pointerEvents: "none" }}
-      collapsable={false}
-      {...props}
-    />
+    <View collapsable={false} style={useFormValue(isWriting) && { opacity: 0.6, pointerEvents: "none" }} {...props} />
   );
 }
 
@@ -37,22 +35,30 @@ export function Form() {
   const isNew = useFormValue((form) => form.isNew);
   const isFromDraft = useFormValue((form) => form.isFromDraft);
   const failure = useFormValue((form) => form.failure ?? form.autosaveFailure);
+  // Its technique stays at the top once the exercise is unlinked, or it would move from under the thumb.
+  const session = useLastPresent(useFormValue((form) => form.draft.session));
   const body = useRef(null);
   const anchors = useRef({});
-  const triggerEntry = useTriggerEntry();
-  const { save, refusal } = useSave(triggerEntry.add);
+  const entry = useTagEntry();
+  const { save, refusal } = useSave(entry.addIfTyped);
 
   // After the render, so that the message is part of what is brought into view.
   useEffect(() => {
     if (refusal) body.current?.reveal(anchors.current[refusal.field]);
   }, [refusal]);
 
+  useEffect(() => {
+    if (session) body.current?.scrollToTop();
+  }, [session]);
+
   const fields = {
+    session: session && <ExerciseField techniqueId={session.techniqueId} />,
     intensity: <IntensityField refusalCount={refusal?.count} />,
     timing: <TimingField />,
     moment: <TimeField />,
-    triggers: <TriggerField entry={triggerEntry} />,
-    techniques: <TechniqueField />,
+    triggers: <TagField kind="triggers" entry={entry} />,
+    strategies: <TechniqueField entry={entry} featuredId={session?.techniqueId} />,
+    signs: <SignField entry={entry} />,
     notes: <NotesField />,
   };
 
@@ -62,9 +68,11 @@ export function Form() {
       title={isNew ? "New log" : "Edit episode"}
       subtitle={isFromDraft ? "From your draft" : undefined}
       hasBack
+      isDense
       bodyRef={body}
-      failure={triggerEntry.failure ?? failure}
-      footer={<SaveButton isAdding={triggerEntry.isWorking} onPress={save} />}
+      failure={entry.failure ?? failure}
+      footnote={<NotesCounter />}
+      footer={<SaveButton isAdding={entry.isWorking} onPress={save} />}
     >
       <Fields>
         {Object.entries(fields).map(([name, field]) => (
@@ -72,10 +80,10 @@ export function Form() {
             <FieldBoundary>{field}</FieldBoundary>
           </View>
         ))}
-        {!isNew && (
-          <DeleteEpisodeButton onConfirm={() => finish(({ episodes }, { draft }) => episodes.remove(draft.id))} />
-        )}
       </Fields>
+      {!isNew && (
+        <DeleteEpisodeButton onConfirm={() => finish(({ episodes }, { draft }) => episodes.remove(draft.id))} />
+      )}
     </Screen>
   );
 }

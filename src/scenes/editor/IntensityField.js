@@ -5,7 +5,7 @@ import { Heading, Text } from "@/components/Text";
 import { intensityProblem } from "@/entities/episode";
 import { wordFor } from "@/entities/intensity";
 import { useTick } from "@/hooks/useTick";
-import { IntensityGauge } from "./IntensityGauge";
+import { IntensitySlider } from "./IntensitySlider";
 import { useField, useForm } from "./useField";
 
 export function IntensityField({ refusalCount }) {
@@ -20,22 +20,18 @@ export function IntensityField({ refusalCount }) {
   }
 
   return (
-    <View className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Heading>Intensity</Heading>
-        <Text
-          testID="intensity-word"
-          size={level ? "lead" : "body"}
-          tone={level ? "action" : "muted"}
-          isStrong={Boolean(level)}
-        >
-          {level ? `${level} · ${wordFor(level)}` : "Not set"}
+    <View>
+      {/* The word is on the left, over the short bars. */}
+      <View className="-mb-1 flex-row flex-wrap items-baseline gap-x-3">
+        <Heading size="body">Intensity</Heading>
+        <Text testID="intensity-word" tone={level ? "action" : "muted"} isStrong={Boolean(level)}>
+          {level ? wordFor(level) : "Not set"}
         </Text>
       </View>
-      <IntensityGauge level={level} onChange={choose} />
       <LevelBars label="Intensity" testIDPrefix="intensity" value={level} onChange={choose} nameLevel={wordFor} />
+      <IntensitySlider level={level} onChange={choose} />
       {/* The key makes a screen reader say it again at each Save. */}
-      {refusalCount > 0 && <Problem key={refusalCount} message={intensityProblem(level)} />}
+      {refusalCount > 0 && <Problem key={refusalCount} message={intensityProblem(level)} className="mb-2" />}
     </View>
   );
 }

@@ -1,21 +1,29 @@
-import { Section } from "@/components/Card";
-import { LongTextField } from "@/components/LongTextField";
+import { View } from "react-native";
+import { LengthCounter, LongTextField } from "@/components/LongTextField";
+import { Heading } from "@/components/Text";
 import { NOTES_LIMIT, TIMINGS } from "@/entities/episode";
 import { useField } from "./useField";
 
-export function NotesField() {
+export const NotesCounter = () => <LengthCounter text={useField("notes")[0]} limit={NOTES_LIMIT} />;
+
+function NotesText() {
   const [notes, setNotes] = useField("notes");
   const [timing] = useField("timing");
   return (
-    <Section title="Notes">
-      <LongTextField
-        testID="notes"
-        label="Notes"
-        placeholder={TIMINGS[timing].notesHint}
-        value={notes}
-        limit={NOTES_LIMIT}
-        onChangeText={setNotes}
-      />
-    </Section>
+    <LongTextField
+      testID="notes"
+      label="Notes"
+      placeholder={TIMINGS[timing].notesHint}
+      value={notes}
+      limit={NOTES_LIMIT}
+      onChangeText={setNotes}
+    />
   );
 }
+
+export const NotesField = () => (
+  <View className="gap-1.5 pt-2">
+    <Heading size="body">Notes</Heading>
+    <NotesText />
+  </View>
+);

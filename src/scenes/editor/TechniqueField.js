@@ -1,36 +1,51 @@
-import { Section } from "@/components/Card";
-import { Chip, ChipRow } from "@/components/Chip";
-import { LinkedSession } from "@/components/LinkedSession";
-import { cycleUse } from "@/entities/draft";
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { ChipRow } from "@/components/Chip";
+import { FewTags } from "@/components/TagChips";
+import { Heading, Hint } from "@/components/Text";
 import { techniques } from "@/entities/technique";
 import { useCellStyle } from "@/hooks/useCellStyle";
+import { UseChip } from "./UseChip";
 import { useField } from "./useField";
+import { useNameField } from "./useNameField";
+import { useOfferedTags } from "./useOfferedTags";
 
-const APPEARANCES = {
-  unused: { caption: "not used", look: "off" },
-  used: { caption: "used", look: "on" },
-  helped: { caption: "helped", look: "filled", mark: "leaf" },
-};
-
-export function TechniqueField() {
-  const [uses, setUses] = useField("techniques");
-  const [session] = useField("session");
+// The built-in techniques and the user's own strategies. The one with `featuredId` stands at the top of the form instead.
+export function TechniqueField({ entry, featuredId }) {
+  const strategies = useOfferedTags("strategies");
+  const [uses] = useField("strategies");
+  const name = useNameField("strategies", entry);
   const cell = useCellStyle(136);
+  const chip = (field) =>
+    function ChipOf({ id, name: label }) {
+      return id !== featuredId && <UseChip key={id} field={field} id={id} name={label} style={cell} />;
+    };
+
   return (
-    <Section title="Techniques" hint="Tap once if you used it, and again if it helped.">
-      {session && <LinkedSession session={session} />}
-      <ChipRow>
-        {techniques.map((technique) => (
-          <Chip
-            key={technique.id}
-            testID={`use-${technique.id}`}
-            label={technique.name}
-            {...APPEARANCES[uses[technique.id] ?? "unused"]}
-            style={cell}
-            onPress={() => setUses((present) => cycleUse(present, technique.id))}
-          />
-        ))}
-      </ChipRow>
-    </Section>
+    <View className="gap-3 pt-4">
+      <View>
+        <Heading size="body">Techniques</Heading>
+        <Hint>Tap once if you used it, and again if it helped.</Hint>
+      </View>
+      <FewTags kind="strategies" tags={strategies} selectedIds={Object.keys(uses)}>
+        {(shown) => (
+          <ChipRow>
+            {techniques.map(chip("techniques"))}
+            {shown.map(chip("strategies"))}
+            <Button
+              testID="add-strategy"
+              label="+ Your own"
+              variant="dashed"
+              isSmall
+              style={cell}
+              onPress={name.open}
+            />
+            {/* Keeps a last chip that is alone on its line as wide as the others. */}
+            <View className="-mb-2 px-2" style={cell} />
+          </ChipRow>
+        )}
+      </FewTags>
+      {name.field}
+    </View>
   );
 }

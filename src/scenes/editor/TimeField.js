@@ -1,5 +1,6 @@
+import { useState } from "react";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
-import { Section } from "@/components/Card";
 import { ChipRow } from "@/components/Chip";
 import { LiveText } from "@/components/LiveText";
 import { Problem } from "@/components/Problem";
@@ -8,6 +9,7 @@ import { storedMomentOf } from "@/entities/form";
 import { HOUR_MS, momentAt, momentFromWallTime, wallTimeOf, yesterdayAt } from "@/entities/moment";
 import { formatTime, nameMoment } from "@/services/timeWords";
 import { readClock, useNow, useToday } from "@/stores/device";
+import { FieldRow } from "./FieldRow";
 import { useField, useFormValue } from "./useField";
 import { WallTimePicker } from "./WallTimePicker";
 
@@ -20,6 +22,7 @@ const SHORTCUTS = {
 export function TimeField() {
   const [moment, setMoment] = useField("moment");
   const storedMoment = useFormValue(storedMomentOf);
+  const [isOpen, setIsOpen] = useState(false);
   const today = useToday();
   const now = useNow();
   const meant = probablyMeant(moment, now);
@@ -30,39 +33,56 @@ export function TimeField() {
   function choose(chosen) {
     readClock();
     setMoment(chosen);
+    setIsOpen(true);
   }
 
   return (
-    <Section title="When">
-      {moment && (
-        <LiveText testID="occurred-in-words" tone="action" isStrong className="-mt-2">
-          {nameMoment(moment, today)}
-        </LiveText>
-      )}
-      <ChipRow>
-        {Object.entries(SHORTCUTS).map(([label, momentFrom]) => (
+    <View className="-mb-1 pt-1">
+      <FieldRow
+        button={
           <Button
-            key={label}
-            label={label}
-            variant="outline"
-            className="grow"
-            onPress={() => choose(momentFrom(Date.now()))}
+            testID="change-time"
+            label={isOpen ? "Hide" : "Change"}
+            accessibilityHint="The date and time"
+            aria-expanded={isOpen}
+            variant="text"
+            isSmall
+            onPress={() => setIsOpen(!isOpen)}
           />
-        ))}
-      </ChipRow>
-      <WallTimePicker
-        value={moment ? wallTimeOf(moment) : ""}
-        onChange={(wallTime) => choose(momentFromWallTime(wallTime, zoneKeeper))}
-      />
-      <Problem message={problem} />
-      {problem && meant && (
-        <Button
-          label={`Use yesterday, ${formatTime(meant)}`}
-          shouldGuardNextTap
-          variant="outline"
-          onPress={() => choose(meant)}
-        />
+        }
+      >
+        <LiveText testID="occurred-in-words" isStrong>
+          {moment ? nameMoment(moment, today) : "No time set"}
+        </LiveText>
+      </FieldRow>
+      {(isOpen || problem) && (
+        <View className="gap-2 pb-2">
+          <ChipRow>
+            {Object.entries(SHORTCUTS).map(([label, momentFrom]) => (
+              <Button
+                key={label}
+                label={label}
+                variant="outline"
+                className="grow"
+                onPress={() => choose(momentFrom(Date.now()))}
+              />
+            ))}
+          </ChipRow>
+          <WallTimePicker
+            value={moment ? wallTimeOf(moment) : ""}
+            onChange={(wallTime) => choose(momentFromWallTime(wallTime, zoneKeeper))}
+          />
+          <Problem message={problem} />
+          {problem && meant && (
+            <Button
+              label={`Use yesterday, ${formatTime(meant)}`}
+              shouldGuardNextTap
+              variant="outline"
+              onPress={() => choose(meant)}
+            />
+          )}
+        </View>
       )}
-    </Section>
+    </View>
   );
 }

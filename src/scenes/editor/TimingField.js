@@ -1,4 +1,3 @@
-import { Section } from "@/components/Card";
 import { Segments } from "@/components/Segments";
 import { TIMINGS } from "@/entities/episode";
 import { useField } from "./useField";
@@ -13,9 +12,5 @@ const OPTIONS = Object.entries(TIMINGS).map(([value, { name, meaning }]) => ({
 
 export function TimingField() {
   const [timing, setTiming] = useField("timing");
-  return (
-    <Section title="Timing">
-      <Segments label="Timing" options={OPTIONS} value={timing} onChange={setTiming} />
-    </Section>
-  );
+  return <Segments label="Timing" options={OPTIONS} value={timing} onChange={setTiming} />;
 }

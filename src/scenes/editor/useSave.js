@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { Keyboard } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { firstProblemIn } from "@/entities/episode";
 import { isDirty, storedMomentOf } from "@/entities/form";
 import { dayOf, isSameMoment, MINUTE_MS, momentAt } from "@/entities/moment";
+import { KINDS } from "@/entities/tag";
 import { nameMoment } from "@/services/timeWords";
 import { readClock } from "@/stores/device";
 import { showToast } from "@/stores/toast";
@@ -11,33 +12,35 @@ import { useForm } from "./useField";
 const BACKDATED_FROM_MS = 30 * MINUTE_MS;
 
 // A back-dated episode may not be among Home's three, and would seem to have vanished.
-function sayWhereItWent(state) {
+function savedMessage(state) {
   const { moment } = state.draft;
   const now = momentAt(Date.now());
   const isBackdated = now.at - moment.at > BACKDATED_FROM_MS || dayOf(moment) !== dayOf(now);
-  if (isBackdated && !isSameMoment(moment, storedMomentOf(state))) {
-    showToast(`Saved in History under ${nameMoment(moment, dayOf(now))}.`);
-  }
+  const hasMoved = isBackdated && !isSameMoment(moment, storedMomentOf(state));
+  return hasMoved ? `Saved in History under ${nameMoment(moment, dayOf(now))}.` : "Saved.";
 }
 
 const write = ({ episodes, drafts }, state) =>
   isDirty(state) ? episodes.save(state.draft) : drafts.remove(state.draft.id);
 
 // `refusal` names the field that stopped the last Save, and is a new object each time.
-export function useSave(addTypedTrigger) {
+export function useSave(addIfTyped) {
   const form = useForm();
   const [refusal, setRefusal] = useState(null);
-  const refuse = (field) => setRefusal((last) => ({ field, count: (last?.count ?? 0) + 1 }));
 
   async function save() {
-    Keyboard.dismiss();
+    const keyboardClosing = KeyboardController.dismiss();
+    // As the keyboard closes, the page scrolls back to where it was, and would take the message out of view.
+    const refuse = (field) =>
+      keyboardClosing.then(() => setRefusal((last) => ({ field, count: (last?.count ?? 0) + 1 })));
+
     // The time field must judge by the same clock, or a refusal would have no message.
     readClock();
     const state = form.getState();
     const problem = firstProblemIn(state.draft, storedMomentOf(state), Date.now());
     if (problem) return refuse(problem.field);
-    if (state.draft.triggerName.trim() && !(await addTypedTrigger())) return refuse("triggers");
-    if (await form.finish(write)) sayWhereItWent(state);
+    for (const kind of KINDS) if (!(await addIfTyped(kind))) return refuse(kind);
+    if (await form.finish(write)) showToast(savedMessage(state));
   }
 
   return { save, refusal };

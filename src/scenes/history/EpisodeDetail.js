@@ -10,21 +10,37 @@ import { Screen } from "@/components/Screen";
 import { Heading, Hint, Text } from "@/components/Text";
 import { TIMINGS } from "@/entities/episode";
 import { outOfTen, wordFor } from "@/entities/intensity";
-import { techniques } from "@/entities/technique";
+import { chosenTags, TAG_KINDS, usesIn } from "@/entities/tag";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useClose } from "@/hooks/useClose";
 import { useQuery } from "@/hooks/useQuery";
-import { useTriggers } from "@/hooks/useTriggers";
+import { useAllTags } from "@/hooks/useTags";
 import { Routes } from "@/routes";
 import { nameMoment } from "@/services/timeWords";
 import { useToday } from "@/stores/device";
+import { NoteText } from "./NoteText";
 
 const TOPICS = ["episodes", "drafts"];
 
-function Facts({ episode, triggers }) {
+function TagCard({ kind, episode, tags }) {
+  const chosen = chosenTags(episode, tags, kind);
+  if (chosen.length === 0) return null;
+  return (
+    <Card title={TAG_KINDS[kind].title}>
+      <ChipRow>
+        {chosen.map(({ id, name }) => (
+          <View key={id} className="max-w-full rounded-control bg-tint px-3 py-1.5">
+            <Text>{name}</Text>
+          </View>
+        ))}
+      </ChipRow>
+    </Card>
+  );
+}
+
+function Facts({ episode, tags }) {
   const { moment, intensity, timing, notes, session } = episode;
-  const chosenTriggers = triggers.filter((trigger) => episode.triggerIds.includes(trigger.id));
-  const usedTechniques = techniques.filter((technique) => technique.id in episode.techniques);
+  const uses = usesIn(episode, tags);
   return (
     <View className="gap-3">
       <Card>
@@ -37,28 +53,19 @@ function Facts({ episode, triggers }) {
           </View>
         </View>
       </Card>
-      {chosenTriggers.length > 0 && (
-        <Card title="Triggers">
-          <ChipRow>
-            {chosenTriggers.map(({ id, name }) => (
-              <View key={id} className="max-w-full rounded-control bg-tint px-3 py-1.5">
-                <Text>{name}</Text>
-              </View>
-            ))}
-          </ChipRow>
-        </Card>
-      )}
-      {(usedTechniques.length > 0 || session) && (
+      <TagCard kind="triggers" episode={episode} tags={tags} />
+      <TagCard kind="signs" episode={episode} tags={tags} />
+      {(uses.length > 0 || session) && (
         <Card title="Techniques">
-          {usedTechniques.map(({ id, name }) => (
-            <Text key={id}>{`${name}, ${episode.techniques[id]}`}</Text>
+          {uses.map(({ id, name, use }) => (
+            <Text key={id}>{`${name}, ${use}`}</Text>
           ))}
           {session && <LinkedSession session={session} />}
         </Card>
       )}
       {notes !== "" && (
         <Card title="Notes">
-          <Text selectable>{notes}</Text>
+          <NoteText>{notes}</NoteText>
         </Card>
       )}
     </View>
@@ -72,7 +79,7 @@ export function EpisodeDetail({ navigation, route }) {
     [id],
   );
   const { episode, hasDraft } = useQuery(TOPICS, load) ?? {};
-  const triggers = useTriggers();
+  const tags = useAllTags();
   const { attempt, failure } = useAttempt();
 
   const remove = () => attempt(({ episodes }) => episodes.remove(id));
@@ -87,7 +94,7 @@ export function EpisodeDetail({ navigation, route }) {
       failure={failure}
       footer={<Button label="Edit" isLarge onPress={() => navigation.navigate(Routes.editor, { id, isEdit: true })} />}
     >
-      {episode && triggers && (
+      {episode && tags && (
         <>
           {hasDraft && (
             <View testID="has-draft" className="rounded-card bg-tint px-4 py-3">
@@ -95,7 +102,7 @@ export function EpisodeDetail({ navigation, route }) {
               <Hint>Edit lets you go on with them, or discard them.</Hint>
             </View>
           )}
-          <Facts episode={episode} triggers={triggers} />
+          <Facts episode={episode} tags={tags} />
           <DeleteEpisodeButton onConfirm={remove} />
         </>
       )}

@@ -2,8 +2,8 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { LiveText } from "@/components/LiveText";
+import { TagChips } from "@/components/TagChips";
 import { Heading } from "@/components/Text";
-import { TriggerChips } from "@/components/TriggerChips";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 
 function Bound({ label, value, lowest, highest, onChange }) {
@@ -30,8 +30,9 @@ export function Filters({ triggers, filter, onChange }) {
   return (
     <Card>
       <Heading>Trigger</Heading>
-      <TriggerChips
-        triggers={triggers}
+      <TagChips
+        kind="triggers"
+        tags={triggers}
         selectedIds={[triggerId]}
         onToggle={(id) => onChange({ ...filter, triggerId: id === triggerId ? null : id })}
       />

@@ -11,7 +11,7 @@ import { Heading, Text } from "@/components/Text";
 import { nameDay } from "@/entities/calendar";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 import { dayOf } from "@/entities/moment";
-import { useTriggers } from "@/hooks/useTriggers";
+import { useTags } from "@/hooks/useTags";
 import { formatTime } from "@/services/timeWords";
 import { useToday } from "@/stores/device";
 import { Filters } from "./Filters";
@@ -54,7 +54,7 @@ function Empty({ isFiltered }) {
 }
 
 export function History() {
-  const triggers = useTriggers() ?? [];
+  const triggers = useTags("triggers") ?? [];
   const [chosen, setChosen] = useState(NO_FILTER);
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
   const list = useRef(null);

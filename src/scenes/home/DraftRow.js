@@ -1,30 +1,56 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
+import { IntensityChip } from "@/components/IntensityChip";
+import { Problem } from "@/components/Problem";
 import { Hint, Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { momentAt } from "@/entities/moment";
+import { useAttempt } from "@/hooks/useAttempt";
 import { Routes } from "@/routes";
 import { nameMoment } from "@/services/timeWords";
 import { useToday } from "@/stores/device";
+import { confirm } from "@/stores/dialog";
 
-export function DraftRow({ draft }) {
+export function DraftRow({ draft: { id, isEdit, intensity, moment } }) {
   const navigation = useNavigation();
-  const title = draft.isEdit ? "Unsaved changes to an episode" : "Unfinished log";
-  const when = nameMoment(momentAt(draft.updatedAt), useToday());
+  const today = useToday();
+  const { attempt, failure } = useAttempt();
+  const title = isEdit ? "Unsaved changes" : "Unfinished log";
+  const when = moment ? nameMoment(moment, today) : "No time set";
+  const name = [intensity && `Intensity ${intensity}`, title, when].filter(Boolean).join(", ");
+
+  async function discard() {
+    const message = `${name}. ${isEdit ? "The saved episode stays as it is." : "This cannot be undone."}`;
+    if (await confirm({ title: "Discard this draft?", message, confirmLabel: "Discard" })) {
+      attempt(({ drafts }) => drafts.remove(id));
+    }
+  }
+
   return (
-    <Touchable
-      testID="draft-row"
-      aria-label={`${title}, ${when}`}
-      className="min-h-14 flex-row items-center gap-3 rounded-card bg-tint px-4 py-2"
-      onPress={() => navigation.navigate(Routes.editor, { id: draft.id, isDraftWanted: true, isEdit: draft.isEdit })}
-    >
-      <Icon name="pencil" tone="action" size={20} />
-      <View className="flex-1">
-        <Text>{title}</Text>
-        <Hint>{when}</Hint>
+    <>
+      <View className="flex-row items-center rounded-card bg-tint pr-1">
+        <Touchable
+          testID="draft-row"
+          aria-label={name}
+          className="min-h-16 flex-1 flex-row items-center gap-3 py-2 pl-4"
+          onPress={() => navigation.navigate(Routes.editor, { id, isDraftWanted: true, isEdit })}
+        >
+          {intensity ? (
+            <IntensityChip level={intensity} />
+          ) : (
+            <View className="w-10 items-center">
+              <Icon name="pencil" tone="action" size={20} />
+            </View>
+          )}
+          <View className="flex-1">
+            <Text>{title}</Text>
+            <Hint>{when}</Hint>
+          </View>
+        </Touchable>
+        <Button testID="discard-draft" aria-label={`Discard: ${name}`} icon="bin" variant="text" onPress={discard} />
       </View>
-      <Icon name="forward" tone="outline" size={18} />
-    </Touchable>
+      <Problem message={failure} />
+    </>
   );
 }

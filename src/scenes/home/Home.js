@@ -13,6 +13,7 @@ import { nameMoment } from "@/services/timeWords";
 import { useHour, useToday } from "@/stores/device";
 import { DraftRow } from "./DraftRow";
 
+const DRAFTS_SHOWN = 2;
 const TOPICS = ["episodes", "triggers", "drafts"];
 
 const loadHome = async ({ episodes, drafts }) => ({
@@ -25,16 +26,19 @@ function greetingAt(hour) {
   return hour < 12 ? "Good morning" : "Good afternoon";
 }
 
-function HomeContent({ episodes, drafts }) {
+function HomeContent({ episodes, drafts, onSeeDrafts }) {
   const today = useToday();
   const [tip] = useState(randomTip);
   return (
     <>
       <Section>
         <LogButton />
-        {drafts.map((draft) => (
+        {drafts.slice(0, DRAFTS_SHOWN).map((draft) => (
           <DraftRow key={draft.id} draft={draft} />
         ))}
+        {drafts.length > DRAFTS_SHOWN && (
+          <Button testID="all-drafts" label={`See all ${drafts.length} drafts`} variant="text" onPress={onSeeDrafts} />
+        )}
       </Section>
       <Section title="Recent episodes">
         {episodes.map((episode) => (
@@ -68,7 +72,7 @@ export function Home({ navigation }) {
 
   return (
     <Screen title={greeting} headerButton={data && settingsButton}>
-      {data && <HomeContent {...data} />}
+      {data && <HomeContent {...data} onSeeDrafts={() => navigation.navigate(Routes.drafts)} />}
     </Screen>
   );
 }

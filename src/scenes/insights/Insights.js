@@ -5,13 +5,14 @@ import { Screen } from "@/components/Screen";
 import { Segments } from "@/components/Segments";
 import { Text } from "@/components/Text";
 import { buildInsights, MIN_EPISODES, rangeOf } from "@/entities/insights";
+import { KINDS } from "@/entities/tag";
 import { useQuery } from "@/hooks/useQuery";
 import { useToday } from "@/stores/device";
 import { AverageChart } from "./AverageChart";
 import { FrequencyChart } from "./FrequencyChart";
-import { TechniqueEffects, TopTriggers } from "./Rankings";
+import { EarlySigns, TechniqueEffects, TopTriggers } from "./Rankings";
 
-const TOPICS = ["episodes", "triggers", "sessions"];
+const TOPICS = ["episodes", "sessions", ...KINDS];
 
 const RANGES = [
   { value: 4, label: "4 weeks", testID: "range-4" },
@@ -19,7 +20,7 @@ const RANGES = [
   { value: null, label: "All time", testID: "range-all" },
 ];
 
-function Findings({ episodeCount, weeks, topTriggers, effects }) {
+function Findings({ episodeCount, weeks, topTriggers, signs, effects }) {
   if (episodeCount < MIN_EPISODES) {
     return (
       <Card>
@@ -33,6 +34,7 @@ function Findings({ episodeCount, weeks, topTriggers, effects }) {
       <AverageChart weeks={weeks} />
       <TopTriggers triggers={topTriggers} episodeCount={episodeCount} />
       <TechniqueEffects effects={effects} />
+      {signs.length > 0 && <EarlySigns signs={signs} />}
     </>
   );
 }

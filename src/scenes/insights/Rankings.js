@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { Hint, Text } from "@/components/Text";
 import { formatAverage } from "@/entities/figures";
-import { formatCount } from "@/entities/text";
+import { countOf, formatCount } from "@/entities/text";
 
 function RankRow({ testID, name, part, whole, percent, note }) {
   return (
@@ -44,5 +44,16 @@ export const TechniqueEffects = ({ effects }) => (
       />
     ))}
     {effects.length === 0 && <Text tone="muted">A technique is listed once you have used it twice.</Text>}
+  </Card>
+);
+
+export const EarlySigns = ({ signs }) => (
+  <Card title="Early signs" hint="What you noticed as anger built.">
+    {signs.map(({ id, name, count }) => (
+      <View key={id} testID="early-sign" accessible className="flex-row flex-wrap justify-between gap-x-3">
+        <Text>{name}</Text>
+        <Text tone="muted">{countOf(count, "time")}</Text>
+      </View>
+    ))}
   </Card>
 );

@@ -2,9 +2,10 @@ import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
+import { LengthCounter } from "@/components/LongTextField";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { answerProblem } from "@/entities/answers";
+import { ANSWER_LIMIT, answerProblem } from "@/entities/answers";
 import { moveBySteps, pauseRun, resumeRun } from "@/entities/run";
 import { isTimed } from "@/entities/technique";
 import { setIsMuted, useCues } from "@/stores/cues";
@@ -47,17 +48,21 @@ function MuteButton() {
 
 function StepButtons({ timeline }) {
   const { index } = useReading("step");
-  const isAnswerTooLong = Boolean(answerProblem(useAnswer(index)));
+  const answer = useAnswer(index);
+  const isAnswerTooLong = Boolean(answerProblem(answer));
   const stepBy = (count) => ({ isLarge: true, className: "flex-1", onPress: () => steer(moveBySteps, count) });
   return (
-    <View className="flex-row gap-3">
-      <Button label="Back" variant="outline" disabled={index === 0 || isAnswerTooLong} {...stepBy(-1)} />
-      <Button
-        label={index === timeline.steps.length - 1 ? "Finish" : "Next"}
-        disabled={isAnswerTooLong}
-        {...stepBy(1)}
-      />
-    </View>
+    <>
+      <LengthCounter text={answer} limit={ANSWER_LIMIT} />
+      <View className="flex-row gap-3">
+        <Button label="Back" variant="outline" disabled={index === 0 || isAnswerTooLong} {...stepBy(-1)} />
+        <Button
+          label={index === timeline.steps.length - 1 ? "Finish" : "Next"}
+          disabled={isAnswerTooLong}
+          {...stepBy(1)}
+        />
+      </View>
+    </>
   );
 }
 

@@ -11,7 +11,7 @@ import { showToast } from "@/stores/toast";
 
 const QUESTION = {
   title: "Erase all data?",
-  message: "Every episode, draft, exercise record and custom trigger is removed. This cannot be undone.",
+  message: "Every episode, draft, exercise record and name of your own is removed. This cannot be undone.",
   confirmLabel: "Erase",
   requiredWord: "ERASE",
 };

@@ -2,13 +2,13 @@ import { Button } from "@/components/Button";
 import { Section } from "@/components/Card";
 import { Disclaimer } from "@/components/Disclaimer";
 import { Screen } from "@/components/Screen";
-import { useTriggers } from "@/hooks/useTriggers";
+import { useAllTags } from "@/hooks/useTags";
 import { EraseSection } from "./EraseSection";
 import { Preferences } from "./Preferences";
-import { TriggerList } from "./TriggerList";
+import { TagList } from "./TagList";
 
 export function Settings({ navigation }) {
-  const triggers = useTriggers();
+  const tags = useAllTags();
   return (
     // A pinned action docks SOS beside it, clear of the buttons in the rows.
     <Screen
@@ -18,9 +18,11 @@ export function Settings({ navigation }) {
       footer={<Button label="Close" variant="outline" isLarge onPress={() => navigation.goBack()} />}
     >
       <Preferences />
-      {triggers && (
+      {tags && (
         <>
-          <TriggerList triggers={triggers} />
+          {Object.entries(tags).map(([kind, list]) => (
+            <TagList key={kind} kind={kind} tags={list} />
+          ))}
           <Section title="Disclaimer">
             <Disclaimer />
           </Section>

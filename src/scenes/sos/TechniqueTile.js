@@ -1,6 +1,7 @@
 import { View } from "react-native";
+import { Badge } from "@/components/Chip";
 import { Icon } from "@/components/Icon";
-import { FixedText, Hint, Text } from "@/components/Text";
+import { Hint, Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { formatDuration } from "@/entities/duration";
 import { isTimed, planFor } from "@/entities/technique";
@@ -18,15 +19,6 @@ const describeLength = (technique, settings) =>
   isTimed(technique)
     ? formatDuration(buildTimeline(technique, planFor(technique, settings)).total / 1000)
     : `about ${formatDuration(technique.durationSec)}`;
-
-// It lies on the tile's edge and takes no room, so that nothing moves when the database answers.
-const Mark = () => (
-  <View testID="helps-most" className="absolute -top-3 right-2 rounded-full border border-outline bg-card px-2">
-    <FixedText fontSize={12} tone="action">
-      Helps most
-    </FixedText>
-  </View>
-);
 
 export function TechniqueTile({ technique, isMarked, onPress }) {
   const { id, name, group, icon, summary } = technique;
@@ -50,7 +42,7 @@ export function TechniqueTile({ technique, isMarked, onPress }) {
           {length}
         </Hint>
       </View>
-      {isMarked && <Mark />}
+      {isMarked && <Badge testID="helps-most">Helps most</Badge>}
     </Touchable>
   );
 }

@@ -1,16 +1,18 @@
-import { fromIso, toIso } from "./columns";
+import { toIso } from "./columns";
 import { noteDeletedText } from "./scrub";
 
 export const deleteDraft = (db, id) => db.runAsync("DELETE FROM drafts WHERE id = ?", id);
 
 export const createDrafts = ({ read, write }) => ({
+  // The one last changed comes first.
   list: () =>
     read(async (db) => {
       const rows = await db.getAllAsync(
-        `SELECT id, updatedAt, EXISTS (SELECT 1 FROM episodes WHERE episodes.id = drafts.id) AS isEdit
+        `SELECT id, body ->> 'intensity' AS intensity, body -> 'moment' AS moment,
+           EXISTS (SELECT 1 FROM episodes WHERE episodes.id = drafts.id) AS isEdit
          FROM drafts ORDER BY updatedAt DESC`,
       );
-      return rows.map((row) => ({ id: row.id, updatedAt: fromIso(row.updatedAt), isEdit: row.isEdit === 1 }));
+      return rows.map((row) => ({ ...row, moment: JSON.parse(row.moment), isEdit: row.isEdit === 1 }));
     }),
 
   find: (id) =>

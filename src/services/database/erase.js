@@ -1,6 +1,6 @@
 import { inTransaction } from "./connection";
 import { noteDeletedText, scrub } from "./scrub";
-import { seedPresets } from "./triggers";
+import { seedPresets } from "./tags";
 
 const tableNamesIn = async (db) =>
   (await db.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name")).map(({ name }) => name);

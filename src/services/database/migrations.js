@@ -70,5 +70,31 @@ export const migrations = [
       SELECT json_group_object(techniqueId, json('{"isIntroKnown":true}'))
       FROM (SELECT DISTINCT techniqueId FROM sessions WHERE completed AND techniqueId IN ('box', 'pmr'))
     )`,
+    ...[
+      ["strategies", "episodeStrategies", "strategyId", "helped INTEGER NOT NULL CHECK (helped IN (0, 1)),"],
+      ["signs", "episodeSigns", "signId", ""],
+    ].flatMap(([tags, links, column, extraColumn]) => [
+      `CREATE TABLE ${tags} (
+        id TEXT PRIMARY KEY,
+        name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 30),
+        nameKey TEXT NOT NULL UNIQUE,
+        isPreset INTEGER NOT NULL CHECK (isPreset IN (0, 1)),
+        archived INTEGER NOT NULL DEFAULT 0 CHECK (archived IN (0, 1)),
+        sortOrder INTEGER NOT NULL
+      ) STRICT`,
+      `CREATE TABLE ${links} (
+        episodeId TEXT NOT NULL REFERENCES episodes (id) ON DELETE CASCADE,
+        ${column} TEXT NOT NULL REFERENCES ${tags} (id) ON DELETE CASCADE,
+        ${extraColumn}
+        PRIMARY KEY (episodeId, ${column})
+      ) STRICT, WITHOUT ROWID`,
+      `CREATE INDEX ${links}ByTag ON ${links} (${column})`,
+    ]),
+    `DROP INDEX episodesInOrder`,
+    `CREATE INDEX episodesInOrder ON episodes (localDate, occurredAt, loggedAt, id, intensity)`,
+    `UPDATE episodes SET notes = NULL WHERE trim(notes, char(9, 10, 11, 12, 13, 32, 160, 12288)) = ''`,
+    `UPDATE drafts SET body = json_insert(
+      body, '$.strategies', json('{}'), '$.signIds', json('[]'), '$.strategyName', '', '$.signName', ''
+    )`,
   ],
 ];

@@ -4,7 +4,7 @@ import { openFile, openMemory } from "./file";
 import { insertRows } from "./insertRows";
 import { migrations } from "./migrations";
 import { countIndexedEpisodes, readUnlessDamaged, salvageByEpisode, salvageByRowid } from "./salvage";
-import { seedPresets } from "./triggers";
+import { seedPresets } from "./tags";
 import { bringUpToDate, migrate } from "./upgrade";
 
 const BEYOND_REPAIR = "Nothing in the file could be recovered. It has not been changed.";

@@ -1,5 +1,6 @@
 import { reasonFor, StorageFault } from "@/entities/fault";
 import { inTransaction } from "./connection";
+import { seedPresets } from "./tags";
 
 const isSound = async (db) => (await db.getFirstAsync("PRAGMA quick_check(1)")).quick_check === "ok";
 
@@ -18,8 +19,7 @@ export async function migrate(db, steps) {
 }
 
 // Checks the file before anything is written to it, then migrates it in one transaction, or not at all.
-// `seed(db)` fills a file that is new.
-export async function bringUpToDate(db, migrations, seed) {
+export async function bringUpToDate(db, migrations) {
   const version = await readVersion(db);
   if (version > migrations.length) throw new StorageFault("newer");
   // The check reports a page that it failed to read as damage, so damage has to show twice.
@@ -28,7 +28,7 @@ export async function bringUpToDate(db, migrations, seed) {
 
   await inTransaction(db, async () => {
     await migrate(db, migrations.slice(version));
-    if (version === 0) await seed(db);
+    await seedPresets(db);
     await db.runAsync("UPDATE settings SET schemaVersion = ?", migrations.length);
   }).catch((error) => {
     throw reasonFor(error) ? error : new StorageFault("migration", error);

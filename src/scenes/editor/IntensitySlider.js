@@ -1,12 +1,11 @@
 import Slider from "@react-native-community/slider";
 import { useRef, useState } from "react";
 import { View } from "react-native";
-import { LEVELS, MAX_LEVEL, MIN_LEVEL, outOfTen } from "@/entities/intensity";
+import { MAX_LEVEL, MIN_LEVEL, outOfTen } from "@/entities/intensity";
 import { useTheme } from "@/hooks/useTheme";
-import { intensityRamp } from "@/styles/palette";
 import { adjustableProps } from "./adjustableProps";
 
-export function IntensityGauge({ level, onChange }) {
+export function IntensitySlider({ level, onChange }) {
   const { colors } = useTheme();
   // The slider also reports values that nobody chose, such as its own at mount.
   const hold = useRef(null);
@@ -25,24 +24,13 @@ export function IntensityGauge({ level, onChange }) {
     <View
       testID="intensity-slider"
       accessible
+      className="px-1.5"
       aria-label="Intensity"
       aria-valuetext={level ? outOfTen(level) : "Not set"}
       {...adjustableProps(level, stepBy)}
     >
-      <View aria-hidden onPointerCancel={undoHold}>
-        <View className="h-14 flex-row items-end justify-between">
-          {LEVELS.map((bar) => (
-            <View
-              key={bar}
-              className="w-6 rounded-mark"
-              style={{
-                height: `${12 + bar * 8.8}%`,
-                backgroundColor: intensityRamp[bar - 1],
-                opacity: bar <= level ? 1 : 0.25,
-              }}
-            />
-          ))}
-        </View>
+      {/* A browser must leave a sideways drag to the slider. */}
+      <View aria-hidden className="web:touch-pan-y" onPointerCancel={undoHold}>
         <Slider
           key={resets}
           testID="intensity-track"

@@ -1,0 +1,81 @@
+import { techniques } from "./technique";
+import { excessMessage, fold, lengthOf, tidy, withoutAccents } from "./text";
+
+// A tag is a name that episodes are marked with. `field` is where an episode holds those of a kind: as a list of ids,
+// or as a map from id to "used" or "helped". `nameField` is where a draft holds one that is typed but not yet added.
+export const TAG_KINDS = {
+  triggers: {
+    noun: "trigger",
+    title: "Triggers",
+    field: "triggerIds",
+    nameField: "triggerName",
+    presets: ["Work", "Family", "Traffic", "Money", "Health", "Relationships"],
+  },
+  strategies: {
+    noun: "strategy",
+    title: "Own strategies",
+    field: "strategies",
+    nameField: "strategyName",
+    hasUses: true,
+    presets: [],
+  },
+  signs: {
+    noun: "sign",
+    title: "Early signs",
+    field: "signIds",
+    nameField: "signName",
+    // Two each of the body, of behaviour, of feeling and of thought.
+    presets: [
+      "Tight jaw",
+      "Racing heart",
+      "Raised voice",
+      "Pacing",
+      "Feeling hurt",
+      "Feeling ignored",
+      "Replaying it",
+      "Wanting payback",
+    ],
+  },
+};
+
+export const KINDS = Object.keys(TAG_KINDS);
+
+export function tagIdsIn(episode, kind) {
+  const { field, hasUses } = TAG_KINDS[kind];
+  return hasUses ? Object.keys(episode[field]) : episode[field];
+}
+
+// `tags` holds all the tags, by kind.
+export const chosenTags = (episode, tags, kind) => tags[kind].filter(({ id }) => tagIdsIn(episode, kind).includes(id));
+
+// The techniques and strategies of an episode, each as `{ id, name, use }`.
+export function usesIn(episode, tags) {
+  const uses = { ...episode.techniques, ...episode.strategies };
+  return [...techniques, ...tags.strategies].flatMap(({ id, name }) => (uses[id] ? { id, name, use: uses[id] } : []));
+}
+
+// The field that changes when a tag is chosen. A strategy starts as used.
+export function withTag(episode, kind, id) {
+  const { field, hasUses } = TAG_KINDS[kind];
+  return { [field]: hasUses ? { [id]: "used", ...episode[field] } : [...new Set([...episode[field], id])] };
+}
+
+const NAME_LIMIT = { subject: "That name is", most: 30 };
+
+// Two names are the same tag when their keys are equal. SQLite's NOCASE knows only ASCII.
+export const nameKey = fold;
+
+// What is wrong with a name, as `{ message, duplicate }`, where `duplicate` is the tag that has it.
+export function nameProblem(name, otherTags, kind) {
+  const key = nameKey(name);
+  if (key === "") return { message: `Type a name for the ${TAG_KINDS[kind].noun}.` };
+  const excess = excessMessage(NAME_LIMIT, lengthOf(tidy(name)));
+  if (excess) return { message: excess };
+  const duplicate = otherTags.find((tag) => nameKey(tag.name) === key);
+  if (!duplicate) return null;
+  return { message: `“${duplicate.name}” already exists${duplicate.archived ? ", and is archived" : ""}.`, duplicate };
+}
+
+export const matchesSearch = (tag, search) => withoutAccents(tag.name).includes(withoutAccents(search));
+
+export const compareNames = (a, b) => nameKey(a.name).localeCompare(nameKey(b.name));

@@ -1,0 +1,33 @@
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { LinkedSession } from "@/components/LinkedSession";
+import { Hint } from "@/components/Text";
+import { findTechnique } from "@/entities/technique";
+import { UseChip } from "./UseChip";
+import { useField } from "./useField";
+
+// The exercise that led to this log, where saying that it helped is one tap.
+export function ExerciseField({ techniqueId }) {
+  const [session, setSession] = useField("session");
+  const { name } = findTechnique(techniqueId);
+  return (
+    <View className="gap-0.5 pb-2 pt-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-1">
+        <UseChip field="techniques" id={techniqueId} name={name} className="grow" />
+        <Button
+          testID="unlink"
+          label="Unlink"
+          variant="text"
+          isSmall
+          className="-mr-3"
+          disabled={!session}
+          onPress={() => setSession(null)}
+        />
+      </View>
+      <Hint>
+        {"Tap it if it helped. "}
+        {session ? <LinkedSession session={session} /> : "The exercise is not linked."}
+      </Hint>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useRef, useState } from "react";
+import { nameProblem, TAG_KINDS, withTag } from "@/entities/tag";
+import { useAttempt } from "@/hooks/useAttempt";
+import { useForm } from "./useField";
+
+// Adding a name that has been typed, which both its own button and Save do.
+export function useTagEntry() {
+  const form = useForm();
+  const { attempt, failure, isWorking } = useAttempt();
+  // By kind. A problem belongs to the name that caused it, and is shown only while the field holds that name.
+  const [problems, setProblems] = useState({});
+  const adding = useRef({});
+
+  const typedName = (kind) => form.getState().draft[TAG_KINDS[kind].nameField];
+
+  // Whatever was typed after the tap is the start of the next name.
+  function select(kind, id, name) {
+    const typed = typedName(kind);
+    const rest = typed.startsWith(name) ? typed.slice(name.length) : typed;
+    form.change((draft) => ({ ...withTag(draft, kind, id), [TAG_KINDS[kind].nameField]: rest }));
+  }
+
+  async function addTypedName(kind) {
+    const name = typedName(kind);
+    let problem;
+    const didWrite = await attempt(async ({ [kind]: tags }) => {
+      problem = nameProblem(name, await tags.list(), kind);
+      setProblems((others) => ({ ...others, [kind]: problem && { ...problem, name } }));
+      if (!problem) select(kind, await tags.add(name), name);
+    });
+    return didWrite && !problem;
+  }
+
+  // Resolves to whether the name was added. Taps that overlap share one attempt.
+  const add = (kind) => (adding.current[kind] ??= addTypedName(kind).finally(() => delete adding.current[kind]));
+
+  const adoptDuplicate = (kind) =>
+    attempt(async ({ [kind]: tags }) => {
+      const { duplicate, name } = problems[kind];
+      if (duplicate.archived) await tags.setArchived(duplicate.id, false);
+      select(kind, duplicate.id, name);
+      setProblems((others) => ({ ...others, [kind]: null }));
+    });
+
+  const addIfTyped = (kind) => typedName(kind).trim() === "" || add(kind);
+
+  return { problems, failure, isWorking, add, addIfTyped, adoptDuplicate };
+}

@@ -1,0 +1,24 @@
+import { Section } from "@/components/Card";
+import { LogButton } from "@/components/LogButton";
+import { Screen } from "@/components/Screen";
+import { useClose } from "@/hooks/useClose";
+import { useQuery } from "@/hooks/useQuery";
+import { DraftRow } from "./DraftRow";
+
+const TOPICS = ["drafts"];
+const listDrafts = ({ drafts }) => drafts.list();
+
+export function Drafts() {
+  const drafts = useQuery(TOPICS, listDrafts);
+  useClose(drafts?.length === 0);
+  return (
+    // A pinned action docks SOS beside it, clear of each row's Discard.
+    <Screen testID="drafts" title="Drafts" hasBack footer={<LogButton />}>
+      <Section>
+        {drafts?.map((draft) => (
+          <DraftRow key={draft.id} draft={draft} />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { ChipRow } from "@/components/Chip";
+import { Problem } from "@/components/Problem";
+import { Hint, Text } from "@/components/Text";
+import { TextField } from "@/components/TextField";
+import { TAG_KINDS } from "@/entities/tag";
+import { countOf } from "@/entities/text";
+import { useAttempt } from "@/hooks/useAttempt";
+import { confirm } from "@/stores/dialog";
+
+function RenameForm({ kind, tag, onClose }) {
+  const [name, setName] = useState(tag.name);
+  const { attempt, failure, dismiss } = useAttempt();
+  const save = async () => (await attempt(({ [kind]: tags }) => tags.rename(tag.id, name))) && onClose();
+  return (
+    <View className="gap-2 py-2">
+      <TextField
+        label={`New name for ${tag.name}`}
+        testID="new-name"
+        autoFocus
+        value={name}
+        hasProblem={Boolean(failure)}
+        onChangeText={(typed) => {
+          setName(typed);
+          dismiss();
+        }}
+        onSubmitEditing={save}
+      />
+      <Problem message={failure} />
+      <ChipRow>
+        <Button label="Save" shouldGuardNextTap onPress={save} />
+        <Button label="Cancel" shouldGuardNextTap variant="outline" onPress={onClose} />
+      </ChipRow>
+    </View>
+  );
+}
+
+function deletionWarning(name, { episodes, drafts }) {
+  const holders = [episodes > 0 && countOf(episodes, "episode"), drafts > 0 && countOf(drafts, "draft")].filter(
+    Boolean,
+  );
+  const message =
+    holders.length > 0
+      ? `It will be removed from ${holders.join(" and ")}. Nothing else is deleted.`
+      : "No episode uses it.";
+  return { title: `Delete “${name}”?`, message, confirmLabel: "Delete" };
+}
+
+export function TagRow({ kind, tag, isFirst }) {
+  const { id, name, isPreset, archived } = tag;
+  const [isRenaming, setIsRenaming] = useState(false);
+  const { attempt, failure } = useAttempt();
+
+  const toggleArchived = () => attempt(({ [kind]: tags }) => tags.setArchived(id, !archived));
+  const remove = () =>
+    attempt(async ({ [kind]: tags }) => {
+      if (await confirm(deletionWarning(name, await tags.countUses(id)))) await tags.remove(id);
+    });
+  const action = (label, onPress) => (
+    <Button label={label} aria-label={`${label} ${name}`} variant="text" isSmall shouldGuardNextTap onPress={onPress} />
+  );
+
+  return (
+    <View
+      testID={`${TAG_KINDS[kind].noun}-row`}
+      className={`border-line py-0.5 ${isFirst ? "border-t-0" : "border-t"}`}
+    >
+      {isRenaming ? (
+        <RenameForm kind={kind} tag={tag} onClose={() => setIsRenaming(false)} />
+      ) : (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-4">
+          <View className="max-w-full py-1">
+            <Text>{name}</Text>
+            {archived && <Hint>Archived</Hint>}
+          </View>
+          <View className="-mx-3 shrink grow flex-row flex-wrap justify-end">
+            {!isPreset && action("Rename", () => setIsRenaming(true))}
+            {action(archived ? "Restore" : "Archive", toggleArchived)}
+            {!isPreset && action("Delete", remove)}
+          </View>
+        </View>
+      )}
+      <Problem message={failure} />
+    </View>
+  );
+}
