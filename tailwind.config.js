@@ -16,8 +16,8 @@ module.exports = {
       body: textSize(17, 24),
       lead: textSize(20, 26),
       title: textSize(26, 32),
-      cue: textSize(32, 40),
       // Titles that never scroll away stay as they are, or a small phone would have no room for the page.
+      cue: ["32px", "40px"],
       header: ["24px", "30px"],
       pinned: ["17px", "24px"],
       badge: ["12px", "17px"],

@@ -175,7 +175,7 @@ test("a browser with no voice of its own says so, and keeps the sound as it was"
     () => (speechSynthesis.getVoices = () => [{ lang: "en-GB", voiceURI: "Cloud", localService: false }]),
   );
   await app.tap("open-settings", "sound-voice");
-  await expect(app.alert()).toContainText("no English voice that works without the internet");
+  await expect(app.alert()).toContainText("no offline English voice");
   await expect(app.id("sound-off")).toBeChecked();
 });
 

@@ -74,10 +74,19 @@ describe("steering", () => {
     expect(dueCue(resumed, 97_000).step.phase).toBe("in");
   });
 
-  test("other exercises resume where they were, with no cue", () => {
-    const resumed = resumeRun(pauseRun(start("pmr"), 32_100), 97_000);
-    expect(positionAt(resumed, 97_000)).toBe(32_100);
-    expect(dueCue(resumed, 97_000)).toBeNull();
+  test("muscle relaxation takes its step again, and the countdown resumes where it was with no cue", () => {
+    expect(dueCue(resumeRun(pauseRun(start("pmr"), 32_100), 97_000), 97_000).step.phase).toBe("tense");
+    const resumed = resumeRun(pauseRun(start("countdown10"), 2100), 97_000);
+    expect([positionAt(resumed, 97_000), dueCue(resumed, 97_000)]).toEqual([2100, null]);
+  });
+
+  test("a shorter length chosen while paused waits for Resume", () => {
+    const inRest = pauseRun(
+      startRun(findTechnique("breath478"), 0, { routines: { breath478: { rounds: 2 } } }),
+      155_000,
+    );
+    const shortened = changeLength(inRest, 155_000, findTechnique("breath478").lengths[1]);
+    expect([shortened.status, resumeRun(shortened, 160_000).status]).toEqual(["paused", "finished"]);
   });
 
   test("a length that has already passed lets the present breath finish", () => {

@@ -18,7 +18,6 @@ const launchWith = (sound) => launch(({ settings }) => settings.update({ sound }
 
 beforeEach(() => Object.assign(speaker, { heard: [], playing: new Set(), isSilenced: false, voices: VOICES }));
 
-// These three come first, since a sound that has been opened stays open.
 test("with sound off, none of it is loaded", async () => {
   await launch();
   await begin("calmBreath");
@@ -35,16 +34,25 @@ test("with no English voice on the device, Voice says why and is not chosen", as
   if (Platform.OS === "android") speaker.voices.push(VOICES[0]);
   await launch();
   await tap("open-settings", "sound-voice");
-  expect(screen.getByRole("alert")).toHaveTextContent(/no English voice/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/no offline English voice/);
   expect(rows("SELECT sound FROM settings")).toEqual([{ sound: "off" }]);
 });
 
 test("tones that cannot be opened hold up nothing", async () => {
-  audioModule.setAudioModeAsync.mockRejectedValueOnce(new Error("No"));
+  audioModule.setAudioModeAsync.mockRejectedValueOnce(new Error("No")).mockRejectedValueOnce(new Error("No"));
   await launchWith("tones");
   await begin("countdown10");
   await waitUntil(10_050);
   expect([speaker.heard, screen.queryByTestId("done") !== null]).toEqual([[], true]);
+});
+
+test("a voice that was slow to answer at launch is tried again when an exercise starts", async () => {
+  speechModule.getAvailableVoicesAsync.mockReturnValueOnce(new Promise(() => {}));
+  await launchWith("voice");
+  await wait(4000);
+  await begin("calmBreath");
+  await waitUntil(3000);
+  expect(speaker.heard).toEqual(["Breathe out"]);
 });
 
 test("tones rise for in and fall for out, mix with music, and mark the finish", async () => {

@@ -7,6 +7,7 @@ function createAudioPlayer(source) {
   const listeners = [];
   const player = {
     addListener: (_event, listener) => listeners.push(listener),
+    release: jest.fn(),
     seekTo: async () => {},
     pause: () => speaker.playing.delete(player),
     play() {

@@ -12,7 +12,7 @@ const CURSOR_CLEARANCE = 56;
 const REVEAL_MARGIN = 16;
 
 // Scrolling content over a pinned footer. Both the cursor and the footer stay above the keyboard.
-// Its ref has `scrollToTop()`, and `reveal(view)`, which shows that view, or its end if it is too tall.
+// Its ref has `scrollToTop()`, and `reveal(view)`, which brings a view into sight, or its end if it is too tall.
 export function ScrollBody({ ref, footer, footerClassName = "", className = "", paddingBottom = 16, children }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useIsMotionReduced();
@@ -20,12 +20,15 @@ export function ScrollBody({ ref, footer, footerClassName = "", className = "", 
   const scroller = useRef(null);
   const content = useRef(null);
   const viewportHeight = useRef(0);
+  const offset = useRef(0);
 
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
     reveal: (view) =>
       view?.measureLayout(content.current, (_x, top, _width, height) => {
-        const y = Math.max(0, top - REVEAL_MARGIN, top + height + REVEAL_MARGIN - viewportHeight.current);
+        const showingEnd = top + height + REVEAL_MARGIN - viewportHeight.current;
+        if (top >= offset.current && showingEnd - REVEAL_MARGIN <= offset.current) return;
+        const y = Math.max(0, top - REVEAL_MARGIN, showingEnd);
         scroller.current?.scrollTo({ y, animated: !isMotionReduced });
       }),
   }));
@@ -36,6 +39,8 @@ export function ScrollBody({ ref, footer, footerClassName = "", className = "", 
         ref={scroller}
         bottomOffset={Math.max(0, footerHeight - insets.bottom) + CURSOR_CLEARANCE}
         onLayout={(event) => (viewportHeight.current = event.nativeEvent.layout.height)}
+        onScroll={(event) => (offset.current = event.nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={{ flexGrow: 1 }}

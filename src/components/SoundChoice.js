@@ -11,7 +11,7 @@ const OPTIONS = Object.entries(SOUND_NAMES).map(([value, label]) => ({ value, la
 
 const SOUND_UNAVAILABLE = {
   tones: "Tones are unavailable: this device would not play them.",
-  voice: "Voice is unavailable: this device has no English voice that works without the internet.",
+  voice: "Voice is unavailable: no offline English voice was found. The device's speech settings may offer one.",
 };
 
 const SILENT_SWITCH =
@@ -41,8 +41,9 @@ export function SoundChoice({ onChoose, isLarge }) {
   const { sound, choose, problem } = useSoundChoice(onChoose);
   return (
     <View className="gap-1">
+      <Hint>{SILENT_SWITCH}</Hint>
       <Segments label="Sound" options={OPTIONS} value={sound} onChange={choose} isLarge={isLarge} />
-      {problem ? <Problem message={problem} /> : <Hint>{SILENT_SWITCH}</Hint>}
+      <Problem message={problem} />
     </View>
   );
 }

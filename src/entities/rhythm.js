@@ -14,7 +14,7 @@ const RHYTHMS = {
 
 export const rhythmOf = (phase) => RHYTHMS[phase] ?? STAY;
 
-// Each rhythm that a technique plays, once.
-export const rhythmsIn = (technique) => [
-  ...new Set([...technique.steps.map((step) => step.phase), "finish"].map(rhythmOf)),
+// Each rhythm that a timeline's cycles play, once.
+export const rhythmsIn = ({ steps }) => [
+  ...new Set([...steps.filter((step) => step.cycleStart !== null).map((step) => step.phase), "finish"].map(rhythmOf)),
 ];

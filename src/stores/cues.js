@@ -11,7 +11,7 @@ const OPENERS = {
   voice: () => require("@/services/sound/voice").openVoice(),
 };
 
-// `outputs` has a `{ play, stop }` for each kind of sound that has been opened, and null for one that could not be.
+// `outputs` has a `{ play, stop, release }` for each kind of sound that has been opened, and null for one that could not be.
 export const useCues = create(() => ({ outputs: {}, isMuted: false }));
 
 // A cue that fails must not hold up the exercise.
@@ -37,11 +37,20 @@ export async function openSound(kind) {
 
 const stopSound = () => Object.values(useCues.getState().outputs).forEach((output) => quietly(() => output?.stop()));
 
+// On Android a player that is kept would go on answering the headphones' buttons.
+function closeSound(kind) {
+  stopSound();
+  const { [kind]: output, ...outputs } = useCues.getState().outputs;
+  delete openings[kind];
+  useCues.setState({ outputs });
+  quietly(() => output?.release());
+}
+
 // Keeps the chosen sound ready, so that the first cue of an exercise has it.
 export const watchSound = () =>
   useSettings.subscribe(({ sound }, before) => {
     if (sound === before.sound) return;
-    stopSound();
+    closeSound(before.sound);
     openSound(sound);
   });
 

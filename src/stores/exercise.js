@@ -5,7 +5,7 @@ import { closeSession, newSession } from "@/entities/session";
 import { findTechnique, planFor } from "@/entities/technique";
 import { logFault } from "@/services/logFault";
 import { remember } from "./choices";
-import { playCue, stopCues } from "./cues";
+import { openSound, playCue, stopCues } from "./cues";
 import { useSettings } from "./settings";
 import { addExercise, latestExercise, recordSession } from "./visit";
 
@@ -75,6 +75,8 @@ export function startExercise() {
   addExercise(session);
   recordQuietly(session);
   lastCueAt = null;
+  // In case it could not be opened at launch.
+  openSound(useSettings.getState().sound);
   steer(beginRun);
   const stopFollowing = useSettings.subscribe(followSettings);
   return () => {

@@ -69,7 +69,8 @@ function StepButtons({ timeline }) {
 export function Controls({ run, onCloseEyes }) {
   const isPaused = run.status === "paused";
   const hasClock = isTimed(run.technique);
-  const hasSound = useSettings(({ sound = "off" }) => sound !== "off");
+  const sound = useSettings((settings) => settings.sound);
+  const hasSound = useCues(({ outputs }) => Boolean(outputs[sound]));
   // On a small phone the keyboard leaves room for the answer and Next, and no more.
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && !hasClock && !isPaused;
   return (

@@ -1,4 +1,5 @@
 import { StatusBar } from "expo-status-bar";
+import { useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
@@ -24,6 +25,7 @@ export function Done({ navigation }) {
   const { attempt, failure } = useAttempt();
   const start = useStartExercise();
   const { scheme } = useTheme();
+  const body = useRef(null);
   useVisitExit();
 
   function logEpisode() {
@@ -55,7 +57,7 @@ export function Done({ navigation }) {
   return (
     <View testID="done" className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <ScrollBody className="gap-1 pt-3" paddingBottom={0} footer={footer}>
+      <ScrollBody ref={body} className="gap-1 pt-3" paddingBottom={0} footer={footer}>
         <View className="grow items-center justify-center">
           <Plant name="sage" className="max-h-60 w-full grow" />
           <Heading level={1} size="cue">
@@ -66,6 +68,7 @@ export function Done({ navigation }) {
           </Text>
         </View>
         <Feeling
+          onAdvice={(view) => body.current.reveal(view)}
           level={session.feelingAfter}
           onChange={(feelingAfter) => attempt(() => recordSession({ feelingAfter }))}
         />

@@ -17,7 +17,7 @@ import { PhaseWords } from "./PhaseWords";
 
 const FINISHED = { label: "Finished", detail: "Hold the button below when you are ready." };
 
-const LOW_POWER = Platform.OS === "ios" ? ["An iPhone in Low Power Mode gives no taps. Sound still works."] : [];
+const LOW_POWER = Platform.OS === "web" ? [] : ["A phone that is saving power may give no taps. Sound still works."];
 
 const Note = (props) => <Text size="small" tone="onNight" className="text-center" {...props} />;
 
@@ -38,11 +38,11 @@ function CueOffer() {
 }
 
 // What there is to follow without looking.
-function Legend({ technique }) {
+function Legend({ timeline }) {
   const { hapticsEnabled, sound } = useSettings();
   const heard = useCues(({ outputs, isMuted }) => (outputs[sound] && !isMuted ? sound : null));
-  const groups = technique.steps.filter((step) => step.phase === "ready").map((step) => step.label.toLowerCase());
-  const rhythms = rhythmsIn(technique).map(({ name, meaning }) => `${name}: ${meaning}`);
+  const groups = timeline.steps.filter((step) => step.phase === "ready").map((step) => step.label.toLowerCase());
+  const rhythms = rhythmsIn(timeline).map(({ name, meaning }) => `${name}: ${meaning}`);
   return (
     <>
       {groups.length > 0 && heard !== "voice" && <Note>{`The order: ${groups.join(", ")}.`}</Note>}
@@ -72,7 +72,7 @@ export function EyesClosed({ run, onLeave }) {
       <ScrollView contentContainerClassName="grow justify-center" {...scrollerProps}>
         <View className={`${COLUMN} gap-6 py-4`}>
           <PhaseWords step={run.status === "finished" ? FINISHED : step} size="title" tone="onNight" hasLongLines />
-          <Legend technique={run.technique} />
+          <Legend timeline={run.timeline} />
         </View>
       </ScrollView>
       <HoldToLeave onLeave={onLeave} />

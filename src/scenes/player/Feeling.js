@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { LevelBars } from "@/components/LevelBars";
@@ -9,9 +10,17 @@ const SCALE_ENDS = { [MIN_LEVEL]: "calm", [MAX_LEVEL]: "very angry" };
 const STILL_HIGH_FROM = 7;
 const TAKE_A_BREAK = "If you can, take a break before you reply to anyone or drive.";
 
-export function Feeling({ level, onChange }) {
+// `onAdvice(view)` is given the line for a high feeling, which large text can push out of sight.
+export function Feeling({ level, onChange, onAdvice }) {
   const isStillHigh = level >= STILL_HIGH_FROM;
   useAnnouncement(isStillHigh && TAKE_A_BREAK);
+  const advice = useRef(null);
+
+  function choose(chosen) {
+    onChange(chosen);
+    if (chosen >= STILL_HIGH_FROM) onAdvice(advice.current);
+  }
+
   return (
     <View className="gap-1">
       <View className="min-h-14 flex-row items-center justify-between gap-2">
@@ -28,7 +37,7 @@ export function Feeling({ level, onChange }) {
         label="How do you feel?"
         testIDPrefix="feeling"
         value={level}
-        onChange={onChange}
+        onChange={choose}
         nameLevel={(other) => SCALE_ENDS[other]}
       />
       <View className="flex-row justify-between gap-3">
@@ -36,7 +45,7 @@ export function Feeling({ level, onChange }) {
         <Hint>Very angry</Hint>
       </View>
       {/* The line always takes its room, so that nothing moves when it appears. */}
-      <View aria-live="polite" collapsable={false}>
+      <View ref={advice} aria-live="polite" collapsable={false}>
         <Text
           testID="take-a-break"
           size="compact"

@@ -23,5 +23,5 @@ export function createSilenceGate() {
     if (waiting === say) probe.play();
   }
 
-  return { pass, close };
+  return { pass, close, release: () => probe.release() };
 }

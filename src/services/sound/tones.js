@@ -14,7 +14,9 @@ export async function openTones() {
   const players = Object.fromEntries(Object.entries(FILES).map(([name, file]) => [name, createPlayer(file)]));
   let current = null;
 
+  // Muted too, because Android plays on after a return to the app if it had paused the tone itself.
   function stop() {
+    if (current) current.muted = true;
     current?.pause();
     current = null;
   }
@@ -23,9 +25,10 @@ export async function openTones() {
     stop();
     const player = players[TONE_OF_PHASE[step.phase] ?? "level"];
     current = player;
+    player.muted = false;
     await player.seekTo(0);
     if (current === player) player.play();
   }
 
-  return { play, stop };
+  return { play, stop, release: () => Object.values(players).forEach((player) => player.release()) };
 }

@@ -47,5 +47,5 @@ export async function openVoice() {
     return Promise.all([stop(), line && gate.pass(say)]);
   }
 
-  return { play, stop };
+  return { play, stop, release: gate.release };
 }

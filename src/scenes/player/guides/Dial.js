@@ -11,7 +11,8 @@ export function Dial({ timeline, position, isPaused, share = 0.37, children }) {
   const window = useWindowDimensions();
   const minHeight = isPaused ? SMALLEST : window.height * share;
   const [room, setRoom] = useState({ width: window.width - 32, height: window.height * 0.45 });
-  const size = Math.floor(Math.max(SMALLEST, Math.min(room.width, room.height, LARGEST)));
+  // Even, or the ring's halves would leave a seam.
+  const size = 2 * Math.floor(Math.max(SMALLEST, Math.min(room.width, room.height, LARGEST)) / 2);
 
   return (
     <View className="grow" style={{ minHeight }} onLayout={(event) => setRoom(event.nativeEvent.layout)}>

@@ -37,7 +37,7 @@ export function MuscleGuide({ timeline, position, isPaused }) {
   const progress = useStepProgress(step, position);
   return (
     <>
-      <Dial timeline={timeline} position={position} isPaused={isPaused} share={0.3}>
+      <Dial timeline={timeline} position={position} isPaused={isPaused} share={0.22}>
         {(size) => (
           <>
             <Halo size={size * 0.9} phase={isPaused ? null : step.phase} progress={progress} />
