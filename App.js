@@ -1,12 +1,13 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Dialog } from "@/components/Dialog";
+import { KeyboardProvider } from "@/components/keyboard";
 import { PrivacyCover } from "@/components/PrivacyCover";
 import { ThemeProvider } from "@/components/ThemeProvider";
 import { RootStack } from "@/navigation/RootStack";
+import { warmUpScenes } from "@/navigation/warmUp";
 import { watchSound } from "@/stores/cues";
 import { openDatabase, scrubOnLeaving } from "@/stores/database";
 import { watchDevice } from "@/stores/device";
@@ -18,6 +19,7 @@ export function App() {
   }, []);
   useEffect(watchDevice, []);
   useEffect(watchSound, []);
+  useEffect(warmUpScenes, []);
 
   return (
     <GestureHandlerRootView>

@@ -6,6 +6,14 @@ const textSize = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}re
 module.exports = {
   content: ["./App.js", "./src/**/*.js"],
   presets: [require("nativewind/preset")],
+  plugins: [
+    // What a browser may leave out of layout and painting. Phones do that by themselves.
+    ({ addUtilities }) =>
+      addUtilities({
+        ".covered": { "content-visibility": "hidden" },
+        ".skipped-off-screen": { "content-visibility": "auto", "contain-intrinsic-height": "auto 400px" },
+      }),
+  ],
   darkMode: "class",
   theme: {
     colors: { transparent: "transparent", ...inEach(Object.keys(themes.light), (role) => `var(--${role})`) },

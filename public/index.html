@@ -24,6 +24,7 @@
       /* On phones a multiline field grows by itself. */
       textarea {
         field-sizing: content;
+        contain: inline-size;
         scroll-margin: 48px;
       }
     </style>

@@ -129,6 +129,7 @@ describe("editing", () => {
     expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
     release();
     await settle();
+    await settle();
     expect(notes()).toBe("Stored");
   });
 

@@ -105,19 +105,21 @@ test("text that is typed and deleted during a slow autosave leaves no draft", as
   expect(draftNotes()).toEqual([]);
 });
 
-test("a failed read of the triggers leaves the form whole, and can be tried again", async () => {
-  jest.spyOn(console, "error").mockImplementation(() => {});
+test("a failed read of the triggers leaves the form whole, and is tried again", async () => {
   await typeInNewLog("Unsaved");
-  failWrites(true);
+  await tap("add-trigger");
+  await type("trigger-name", "Noise");
+  let isAdded = false;
   disk.intercept((sql) => {
-    if (sql.includes("FROM triggers")) throw new Error("disk I/O error");
+    if (isAdded && sql.includes("UNION")) throw new Error("disk I/O error");
+    isAdded ||= sql.startsWith("INSERT INTO triggers");
   });
-  await tap("sos");
+  await tap("confirm-trigger", "sos");
   await press("Close");
-  expect([notes(), screen.queryByRole("checkbox", { name: "Work" })]).toEqual(["Unsaved", null]);
+  expect([notes(), screen.getAllByRole("checkbox").length]).toEqual(["Unsaved", 6]);
   disk.intercept(null);
-  await press("Try again");
-  expect(screen.getByRole("checkbox", { name: "Work" })).toBeOnTheScreen();
+  await wait(2000);
+  expect(screen.getByRole("checkbox", { name: "Noise" })).toBeChecked();
 });
 
 test("an edit that is left before it has loaded is not there for the next one", async () => {
@@ -139,6 +141,7 @@ test("an exercise joins a draft that is slow to load, once", async () => {
   await type("answer", "A thought");
   await press("End", "Log this episode");
   release();
+  await settle();
   await settle();
   expect(notes()).toMatch(/^Mine\n\n[^\n]+\nA thought$/);
 });

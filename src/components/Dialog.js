@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { Modal, ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDialog } from "@/stores/dialog";
 import { Button } from "./Button";
+import { KeyboardAvoidingView } from "./keyboard";
 import { PrivacyCover } from "./PrivacyCover";
 import { COLUMN } from "./ScrollBody";
 import { TapGuard } from "./TapGuard";

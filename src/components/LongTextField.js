@@ -13,8 +13,7 @@ const HUGE_FROM = 2;
 
 // Belongs in a pinned footer, where it stays in view however long the text has grown.
 export function LengthCounter({ text, limit: { most } }) {
-  // No text has more code points than it has units, so a short one need not be counted.
-  const length = text.length < most * COUNTER_FROM ? 0 : lengthOf(text);
+  const length = lengthOf(text);
   if (length < most * COUNTER_FROM) return null;
   return (
     <Hint tone={length > most ? "caution" : "muted"} className="text-right">

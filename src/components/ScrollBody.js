@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsMotionReduced } from "@/stores/device";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
 import { scrollerProps } from "./keyboardProps";
 
 export const COLUMN = "w-full max-w-page self-center px-4";

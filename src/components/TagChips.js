@@ -1,4 +1,5 @@
 import { memo, useState } from "react";
+import { View } from "react-native";
 import { matchesSearch, TAG_KINDS } from "@/entities/tag";
 import { Button } from "./Button";
 import { Chip, ChipRow } from "./Chip";
@@ -46,6 +47,7 @@ const TagChip = memo(function TagChip({ tag: { id, name, archived }, isChecked, 
     <Chip
       role="checkbox"
       label={name}
+      aria-label={name}
       badge={archived ? "archived" : undefined}
       aria-checked={isChecked}
       look={isChecked ? "on" : "off"}
@@ -54,15 +56,28 @@ const TagChip = memo(function TagChip({ tag: { id, name, archived }, isChecked, 
   );
 });
 
+// Hundreds of chips go in groups, so that a tap lays out and paints only its own. The padding is room for a badge.
+const GROUP_SIZE = 24;
+const GROUP = "-mt-2 pt-2 web:skipped-off-screen";
+
+const inGroups = (tags) =>
+  Array.from({ length: Math.ceil(tags.length / GROUP_SIZE) }, (_, index) =>
+    tags.slice(index * GROUP_SIZE, (index + 1) * GROUP_SIZE),
+  );
+
 // `onToggle` should keep its identity, so that a tap draws one chip again and not all of them.
 export const TagChips = ({ onToggle, ...props }) => (
   <FewTags {...props}>
     {(shown) => (
-      <ChipRow role="group" aria-label={TAG_KINDS[props.kind].title}>
-        {shown.map((tag) => (
-          <TagChip key={tag.id} tag={tag} isChecked={props.selectedIds.includes(tag.id)} onToggle={onToggle} />
+      <View role="group" aria-label={TAG_KINDS[props.kind].title} className="gap-2">
+        {inGroups(shown).map((group, index) => (
+          <ChipRow key={index} className={index > 0 ? GROUP : ""}>
+            {group.map((tag) => (
+              <TagChip key={tag.id} tag={tag} isChecked={props.selectedIds.includes(tag.id)} onToggle={onToggle} />
+            ))}
+          </ChipRow>
         ))}
-      </ChipRow>
+      </View>
     )}
   </FewTags>
 );

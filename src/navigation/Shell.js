@@ -18,7 +18,7 @@ function TabScene({ route, children }) {
   const isPresent = useNavigationState(({ routes, index }) => routes[index].key === route.key);
   const generation = useDatabase((state) => state.generation);
   return (
-    <View key={generation} className={isPresent ? "flex-1" : "flex-1 web:invisible"}>
+    <View key={generation} className={isPresent ? "flex-1" : "flex-1 web:covered"}>
       <SceneBoundary>{children}</SceneBoundary>
     </View>
   );

@@ -16,7 +16,7 @@ export function StackScene({ route, children }) {
   const hasDialog = useDialog((state) => state.question !== null);
   return (
     <TapGuard
-      className={isInView ? "flex-1" : "flex-1 web:invisible"}
+      className={isInView ? "flex-1" : "flex-1 web:covered"}
       changeKey={isFocused && !hasDialog}
       isOpenAtFirst={OPEN_AT_FIRST.includes(route.name)}
       inert={!isFocused}

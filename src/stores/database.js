@@ -5,6 +5,7 @@ import { openRepository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
 import { watchLeaving } from "@/services/presence";
 import { loadSettings } from "./settings";
+import { followTags } from "./tags";
 
 // `status` is "opening", "ready" or "failed", and `failure` is the reason for the last.
 // `generation` counts the times that the stored data was replaced as a whole.
@@ -20,7 +21,7 @@ async function open() {
   try {
     const repository = await openRepository(noticeDamage);
     useDatabase.setState({ repository });
-    await loadSettings(repository);
+    await Promise.all([loadSettings(repository), followTags(repository)]);
     useDatabase.setState({ status: "ready", failure: null });
     repository.finishErasing().catch(logFault);
     return repository;

@@ -1,11 +1,11 @@
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
+import { AfterFirstPaint } from "@/components/AfterFirstPaint";
 import { Button } from "@/components/Button";
 import { DeleteEpisodeButton } from "@/components/DeleteEpisodeButton";
 import { Screen } from "@/components/Screen";
 import { useLastPresent } from "@/hooks/useLastPresent";
 import { ExerciseField } from "./ExerciseField";
-import { FieldBoundary } from "./FieldBoundary";
 import { IntensityField } from "./IntensityField";
 import { NotesCounter, NotesField } from "./NotesField";
 import { SignField, TagField } from "./TagField";
@@ -15,6 +15,8 @@ import { TimingField } from "./TimingField";
 import { useForm, useFormValue } from "./useField";
 import { useSave } from "./useSave";
 import { useTagEntry } from "./useTagEntry";
+
+const BELOW_FIRST_SCREEN = ["strategies", "signs", "notes"];
 
 const isWriting = (form) => form.status === "writing";
 
@@ -77,7 +79,7 @@ export function Form() {
       <Fields>
         {Object.entries(fields).map(([name, field]) => (
           <View key={name} collapsable={false} ref={(view) => void (anchors.current[name] = view)}>
-            <FieldBoundary>{field}</FieldBoundary>
+            {BELOW_FIRST_SCREEN.includes(name) ? <AfterFirstPaint>{field}</AfterFirstPaint> : field}
           </View>
         ))}
       </Fields>

@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { tagIdsIn } from "@/entities/tag";
-import { useTags } from "@/hooks/useTags";
+import { useTags } from "@/stores/tags";
 import { useForm } from "./useField";
 
 // An archived tag that the form opened with stays on offer, so unticking it can be undone.
@@ -8,8 +8,5 @@ export function useOfferedTags(kind) {
   const form = useForm();
   const tags = useTags(kind);
   const [openedWithIds] = useState(() => tagIdsIn(form.getState().draft, kind));
-  return useMemo(
-    () => tags?.filter((tag) => !tag.archived || openedWithIds.includes(tag.id)) ?? [],
-    [tags, openedWithIds],
-  );
+  return useMemo(() => tags.filter((tag) => !tag.archived || openedWithIds.includes(tag.id)), [tags, openedWithIds]);
 }

@@ -14,10 +14,10 @@ import { chosenTags, TAG_KINDS, usesIn } from "@/entities/tag";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useClose } from "@/hooks/useClose";
 import { useQuery } from "@/hooks/useQuery";
-import { useAllTags } from "@/hooks/useTags";
 import { Routes } from "@/routes";
 import { nameMoment } from "@/services/timeWords";
 import { useToday } from "@/stores/device";
+import { useAllTags } from "@/stores/tags";
 import { NoteText } from "./NoteText";
 
 const TOPICS = ["episodes", "drafts"];
@@ -94,7 +94,7 @@ export function EpisodeDetail({ navigation, route }) {
       failure={failure}
       footer={<Button label="Edit" isLarge onPress={() => navigation.navigate(Routes.editor, { id, isEdit: true })} />}
     >
-      {episode && tags && (
+      {episode && (
         <>
           {hasDraft && (
             <View testID="has-draft" className="rounded-card bg-tint px-4 py-3">

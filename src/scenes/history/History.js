@@ -11,9 +11,9 @@ import { Heading, Text } from "@/components/Text";
 import { nameDay } from "@/entities/calendar";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 import { dayOf } from "@/entities/moment";
-import { useTags } from "@/hooks/useTags";
 import { formatTime } from "@/services/timeWords";
 import { useToday } from "@/stores/device";
+import { useTags } from "@/stores/tags";
 import { Filters } from "./Filters";
 import { useEpisodePages } from "./useEpisodePages";
 
@@ -54,7 +54,7 @@ function Empty({ isFiltered }) {
 }
 
 export function History() {
-  const triggers = useTags("triggers") ?? [];
+  const triggers = useTags("triggers");
   const [chosen, setChosen] = useState(NO_FILTER);
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
   const list = useRef(null);

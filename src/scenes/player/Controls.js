@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
+import { useKeyboardState } from "@/components/keyboard";
 import { LengthCounter } from "@/components/LongTextField";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";

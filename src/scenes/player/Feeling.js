@@ -24,10 +24,12 @@ export function Feeling({ level, onChange, onAdvice }) {
   return (
     <View className="gap-1">
       <View className="min-h-14 flex-row items-center justify-between gap-2">
-        <Heading className="flex-1">How do you feel?</Heading>
-        <View className="w-1/3 items-end">
+        <Heading size="pinned" maxFontSizeMultiplier={1.3} className="flex-1">
+          How do you feel?
+        </Heading>
+        <View className="items-end">
           {level === null ? (
-            <Hint size="caption">Optional</Hint>
+            <Hint>Optional</Hint>
           ) : (
             <Button label="Clear" variant="text" isLarge className="-mr-3" onPress={() => onChange(null)} />
           )}

@@ -2,7 +2,7 @@ import { Button } from "@/components/Button";
 import { Section } from "@/components/Card";
 import { Disclaimer } from "@/components/Disclaimer";
 import { Screen } from "@/components/Screen";
-import { useAllTags } from "@/hooks/useTags";
+import { useAllTags } from "@/stores/tags";
 import { EraseSection } from "./EraseSection";
 import { Preferences } from "./Preferences";
 import { TagList } from "./TagList";
@@ -18,17 +18,14 @@ export function Settings({ navigation }) {
       footer={<Button label="Close" variant="outline" isLarge onPress={() => navigation.goBack()} />}
     >
       <Preferences />
-      {tags && (
-        <>
-          {Object.entries(tags).map(([kind, list]) => (
-            <TagList key={kind} kind={kind} tags={list} />
-          ))}
-          <Section title="Disclaimer">
-            <Disclaimer />
-          </Section>
-          <EraseSection />
-        </>
-      )}
+
+      {Object.entries(tags).map(([kind, list]) => (
+        <TagList key={kind} kind={kind} tags={list} />
+      ))}
+      <Section title="Disclaimer">
+        <Disclaimer />
+      </Section>
+      <EraseSection />
     </Screen>
   );
 }

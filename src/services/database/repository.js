@@ -8,7 +8,7 @@ import { migrations } from "./migrations";
 import { scrubIfOwed } from "./scrub";
 import { createSessions } from "./sessions";
 import { createSettings } from "./settings";
-import { createTags } from "./tags";
+import { createTags, listAllTags } from "./tags";
 import { tallyRange, tallyTechniques } from "./tallies";
 import { bringUpToDate } from "./upgrade";
 
@@ -31,6 +31,7 @@ const createRepository = (connection) => ({
   sessions: createSessions(connection),
   settings: createSettings(connection),
   drafts: createDrafts(connection),
+  listTags: () => connection.read(listAllTags),
   tally: (range) => connection.read((db) => tallyRange(db, range)),
   tallyTechniques: () => connection.read(tallyTechniques),
   eraseAll: () => eraseAll(connection).finally(() => connection.announce(ALL_TOPICS)),

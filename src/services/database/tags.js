@@ -11,10 +11,18 @@ export const TAG_LINKS = {
   signs: { links: "episodeSigns", column: "signId" },
 };
 
-export async function listTags(db, kind) {
-  const rows = await db.getAllAsync(`SELECT id, name, isPreset, archived FROM ${kind} ORDER BY sortOrder`);
-  return rows.map((row) => ({ ...row, isPreset: row.isPreset === 1, archived: row.archived === 1 }));
+const ALL_TAGS = `${KINDS.map((kind) => `SELECT '${kind}' AS kind, id, name, isPreset, archived, sortOrder FROM ${kind}`).join(" UNION ALL ")} ORDER BY sortOrder`;
+
+// By kind.
+export async function listAllTags(db) {
+  const tags = Object.fromEntries(KINDS.map((kind) => [kind, []]));
+  for (const { kind, id, name, isPreset, archived } of await db.getAllAsync(ALL_TAGS)) {
+    tags[kind].push({ id, name, isPreset: isPreset === 1, archived: archived === 1 });
+  }
+  return tags;
 }
+
+const listTags = async (db, kind) => (await listAllTags(db))[kind];
 
 export async function insertTag(db, kind, { id = newId(), name, isPreset = false, archived = false }) {
   await db.runAsync(

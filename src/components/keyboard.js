@@ -1,0 +1,8 @@
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardController,
+  KeyboardProvider,
+  KeyboardStickyView,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
