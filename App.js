@@ -6,8 +6,8 @@ import { Dialog } from "@/components/Dialog";
 import { KeyboardProvider } from "@/components/keyboard";
 import { PrivacyCover } from "@/components/PrivacyCover";
 import { ThemeProvider } from "@/components/ThemeProvider";
+import { afterLaunch } from "@/navigation/afterLaunch";
 import { RootStack } from "@/navigation/RootStack";
-import { warmUpScenes } from "@/navigation/warmUp";
 import { watchSound } from "@/stores/cues";
 import { openDatabase, scrubOnLeaving } from "@/stores/database";
 import { watchDevice } from "@/stores/device";
@@ -19,7 +19,7 @@ export function App() {
   }, []);
   useEffect(watchDevice, []);
   useEffect(watchSound, []);
-  useEffect(warmUpScenes, []);
+  useEffect(afterLaunch, []);
 
   return (
     <GestureHandlerRootView>

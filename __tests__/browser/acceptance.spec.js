@@ -101,7 +101,7 @@ test("5. A saved episode is at the top of Home and History", async ({ app }) => 
   await app.press("Save");
   for (const tab of ["tab-home", "tab-history"]) {
     await app.tap(tab);
-    await expect(app.id("episode-row")).toHaveText([/^7.*18:4\dWork$/, /^2.*17:40$/]);
+    await expect(app.id("episode-row")).toHaveText([/^7.*18:4\dWork and 1 more$/, /^2.*17:40$/]);
   }
 });
 
@@ -122,7 +122,7 @@ test("7. Intensities 4, 6 and 8 in one week show 3 and 6.0", async ({ app }) => 
   await app.tap("tab-insights");
   await expect(app.id("week-2027-01-04")).toHaveAccessibleName(/3 episodes, average 6\.0$/);
   await expect(app.id("week-2026-12-14")).toHaveAccessibleName(/: 0 episodes$/);
-  for (const figure of [/^3$/, /^6\.0$/]) await expect(app.text(figure)).toBeVisible();
+  for (const figure of [/^3$/, /^6\.0$/]) await expect(app.text(figure).first()).toBeVisible();
 });
 
 test("8. Helped three times of four shows 75%, and a single use has no row", async ({ app }) => {

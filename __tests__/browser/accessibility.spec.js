@@ -37,12 +37,17 @@ function layoutFaults() {
   for (const control of root.querySelectorAll(
     "button, input, [role=radio], [role=checkbox], [role=switch], [role=tab]",
   )) {
-    if (!isShown(control) || control.ariaDisabled === "true" || !control.checkVisibility({ opacityProperty: true }))
+    if (
+      !isShown(control) ||
+      control.ariaDisabled === "true" ||
+      control.ariaHidden === "true" ||
+      !control.checkVisibility({ opacityProperty: true })
+    )
       continue;
     control.scrollIntoView({ block: "center", behavior: "instant" });
     const { x, y, width, height } = control.getBoundingClientRect();
-    // A bar of the gauge may be narrow, if it is tall.
-    const isBar = /^(intensity|feeling)-/.test(control.dataset.testid);
+    // A bar of a gauge or a chart may be narrow, if it is tall.
+    const isBar = /^(intensity|feeling|week)-/.test(control.dataset.testid);
     if (isBar ? width < 24 || height < 56 : Math.min(width, height) < 44) faults.push(`small: ${control.ariaLabel}`);
     if (!control.contains(document.elementFromPoint(x + width / 2, y + height / 2)))
       faults.push(`covered: ${control.ariaLabel}`);

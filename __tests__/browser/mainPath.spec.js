@@ -13,7 +13,9 @@ test("SOS, the countdown and a log, which is still there after the browser resta
   for (const name of ["Work", "Traffic"]) await app.role("checkbox", name).click();
   await app.id("notes").fill("Stuck for an hour");
   await app.press("Save");
-  await expect(app.id("episode-row")).toHaveAccessibleName(/^Intensity 7, (Today|Yesterday), \d\d:\d\d, Work$/);
+  await expect(app.id("episode-row")).toHaveAccessibleName(
+    /^Intensity 7, (Today|Yesterday), \d\d:\d\d, Work and 1 more, has a note$/,
+  );
   await first.close();
 
   const { app: restarted } = await startBrowser();

@@ -20,9 +20,9 @@ test.describe("with a few episodes", () => {
 
   test("Home shows the last three and a quick tip", async ({ app }) => {
     await expect(app.id("episode-row")).toHaveText([
-      "9Today, 20:00Queues",
+      "9Today, 20:00Queues and 1 more",
       "2Today, 19:00Old flat",
-      "9Yesterday, 21:00Work",
+      "9Yesterday, 21:00Work and 1 more",
     ]);
     await app.tap("quick-tip");
     await expect(app.role("heading", "Quick tip")).toBeVisible();
@@ -40,6 +40,27 @@ test.describe("with a few episodes", () => {
     await expect(app.text("No episodes match these filters.")).toBeVisible();
     await app.press("Clear filters");
     await expect(app.id("episode-row")).toHaveCount(4);
+  });
+
+  test("History takes several triggers, and its search combines with them", async ({ app }) => {
+    await app.tap("tab-history");
+    await app.press("Filter");
+    for (const name of ["Work", "Old flat"]) await app.role("checkbox", name).tap();
+    await expect(app.id("episode-row")).toHaveText([/Old flat and 1 more$/, /Old flat$/, /Work and 1 more$/]);
+    await app.id("search").fill(" QUEUE");
+    await expect(app.id("match-count")).toHaveText("2 episodes");
+    await expect(app.id("episode-row")).toContainText(["“Queues”", "“Queues”"]);
+  });
+
+  test("a week and a top trigger lead to their episodes", async ({ app }) => {
+    await app.tap("tab-insights", "week-2027-01-04");
+    await expect(app.id("chosen-week")).toHaveText("Week of 4 January 2027 4 episodes, average 6.3");
+    await app.press("See its episodes");
+    await expect(app.text("4 Jan to 10 Jan 2027")).toBeVisible();
+    await expect(app.id("match-count")).toHaveText("4 episodes");
+    await app.tap("tab-insights");
+    await app.id("top-trigger").last().tap();
+    await expect(app.id("episode-row")).toHaveText([/^9.*Work/]);
   });
 
   test("Insights ranks triggers, shows the feeling after, and moves on with the week", async ({ app, page }) => {
@@ -114,6 +135,9 @@ test("History reaches its oldest episode a page at a time, and SOS does not cove
   await app.tap("back", "tab-learn", "tab-history");
   await expect(app.id("day-heading").last()).toHaveText("Monday 5 January 2026");
   expect(await app.id("day-heading").last().boundingBox()).toEqual(place);
+  await app.tap("tab-history");
+  await expect(app.id("day-heading").first()).toHaveText("Today");
+  await expect(app.id("day-heading").first()).toBeInViewport();
 });
 
 test("All time covers ten years, and opens on the latest weeks", async ({ app, page }) => {
@@ -128,4 +152,25 @@ test("All time covers ten years, and opens on the latest weeks", async ({ app, p
   await expect(page.locator('[data-testid^="week-"]')).toHaveCount(522);
   await expect(app.id("week-2017-01-09")).toHaveAccessibleName(/1 episode, average 4\.0$/);
   await expect(app.id("week-2027-01-04")).toBeInViewport();
+});
+
+test("at 320 px every range shows its figures, no two labels touch, and SOS covers none", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launch({ now: NOW, rows: (db) => fillHistory(db, { count: 160, now: Date.parse(NOW) }) });
+  await app.tap("tab-insights");
+  for (const range of ["range-4", "range-12", "range-all"]) {
+    await app.tap(range);
+    await expect(app.id("week-2027-01-04")).toBeInViewport();
+    await expect(app.text(/^4 Jan$/).first()).toBeVisible();
+    const touching = await page.evaluate(() =>
+      [...document.querySelectorAll("svg")].flatMap((tile) => {
+        const labels = [...tile.querySelectorAll("text")].map((text) => [text.textContent, text.getBBox()]);
+        const overlap = (a, b) => a.x < b.x + b.width && b.x < a.x + a.width && Math.abs(a.y - b.y) < 12;
+        return labels.filter(([, box], index) => labels.slice(0, index).some(([, other]) => overlap(box, other)));
+      }),
+    );
+    expect(touching).toEqual([]);
+  }
+  const [ranges, sos] = [await app.role("radiogroup", "Range").boundingBox(), await app.id("sos").boundingBox()];
+  expect(sos.y + sos.height / 2).toBeCloseTo(ranges.y + ranges.height / 2);
 });

@@ -28,7 +28,17 @@ test("a format 1 database opens whole", async () => {
   expect(await triggers.list()).toMatchObject(expected.triggers);
   expect(await findAll(episodes, { limit: 100 })).toMatchObject(expected.episodes);
   expect(await findAll(drafts)).toMatchObject(expected.drafts);
+  expect(await episodes.list({ limit: 9, search: "OUTSIDE" })).toMatchObject([{ match: "outside" }]);
   expect(select(disk.db, "SELECT * FROM sessions ORDER BY startedAt")).toMatchObject(expected.sessions);
+  expect(inconsistenciesIn(disk.db)).toEqual([]);
+});
+
+test("a format 2 database opens whole", async () => {
+  disk.putFile(fixture("format-2.db"));
+  const { history, drafts } = await openRepository();
+  const { app: _app, format: _format, madeAt: _madeAt, ...held } = JSON.parse(fixture("copy-1.json"));
+  expect(await history.read(() => {})).toMatchObject(held);
+  expect(await drafts.find("format-2-draft")).toMatchObject({ notes: "Half a thought", strategyName: "Time-o" });
   expect(inconsistenciesIn(disk.db)).toEqual([]);
 });
 

@@ -15,7 +15,11 @@ const accept = () => true;
 test("a damaged index costs nothing", async () => {
   disk.putFile(DAMAGED_INDEX);
   expect(await repairFile(accept)).toEqual({ recovered: 101, lost: 0, isWhole: true });
-  expect(await (await openRepository()).episodes.list({ limit: 200 })).toHaveLength(101);
+  const { episodes } = await openRepository();
+  expect(await episodes.list({ limit: 200 })).toHaveLength(101);
+  expect(select(disk.db, "SELECT 1 FROM noteKeys")).toEqual(
+    select(disk.db, "SELECT 1 FROM episodes WHERE notes NOT NULL"),
+  );
 });
 
 test("a repair that is declined, or that fails at any statement, leaves the file as it was", async () => {
@@ -51,7 +55,7 @@ test("a file that is no database is refused by name", async () => {
 test("whichever pages are lost, what comes back is true and usable, and every loss is owned up to", async () => {
   await (await openRepository()).drafts.save(anEpisode({ notes: "A draft" }));
   fillHistory(disk.db, { count: 150 });
-  const { settings: _settings, ...original } = dumpTables(disk.db);
+  const { settings: _settings, noteKeys: _keys, ...original } = dumpTables(disk.db);
   const schemaPages = select(disk.db, "SELECT min(rootpage) - 1 AS count FROM sqlite_master WHERE rootpage > 0");
   const sound = disk.shutDown();
   const pages = fc.integer({ min: schemaPages[0].count, max: sound.length / PAGE_SIZE - 1 });
@@ -68,7 +72,7 @@ test("whichever pages are lost, what comes back is true and usable, and every lo
       if (typeof outcome === "string") return expect(outcome).toMatch(/^Nothing in the file/);
 
       const repository = await openRepository();
-      const { settings: _kept, ...repaired } = dumpTables(disk.db);
+      const { settings: _kept, noteKeys: _rebuilt, ...repaired } = dumpTables(disk.db);
       const missing = original.episodes.length - repaired.episodes.length;
       expect(inconsistenciesIn(disk.db)).toEqual([]);
       expect(original.episodes).toEqual(expect.arrayContaining(repaired.episodes));

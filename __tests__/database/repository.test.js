@@ -26,6 +26,7 @@ test("a new database has the six presets and safe defaults", async () => {
     sound: "off",
     noHolds: false,
     routines: {},
+    lastCopyAt: null,
     disclaimerAcknowledged: false,
   });
 });
@@ -131,13 +132,22 @@ describe("episodes", () => {
     expect(await repository.episodes.list({ limit: 1 })).toMatchObject([{ firstTrigger: "Family" }]);
   });
 
+  test("a row counts its triggers, and under a filter of several names one that matched", async () => {
+    await repository.episodes.save(anEpisode({ triggerIds: [ids.Work, ids.Traffic], notes: "Private" }));
+    await repository.episodes.save(anEpisode({ id: "other", triggerIds: [ids.Family] }));
+    expect(await repository.episodes.list({ limit: 9, triggerIds: [ids.Traffic, ids.Money] })).toMatchObject([
+      { firstTrigger: "Traffic", triggerCount: 2, hasNote: true, match: null },
+    ]);
+    expect(await repository.episodes.count({ triggerIds: [ids.Traffic, ids.Family] })).toBe(2);
+  });
+
   test("filters combine, and pages neither repeat nor skip episodes at the same instant", async () => {
     const moment = momentAt(Date.now());
     for (let index = 0; index < 10; index++) {
       const triggerIds = index % 2 ? [ids.Work] : [];
       await repository.episodes.save(anEpisode({ id: `e${index}`, moment, intensity: index + 1, triggerIds }));
     }
-    expect(await listedIds({ triggerId: ids.Work, minIntensity: 4, maxIntensity: 8 })).toEqual(["e7", "e5", "e3"]);
+    expect(await listedIds({ triggerIds: [ids.Work], minIntensity: 4, maxIntensity: 8 })).toEqual(["e7", "e5", "e3"]);
     expect(await listedIds({ limit: 4 })).toEqual(["e9", "e8", "e7", "e6"]);
     expect((await listedIds({ limit: 20 })).slice(4)).toEqual(["e5", "e4", "e3", "e2", "e1", "e0"]);
   });

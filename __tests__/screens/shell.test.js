@@ -1,3 +1,4 @@
+import { getCalendars } from "expo-localization";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { feltPulses } from "../support/exercise";
@@ -92,6 +93,16 @@ test("leaving on Sunday and returning on Monday gives Monday's greeting and day 
   await emit("change", "active");
   expect(screen.getByText("Good morning")).toBeOnTheScreen();
   expect(screen.getByText("Yesterday, 9:00 PM")).toBeOnTheScreen();
+});
+
+test("a change to 24 hours shows on coming back", async () => {
+  await launch(({ episodes }) => episodes.save(anEpisode()));
+  await tap("tab-history");
+  const usual = getCalendars.getMockImplementation();
+  getCalendars.mockImplementation(() => [{ uses24hourClock: true }]);
+  await emit("change", "active");
+  getCalendars.mockImplementation(usual);
+  expect(screen.getByText("18:40")).toBeOnTheScreen();
 });
 
 test("an autosave reruns no query of a tab that is out of sight", async () => {

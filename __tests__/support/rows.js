@@ -35,6 +35,7 @@ function insertEpisode(
   const occurredAt = new Date(at).toISOString();
   const stamps = { occurredAt, loggedAt: occurredAt, createdAt: occurredAt, updatedAt: occurredAt };
   insert(db, "episodes", { id, ...stamps, utcOffsetMinutes: offset, timing: "after", intensity, notes });
+  if (notes) insert(db, "noteKeys", { episodeId: id, key: notes.toLowerCase().trim() });
   for (const name of triggers)
     db.run("INSERT INTO episodeTriggers SELECT ?, id FROM triggers WHERE name = ?", [id, name]);
   for (const name of signs) db.run("INSERT INTO episodeSigns SELECT ?, id FROM signs WHERE name = ?", [id, name]);

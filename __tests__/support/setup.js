@@ -11,8 +11,8 @@ jest.mock("expo-audio", () => require("./speaker").audioModule);
 jest.mock("expo-speech", () => require("./speaker").speechModule);
 jest.mock("expo-navigation-bar", () => ({ NavigationBar: "NavigationBar" }));
 jest.mock("expo-localization", () => ({
-  getCalendars: () => [{ uses24hourClock: false }],
-  getLocales: () => [{ languageTag: "en-GB" }],
+  getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
+  getLocales: () => [{ languageTag: "en-GB", decimalSeparator: "." }],
 }));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);

@@ -22,11 +22,12 @@ export function Section({ title, hint, children, className = "", ...props }) {
 export const Card = (props) => <Section className={`${CARD} p-4`} {...props} />;
 
 // A card that leads somewhere.
-export function CardLink({ leading, children, ...props }) {
+export function CardLink({ leading, trailing, children, ...props }) {
   return (
     <Touchable className={`${CARD} min-h-16 flex-row items-center gap-3 px-4 py-3`} {...props}>
       {leading}
       <View className="flex-1">{children}</View>
+      {trailing}
     </Touchable>
   );
 }

@@ -11,7 +11,16 @@ import { Heading, Text } from "./Text";
 import { TextField } from "./TextField";
 import { ThemeScope } from "./ThemeProvider";
 
-function Question({ title, message, confirmLabel, cancelLabel = "Cancel", alternativeLabel, requiredWord, answer }) {
+function Question({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  alternativeLabel,
+  requiredWord,
+  isSafe,
+  answer,
+}) {
   const [typed, setTyped] = useState("");
   const isLocked = Boolean(requiredWord) && typed.trim().toUpperCase() !== requiredWord;
   const instruction = `Type ${requiredWord} to confirm`;
@@ -37,7 +46,7 @@ function Question({ title, message, confirmLabel, cancelLabel = "Cancel", altern
         <Button
           testID="confirm"
           label={confirmLabel}
-          variant="caution"
+          variant={isSafe ? "filled" : "caution"}
           isLarge
           disabled={isLocked}
           onPress={() => answer("confirm")}
@@ -45,7 +54,13 @@ function Question({ title, message, confirmLabel, cancelLabel = "Cancel", altern
         {alternativeLabel && (
           <Button label={alternativeLabel} variant="outline" isLarge onPress={() => answer("alternative")} />
         )}
-        <Button testID="cancel" label={cancelLabel} isLarge onPress={() => answer("cancel")} />
+        <Button
+          testID="cancel"
+          label={cancelLabel}
+          variant={isSafe ? "outline" : "filled"}
+          isLarge
+          onPress={() => answer("cancel")}
+        />
       </View>
     </TapGuard>
   );

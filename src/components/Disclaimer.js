@@ -12,7 +12,8 @@ export const Disclaimer = () => (
     </Card>
     <Card title="What you write stays on this phone">
       <Text>
-        Nothing is sent anywhere, or backed up. If you lose the phone or delete the app, your logs are lost too.
+        Nothing is sent anywhere, or backed up. If you lose the phone or delete the app, your logs are lost too, unless
+        you have saved a copy from Settings.
       </Text>
     </Card>
   </>

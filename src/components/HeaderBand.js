@@ -20,7 +20,7 @@ export function HeaderBand({ title, subtitle, hasBack, headerButton }) {
             </Heading>
           )}
           {subtitle && (
-            <Text size="small" tone="onBandMuted">
+            <Text size="small" tone="onBandMuted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
               {subtitle}
             </Text>
           )}

@@ -1,9 +1,10 @@
 import { outOfTen } from "@/entities/intensity";
 import { describeSession } from "@/entities/session";
-import { formatTime } from "@/services/timeWords";
+import { useTimeWords } from "@/stores/device";
 import { Hint } from "./Text";
 
 export function LinkedSession({ session }) {
+  const { formatTime } = useTimeWords();
   const feeling = session.feelingAfter ? ` Feeling after: ${outOfTen(session.feelingAfter)}.` : "";
   return (
     <Hint testID="linked-session">{`Linked: ${describeSession(session)}, ${formatTime(session.started)}.${feeling}`}</Hint>

@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { useContext, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HeaderBand } from "./HeaderBand";
@@ -25,6 +26,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const ownBodyRef = useRef(null);
+  useScrollToTop(ownBodyRef);
   const isSosFloating = hasSos && !footer;
 
   const pinned = footer && (
@@ -47,7 +50,8 @@ export function Screen({
       <View className="flex-1">
         {isScrolling ? (
           <ScrollBody
-            ref={bodyRef}
+            ref={bodyRef ?? ownBodyRef}
+            bottomInset={bottomInset}
             className={isDense ? "gap-6 pt-3" : "gap-6 pt-5"}
             paddingBottom={isSosFloating ? SOS_CLEARANCE + bottomInset : undefined}
             footer={pinned}

@@ -13,8 +13,17 @@ const REVEAL_MARGIN = 16;
 
 // Scrolling content over a pinned footer. Both the cursor and the footer stay above the keyboard.
 // Its ref has `scrollToTop()`, and `reveal(view)`, which brings a view into sight, or its end if it is too tall.
-export function ScrollBody({ ref, footer, footerClassName = "", className = "", paddingBottom = 16, children }) {
-  const insets = useSafeAreaInsets();
+export function ScrollBody({
+  ref,
+  footer,
+  footerClassName = "",
+  className = "",
+  paddingBottom = 16,
+  bottomInset,
+  children,
+}) {
+  const safeBottom = useSafeAreaInsets().bottom;
+  const inset = bottomInset ?? safeBottom;
   const isMotionReduced = useIsMotionReduced();
   const [footerHeight, setFooterHeight] = useState(0);
   const scroller = useRef(null);
@@ -37,7 +46,7 @@ export function ScrollBody({ ref, footer, footerClassName = "", className = "", 
     <>
       <KeyboardAwareScrollView
         ref={scroller}
-        bottomOffset={Math.max(0, footerHeight - insets.bottom) + CURSOR_CLEARANCE}
+        bottomOffset={Math.max(0, footerHeight - inset) + CURSOR_CLEARANCE}
         onLayout={(event) => (viewportHeight.current = event.nativeEvent.layout.height)}
         onScroll={(event) => (offset.current = event.nativeEvent.contentOffset.y)}
         scrollEventThrottle={16}
@@ -51,10 +60,10 @@ export function ScrollBody({ ref, footer, footerClassName = "", className = "", 
         </View>
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView offset={{ opened: inset }}>
           <View
             className={footerClassName}
-            style={{ paddingBottom: insets.bottom }}
+            style={{ paddingBottom: inset }}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>

@@ -4,7 +4,7 @@ const SAVE_FAILED = "Couldn't save. Please try again.";
 
 // SQLite's own words are the one part of an error that all three platforms pass on alike.
 const SIGNS = {
-  full: /disk is full|QuotaExceeded/,
+  full: /disk is full|QuotaExceeded|No space left|isn.t enough space/,
   damaged: /malformed|not a database|unsupported file format/,
   inUse: /NoModificationAllowed/,
   unreadable: /I\/O error|unable to open/,

@@ -8,38 +8,67 @@ import { countOf } from "./text";
 export const MIN_EPISODES = 3;
 const TOP_TRIGGER_COUNT = 5;
 
-// The first and last day of the present week and those before it. No week count means all time.
+// By week count, narrowest first. No week count means all time.
+export const RANGES = [
+  { value: 4, label: "4 weeks" },
+  { value: 12, label: "12 weeks" },
+  { value: null, label: "All time" },
+];
+
+// Each is six hours, from midnight.
+export const DAY_PARTS = ["Night", "Morning", "Afternoon", "Evening"];
+
+// The first and last day of the present week and those before it. `before` is the same stretch, one range earlier:
+// it stops on today's weekday, because the present week is unfinished.
 export function rangeOf(weekCount, today) {
   if (!weekCount) return { from: "0000-01-01", to: "9999-12-31", isOpen: true };
-  const monday = mondayOf(today);
-  return { from: shiftDay(monday, -7 * (weekCount - 1)), to: shiftDay(monday, 6), isOpen: false };
+  const from = shiftDay(mondayOf(today), -7 * (weekCount - 1));
+  const before = { from: shiftDay(from, -7 * weekCount), to: shiftDay(today, -7 * weekCount) };
+  return { from, to: shiftDay(mondayOf(today), 6), isOpen: false, before };
 }
 
-// The Monday on which a range begins. All time begins in the week of the first of the `days` with an episode.
-export const startOf = (range, days) => (range.isOpen && days.length > 0 ? mondayOf(days[0].day) : range.from);
+function totalOf(days) {
+  const count = days.reduce((sum, day) => sum + day.count, 0);
+  return {
+    count,
+    average: averageOf(
+      days.reduce((sum, day) => sum + day.intensitySum, 0),
+      count,
+    ),
+  };
+}
 
+// All time begins in the week of the first of the `days` with an episode.
 function weeksOf(days, range, today) {
   if (range.isOpen && days.length === 0) return [];
   const lastDay = [today, days.at(-1)?.day ?? today].sort().at(-1);
   const weeks = [];
   let index = 0;
-  for (let monday = startOf(range, days); monday <= lastDay;) {
-    const nextMonday = shiftDay(monday, 7);
-    let count = 0;
-    let sum = 0;
-    for (; index < days.length && days[index].day < nextMonday; index++) {
-      count += days[index].count;
-      sum += days[index].intensitySum;
-    }
-    weeks.push({ monday, count, average: averageOf(sum, count) });
+  for (let monday = range.isOpen ? mondayOf(days[0].day) : range.from; monday <= lastDay;) {
+    const [first, nextMonday] = [index, shiftDay(monday, 7)];
+    while (days[index]?.day < nextMonday) index++;
+    weeks.push({ monday, ...totalOf(days.slice(first, index)) });
     monday = nextMonday;
   }
   return weeks;
 }
 
+function comparisonOf(days, daysBefore, today) {
+  const [now, before] = [days.filter(({ day }) => day <= today), daysBefore].map(totalOf);
+  return Math.min(now.count, before.count) >= MIN_EPISODES ? { now, before } : null;
+}
+
+// A row for each weekday from Monday, of a count for each part of the day.
+function gridOf(times) {
+  const grid = Array.from({ length: 7 }, () => DAY_PARTS.map(() => 0));
+  for (const { weekday, part, count } of times) grid[weekday][part] = count;
+  return grid;
+}
+
 // Turns the repository's tallies for a range into the figures on the screen.
-export function buildInsights({ days, triggers, signs, strategies, uses, feelings }, range, today) {
-  const episodeCount = days.reduce((sum, day) => sum + day.count, 0);
+export function buildInsights(tallies, range, today) {
+  const { days, daysBefore, times, triggers, signs, strategies, uses, feelings, enoughSince } = tallies;
+  const episodeCount = totalOf(days).count;
   const ranked = (tags) =>
     [...tags]
       .sort((a, b) => b.count - a.count || compareNames(a, b))
@@ -47,11 +76,18 @@ export function buildInsights({ days, triggers, signs, strategies, uses, feeling
   return {
     episodeCount,
     weeks: weeksOf(days, range, today),
+    comparison: comparisonOf(days, daysBefore, today),
+    when: gridOf(times),
     topTriggers: ranked(triggers).slice(0, TOP_TRIGGER_COUNT),
     signs: ranked(signs),
     effects: effectsOf([...techniques, ...[...strategies].sort(compareNames)], [...uses, ...strategies], feelings),
+    // The narrowest range that has enough episodes.
+    fullRange: RANGES.find(({ value }) => enoughSince && rangeOf(value, today).from <= enoughSince),
   };
 }
 
 export const describeWeek = ({ count, average }) =>
   count > 0 ? `${countOf(count, "episode")}, average ${formatAverage(average)}` : countOf(0, "episode");
+
+export const describeComparison = ({ now, before }, weekCount) =>
+  `These ${weekCount} weeks so far: ${describeWeek(now)}; the ${weekCount} before, to the same day: ${describeWeek(before)}.`;

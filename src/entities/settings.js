@@ -5,7 +5,8 @@ export const THEME_NAMES = { system: "System", light: "Light", dark: "Dark" };
 
 export const SOUND_NAMES = { off: "Off", tones: "Tones", voice: "Voice" };
 
-const settingsChange = () =>
+// The settings that a copy carries to another phone.
+export const preferencesShape = () =>
   z
     .object({
       hapticsEnabled: z.boolean({ message: "Haptics are either on or off." }),
@@ -13,12 +14,20 @@ const settingsChange = () =>
       sound: z.enum(Object.keys(SOUND_NAMES), { message: "Sound must be off, tones or voice." }),
       noHolds: z.boolean(),
       routines: z.record(z.object({ rounds: z.number().positive(), isIntroKnown: z.boolean() }).partial().strict()),
-      disclaimerAcknowledged: z.boolean(),
     })
     .partial()
     .strict();
 
-export const settingsProblem = (change) => problemWith(settingsChange(), change);
+export const preferencesIn = ({ disclaimerAcknowledged: _notice, lastCopyAt: _copied, ...preferences }) => preferences;
+
+export const settingsProblem = (change) =>
+  problemWith(
+    preferencesShape().extend({
+      disclaimerAcknowledged: z.boolean().optional(),
+      lastCopyAt: z.string().datetime().optional(),
+    }),
+    change,
+  );
 
 // `routines` holds what each technique remembers, and a change may name just one thing in it.
 export function withChange(settings, change) {

@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { TapGuard } from "@/components/TapGuard";
 import { Routes } from "@/routes";
 import { Home } from "@/scenes/home/Home";
-import { DatabaseFailure } from "@/scenes/launch/DatabaseFailure";
 import { Notice } from "@/scenes/launch/Notice";
 import { useDatabase } from "@/stores/database";
 import { useSettings } from "@/stores/settings";
@@ -46,7 +45,11 @@ function Tabs() {
 export function Shell() {
   const failure = useDatabase((state) => state.failure);
   const isNoticeDue = useSettings((settings) => settings.disclaimerAcknowledged === false);
-  if (failure) return <DatabaseFailure reason={failure} />;
+  if (failure) {
+    // Required only now, since it brings Repair and Restore with it.
+    const { DatabaseFailure } = require("@/scenes/launch/DatabaseFailure");
+    return <DatabaseFailure reason={failure} />;
+  }
   if (isNoticeDue) return <Notice />;
   return <Tabs />;
 }

@@ -41,12 +41,16 @@ export function TabBar({ state, navigation, insets }) {
       <View className="h-16 w-full max-w-page self-center px-3">
         {isReady && (
           <View role="tablist" className="flex-1 flex-row rounded-card bg-bar p-1.5" style={SHADOW}>
-            {state.routes.map(({ name }, index) => (
+            {state.routes.map(({ name, key }, index) => (
               <TabButton
                 key={name}
                 name={name}
                 isActive={index === state.index}
-                onPress={() => navigation.navigate(name)}
+                onPress={() => {
+                  // The present tab answers this by scrolling to its top.
+                  navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+                  navigation.navigate(name);
+                }}
               />
             ))}
           </View>

@@ -2,14 +2,16 @@ import { getCalendars } from "expo-localization";
 import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 import { MINUTE_MS, momentAt, wallTimeOf } from "@/entities/moment";
+import { timeWords } from "@/entities/timeWords";
 import { presentZoneOffsets } from "@/entities/utcOffset";
+import { isSetTo24Hours } from "@/services/clockStyle";
 import { watchReturn } from "@/services/presence";
 import { watchScreenReader } from "@/services/screenReader";
 import { showToast } from "./toast";
 
 function clockReading() {
   const now = Date.now();
-  return { now, wallTime: wallTimeOf(momentAt(now)) };
+  return { now, wallTime: wallTimeOf(momentAt(now)), uses24Hours: isSetTo24Hours() };
 }
 
 const useDevice = create(() => ({ clock: null, isMotionReduced: false, isScreenReaderOn: false }));
@@ -22,6 +24,20 @@ const useClock = (select) => useDevice((state) => select(state.clock ?? (firstRe
 export const useNow = () => useClock((clock) => clock.now);
 
 export const useToday = () => useClock((clock) => clock.wallTime.slice(0, 10));
+
+const wordsOn = (today, uses24Hours) => ({ today, ...timeWords({ today, uses24Hours }) });
+
+// `{ today, formatTime, nameMoment }`
+export const useTimeWords = () =>
+  wordsOn(
+    useToday(),
+    useClock((clock) => clock.uses24Hours),
+  );
+
+export function readTimeWords() {
+  const { wallTime, uses24Hours } = clockReading();
+  return wordsOn(wallTime.slice(0, 10), uses24Hours);
+}
 
 export const useHour = () => useClock((clock) => Number(clock.wallTime.slice(11, 13)));
 

@@ -1,3 +1,4 @@
+const { readFile } = require("node:fs/promises");
 const { deserialize } = require("node:v8");
 const { gunzipSync } = require("node:zlib");
 const { expect } = require("@playwright/test");
@@ -63,6 +64,17 @@ class App {
     await this.press("Erase all data");
     await this.id("erase-word").fill("ERASE");
     await this.tap("confirm");
+  }
+
+  // Resolves to the name and the text of the file that a button in Settings hands over.
+  async download(testID) {
+    const [file] = await Promise.all([this.page.waitForEvent("download"), this.tap(testID, "confirm")]);
+    return { name: file.suggestedFilename(), text: await readFile(await file.path(), "utf8") };
+  }
+
+  async pickCopy(text, name = "copy.json") {
+    const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), this.tap("restore-copy")]);
+    await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(text) });
   }
 
   setVisibility = (state) =>

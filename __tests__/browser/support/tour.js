@@ -7,7 +7,7 @@ const LONGEST_NAME = "W".repeat(30);
 const NOW = "2027-01-06T18:40:00+01:00";
 
 function richHistory(db) {
-  fillHistory(db, { count: 60, now: Date.parse(NOW) - 3_600_000 });
+  fillHistory(db, { count: 130, now: Date.parse(NOW) - 3_600_000 });
   insertTrigger(db, "Being interrupted in meetings");
   insertTrigger(db, LONGEST_NAME);
   for (let count = 0; count < 20; count++)
@@ -172,9 +172,20 @@ const LEGS = {
     await app.press("Filter");
     await app.role("checkbox", "Work").click();
     await visit("history-filter");
+    await app.press("Filter");
+    await app.id("search").fill("outside");
+    await expect(app.id("match-count")).toHaveText("1 episode");
+    await visit("history-search");
     await app.tap("tab-insights", "range-12");
     await app.id("week-2027-01-04").waitFor();
     await visit("insights");
+    await app.tap("range-4", "week-2027-01-04");
+    await visit("insights-week");
+    await app.id("when").scrollIntoViewIfNeeded();
+    await visit("insights-when");
+    await app.tap("range-all");
+    await app.id("top-trigger").first().waitFor();
+    await visit("insights-all");
     await app.tap("tab-learn");
     await visit("learn");
     await app.id("article-row").nth(4).click();
@@ -182,6 +193,11 @@ const LEGS = {
     await app.tap("back", "tab-home", "open-settings");
     await app.button("Erase all data").waitFor();
     await visit("settings");
+    await app.id("share-summary").scrollIntoViewIfNeeded();
+    await visit("settings-data");
+    await app.tap("save-copy");
+    await visit("copy-dialog");
+    await app.tap("cancel");
     await app.press("Erase all data");
     await visit("erase-dialog");
   },

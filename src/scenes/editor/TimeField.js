@@ -7,8 +7,7 @@ import { Problem } from "@/components/Problem";
 import { probablyMeant, timeProblem } from "@/entities/episode";
 import { storedMomentOf } from "@/entities/form";
 import { HOUR_MS, momentAt, momentFromWallTime, wallTimeOf, yesterdayAt } from "@/entities/moment";
-import { formatTime, nameMoment } from "@/services/timeWords";
-import { readClock, useNow, useToday } from "@/stores/device";
+import { readClock, useNow, useTimeWords } from "@/stores/device";
 import { FieldRow } from "./FieldRow";
 import { useField, useFormValue } from "./useField";
 import { WallTimePicker } from "./WallTimePicker";
@@ -23,7 +22,7 @@ export function TimeField() {
   const [moment, setMoment] = useField("moment");
   const storedMoment = useFormValue(storedMomentOf);
   const [isOpen, setIsOpen] = useState(false);
-  const today = useToday();
+  const { formatTime, nameMoment } = useTimeWords();
   const now = useNow();
   const meant = probablyMeant(moment, now);
   const problem = timeProblem(moment, storedMoment, now);
@@ -52,7 +51,7 @@ export function TimeField() {
         }
       >
         <LiveText testID="occurred-in-words" isStrong>
-          {moment ? nameMoment(moment, today) : "No time set"}
+          {moment ? nameMoment(moment) : "No time set"}
         </LiveText>
       </FieldRow>
       {(isOpen || problem) && (

@@ -4,8 +4,7 @@ import { firstProblemIn } from "@/entities/episode";
 import { isDirty, storedMomentOf } from "@/entities/form";
 import { dayOf, isSameMoment, MINUTE_MS, momentAt } from "@/entities/moment";
 import { KINDS } from "@/entities/tag";
-import { nameMoment } from "@/services/timeWords";
-import { readClock } from "@/stores/device";
+import { readClock, readTimeWords } from "@/stores/device";
 import { showToast } from "@/stores/toast";
 import { useForm } from "./useField";
 
@@ -17,7 +16,7 @@ function savedMessage(state) {
   const now = momentAt(Date.now());
   const isBackdated = now.at - moment.at > BACKDATED_FROM_MS || dayOf(moment) !== dayOf(now);
   const hasMoved = isBackdated && !isSameMoment(moment, storedMomentOf(state));
-  return hasMoved ? `Saved in History under ${nameMoment(moment, dayOf(now))}.` : "Saved.";
+  return hasMoved ? `Saved in History under ${readTimeWords().nameMoment(moment)}.` : "Saved.";
 }
 
 const write = ({ episodes, drafts }, state) =>

@@ -15,8 +15,7 @@ import { useAttempt } from "@/hooks/useAttempt";
 import { useClose } from "@/hooks/useClose";
 import { useQuery } from "@/hooks/useQuery";
 import { Routes } from "@/routes";
-import { nameMoment } from "@/services/timeWords";
-import { useToday } from "@/stores/device";
+import { useTimeWords } from "@/stores/device";
 import { useAllTags } from "@/stores/tags";
 import { NoteText } from "./NoteText";
 
@@ -44,7 +43,7 @@ function Facts({ episode, tags }) {
   return (
     <View className="gap-3">
       <Card>
-        <Heading>{nameMoment(moment, useToday())}</Heading>
+        <Heading>{useTimeWords().nameMoment(moment)}</Heading>
         <View className="flex-row items-center gap-3">
           <IntensityChip level={intensity} />
           <View className="flex-1">

@@ -5,6 +5,7 @@ import { LiveText } from "@/components/LiveText";
 import { TagChips } from "@/components/TagChips";
 import { Heading } from "@/components/Text";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
+import { toggleId } from "@/entities/selection";
 
 function Bound({ label, value, lowest, highest, onChange }) {
   const stepper = (name, icon, next) => (
@@ -26,15 +27,15 @@ function Bound({ label, value, lowest, highest, onChange }) {
 }
 
 export function Filters({ triggers, filter, onChange }) {
-  const { triggerId, minIntensity, maxIntensity } = filter;
+  const { triggerIds, minIntensity, maxIntensity } = filter;
   return (
     <Card>
-      <Heading>Trigger</Heading>
+      <Heading>Any of these triggers</Heading>
       <TagChips
         kind="triggers"
         tags={triggers}
-        selectedIds={[triggerId]}
-        onToggle={(id) => onChange({ ...filter, triggerId: id === triggerId ? null : id })}
+        selectedIds={triggerIds}
+        onToggle={(id) => onChange({ ...filter, triggerIds: toggleId(triggerIds, id) })}
       />
       <Heading>Intensity</Heading>
       <Bound

@@ -1,26 +1,27 @@
-import { memo, useRef, useState } from "react";
-import { FlatList, View } from "react-native";
+import { useScrollToTop } from "@react-navigation/native";
+import { memo, useEffect, useRef, useState } from "react";
+import { FlatList, Platform, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { EpisodeRow } from "@/components/EpisodeRow";
+import { LiveText } from "@/components/LiveText";
 import { LogButton } from "@/components/LogButton";
 import { Screen } from "@/components/Screen";
 import { COLUMN } from "@/components/ScrollBody";
 import { SOS_CLEARANCE } from "@/components/SosButton";
 import { Heading, Text } from "@/components/Text";
+import { TextField } from "@/components/TextField";
 import { nameDay } from "@/entities/calendar";
-import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 import { dayOf } from "@/entities/moment";
-import { formatTime } from "@/services/timeWords";
-import { useToday } from "@/stores/device";
+import { countOf } from "@/entities/text";
+import { useTimeWords } from "@/stores/device";
 import { useTags } from "@/stores/tags";
+import { describeFilter, NO_FILTER } from "./filter";
 import { Filters } from "./Filters";
 import { useEpisodePages } from "./useEpisodePages";
 
-const NO_FILTER = { triggerId: null, minIntensity: MIN_LEVEL, maxIntensity: MAX_LEVEL };
-
 const Entry = memo(function Entry({ episode, isFirstOfDay }) {
-  const today = useToday();
+  const { today, formatTime } = useTimeWords();
   return (
     <View className={`${COLUMN} gap-2 pt-2`}>
       {isFirstOfDay && (
@@ -33,14 +34,9 @@ const Entry = memo(function Entry({ episode, isFirstOfDay }) {
   );
 });
 
-function describeFilter({ minIntensity, maxIntensity }, trigger) {
-  const isNarrowed = minIntensity > MIN_LEVEL || maxIntensity < MAX_LEVEL;
-  return [trigger?.name, isNarrowed && `Intensity ${minIntensity} to ${maxIntensity}`].filter(Boolean).join(", ");
-}
-
 function Empty({ isFiltered }) {
   return (
-    <View className={`${COLUMN} pt-5`}>
+    <View className={`${COLUMN} pt-3`}>
       <Card>
         <Text tone="muted">
           {isFiltered
@@ -53,30 +49,47 @@ function Empty({ isFiltered }) {
   );
 }
 
-export function History() {
+// Insights opens it with `params.filter`.
+export function History({ navigation, route }) {
   const triggers = useTags("triggers");
   const [chosen, setChosen] = useState(NO_FILTER);
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
   const list = useRef(null);
+  const given = route.params?.filter;
+  const [taken, setTaken] = useState(null);
+  if (given && given !== taken) {
+    setTaken(given);
+    setChosen({ ...NO_FILTER, ...given });
+    setAreFiltersOpen(false);
+  }
+  // Left in the route, it would come back after Erase.
+  useEffect(() => {
+    if (!given) return;
+    navigation.setParams({ filter: undefined });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [given, navigation]);
+  useScrollToTop(list);
+
   // A trigger that has since been deleted no longer filters.
-  const trigger = triggers.find(({ id }) => id === chosen.triggerId);
-  const filter = { ...chosen, triggerId: trigger?.id ?? null };
-  const summary = describeFilter(filter, trigger);
-  const { episodes, loadMore } = useEpisodePages(filter);
+  const filter = {
+    ...chosen,
+    triggerIds: chosen.triggerIds.filter((id) => triggers.some((trigger) => trigger.id === id)),
+  };
+  const summary = describeFilter(filter, triggers);
+  const isFiltered = summary !== "" || filter.search.trim() !== "";
+  const { episodes, count, loadMore } = useEpisodePages(filter, isFiltered);
+
+  const scrollToTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+
+  function show(next) {
+    setChosen(next);
+    if (!areFiltersOpen) scrollToTop();
+  }
 
   function toggleFilters() {
     setAreFiltersOpen(!areFiltersOpen);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    scrollToTop();
   }
-
-  const header = (areFiltersOpen || summary !== "") && (
-    <View className={`${COLUMN} gap-2 pt-4`}>
-      {areFiltersOpen && <Filters triggers={triggers} filter={filter} onChange={setChosen} />}
-      {summary !== "" && (
-        <Button label="Clear filters" shouldGuardNextTap variant="outline" onPress={() => setChosen(NO_FILTER)} />
-      )}
-    </View>
-  );
 
   return (
     <Screen
@@ -93,6 +106,35 @@ export function History() {
         />
       }
     >
+      <View className={`${COLUMN} pb-1 pt-3`}>
+        <TextField
+          testID="search"
+          label="Search notes and names"
+          placeholder="Search notes and names"
+          autoCorrect={false}
+          returnKeyType="search"
+          value={chosen.search}
+          onChangeText={(search) => show({ ...chosen, search })}
+        />
+        {/* With the filters open it is there already, or the first tick would move them. */}
+        {(isFiltered || areFiltersOpen) && (
+          <View className="-mb-1 flex-row items-center justify-between gap-2">
+            <LiveText testID="match-count" size="pinned" maxFontSizeMultiplier={1.3} tone="muted" className="shrink">
+              {count === null ? "" : countOf(count, "episode")}
+            </LiveText>
+            <Button
+              label="Clear"
+              aria-label="Clear filters"
+              variant="text"
+              isSmall
+              className="-mr-3"
+              disabled={!isFiltered}
+              shouldGuardNextTap
+              onPress={() => show(NO_FILTER)}
+            />
+          </View>
+        )}
+      </View>
       <FlatList
         ref={list}
         data={episodes}
@@ -102,10 +144,17 @@ export function History() {
             isFirstOfDay={index === 0 || dayOf(item.moment) !== dayOf(episodes[index - 1].moment)}
           />
         )}
-        ListHeaderComponent={header || null}
-        ListEmptyComponent={episodes && <Empty isFiltered={summary !== ""} />}
+        ListHeaderComponent={
+          areFiltersOpen ? (
+            <View className={`${COLUMN} pt-2`}>
+              <Filters triggers={triggers} filter={filter} onChange={setChosen} />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={episodes && <Empty isFiltered={isFiltered} />}
         contentContainerStyle={{ paddingBottom: SOS_CLEARANCE }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
         windowSize={7}
         onEndReached={loadMore}
         onEndReachedThreshold={1}

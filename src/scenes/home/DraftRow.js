@@ -8,16 +8,15 @@ import { Hint, Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAttempt } from "@/hooks/useAttempt";
 import { Routes } from "@/routes";
-import { nameMoment } from "@/services/timeWords";
-import { useToday } from "@/stores/device";
+import { useTimeWords } from "@/stores/device";
 import { confirm } from "@/stores/dialog";
 
 export function DraftRow({ draft: { id, isEdit, intensity, moment } }) {
   const navigation = useNavigation();
-  const today = useToday();
+  const { nameMoment } = useTimeWords();
   const { attempt, failure } = useAttempt();
   const title = isEdit ? "Unsaved changes" : "Unfinished log";
-  const when = moment ? nameMoment(moment, today) : "No time set";
+  const when = moment ? nameMoment(moment) : "No time set";
   const name = [intensity && `Intensity ${intensity}`, title, when].filter(Boolean).join(", ");
 
   async function discard() {

@@ -9,8 +9,7 @@ import { Text } from "@/components/Text";
 import { randomTip } from "@/entities/article";
 import { useQuery } from "@/hooks/useQuery";
 import { Routes } from "@/routes";
-import { nameMoment } from "@/services/timeWords";
-import { useHour, useToday } from "@/stores/device";
+import { useHour, useTimeWords } from "@/stores/device";
 import { DraftRow } from "./DraftRow";
 
 const DRAFTS_SHOWN = 2;
@@ -27,7 +26,7 @@ function greetingAt(hour) {
 }
 
 function HomeContent({ episodes, drafts, onSeeDrafts }) {
-  const today = useToday();
+  const { nameMoment } = useTimeWords();
   const [tip] = useState(randomTip);
   return (
     <>
@@ -42,7 +41,7 @@ function HomeContent({ episodes, drafts, onSeeDrafts }) {
       </Section>
       <Section title="Recent episodes">
         {episodes.map((episode) => (
-          <EpisodeRow key={episode.id} episode={episode} when={nameMoment(episode.moment, today)} />
+          <EpisodeRow key={episode.id} episode={episode} when={nameMoment(episode.moment)} />
         ))}
         {episodes.length === 0 && (
           <Card>

@@ -20,44 +20,45 @@ function describeLine(points) {
 const isDip = (points, order) =>
   points[order].average >= 2 && [-1, 1].every((side) => points[order + side]?.average > points[order].average);
 
-export function AverageChart({ weeks }) {
+export function AverageChart({ weeks, onOpen }) {
   const { colors } = useTheme();
   const points = weeks.map((week, index) => ({ ...week, index })).filter((week) => week.count > 0);
 
-  function drawLine({ x, y, hasRoomForValues }) {
+  function drawLine(someWeeks, { x, y }) {
     const corners = points.map((point) => `${x(point.index)} ${y(point.average)}`);
     const pen = { fill: "none", stroke: colors.warm, strokeLinecap: "round", strokeLinejoin: "round" };
+    const isNear = ({ index }) => index >= someWeeks[0].index && index <= someWeeks.at(-1).index;
     return (
       <>
-        <Path {...pen} d={`M${corners.join("L")}`} strokeWidth={hasRoomForValues ? 2 : 1.5} />
-        <Path
-          {...pen}
-          d={corners.map((corner) => `M${corner}h.01`).join("")}
-          strokeWidth={hasRoomForValues ? 8 : 3.5}
-        />
-        {hasRoomForValues &&
-          points.map((point, order) => (
-            <ChartLabel
-              key={point.monday}
-              x={x(point.index)}
-              y={y(point.average) + (isDip(points, order) ? 17 : -8)}
-              tone="ink"
-              fontSize={11}
-            >
-              {formatAverage(point.average)}
-            </ChartLabel>
-          ))}
+        <Path {...pen} d={`M${corners.join("L")}`} strokeWidth={2} />
+        <Path {...pen} d={corners.map((corner) => `M${corner}h.01`).join("")} strokeWidth={8} />
+        {points.map(
+          (point, order) =>
+            isNear(point) && (
+              <ChartLabel
+                key={point.monday}
+                x={x(point.index)}
+                y={y(point.average) + (isDip(points, order) ? 17 : -8)}
+                fontSize={11}
+              >
+                {formatAverage(point.average)}
+              </ChartLabel>
+            ),
+        )}
       </>
     );
   }
 
-  const spokenSummary = () => (
-    <View accessible role="img" aria-label={describeLine(points)} className="absolute inset-0" />
-  );
-
   return (
-    <Card title="Average intensity" hint="Out of 10, for each week that has an episode.">
-      <WeekChart weeks={weeks} ticks={[0, MAX_LEVEL / 2, MAX_LEVEL]} draw={drawLine} overlay={spokenSummary} />
+    <Card title="Average intensity, out of 10">
+      <View
+        accessible
+        role="img"
+        aria-label={describeLine(points)}
+        pointerEvents="none"
+        className="absolute inset-x-0 top-0 h-10"
+      />
+      <WeekChart weeks={weeks} maxValue={MAX_LEVEL} draw={drawLine} onOpen={onOpen} />
     </Card>
   );
 }

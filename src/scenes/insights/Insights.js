@@ -1,63 +1,85 @@
 import { useCallback, useState } from "react";
 import { View } from "react-native";
+import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Screen } from "@/components/Screen";
 import { Segments } from "@/components/Segments";
 import { Text } from "@/components/Text";
-import { buildInsights, MIN_EPISODES, rangeOf } from "@/entities/insights";
+import { buildInsights, describeComparison, MIN_EPISODES, rangeOf, RANGES } from "@/entities/insights";
 import { KINDS } from "@/entities/tag";
 import { useQuery } from "@/hooks/useQuery";
+import { Routes } from "@/routes";
 import { useToday } from "@/stores/device";
 import { AverageChart } from "./AverageChart";
 import { FrequencyChart } from "./FrequencyChart";
 import { EarlySigns, TechniqueEffects, TopTriggers } from "./Rankings";
+import { When } from "./When";
 
 const TOPICS = ["episodes", "sessions", ...KINDS];
 
-const RANGES = [
-  { value: 4, label: "4 weeks", testID: "range-4" },
-  { value: 12, label: "12 weeks", testID: "range-12" },
-  { value: null, label: "All time", testID: "range-all" },
-];
+const OPTIONS = RANGES.map((range) => ({ ...range, testID: `range-${range.value ?? "all"}` }));
 
-function Findings({ episodeCount, weeks, topTriggers, signs, effects }) {
-  if (episodeCount < MIN_EPISODES) {
-    return (
-      <Card>
-        <Text tone="muted">Log a few more episodes to see patterns.</Text>
-      </Card>
-    );
-  }
+const TooFew = ({ fullRange, onChoose }) => (
+  <Card>
+    <Text tone="muted">Log a few more episodes to see patterns.</Text>
+    {fullRange && (
+      <Button
+        testID="wider-range"
+        label={`See your older logs in ${fullRange.label}`}
+        variant="outline"
+        shouldGuardNextTap
+        onPress={() => onChoose(fullRange.value)}
+      />
+    )}
+  </Card>
+);
+
+function Findings({ insights, onOpen }) {
+  const { weekCount, range, episodeCount, weeks, comparison, topTriggers, signs, effects, when } = insights;
+  const days = range.isOpen ? {} : { from: range.from, to: range.to };
   return (
-    <>
-      <FrequencyChart weeks={weeks} />
-      <AverageChart weeks={weeks} />
-      <TopTriggers triggers={topTriggers} episodeCount={episodeCount} />
+    <View className="gap-4">
+      {comparison && <Text testID="comparison">{describeComparison(comparison, weekCount)}</Text>}
+      <FrequencyChart weeks={weeks} onOpen={onOpen} />
+      <AverageChart weeks={weeks} onOpen={onOpen} />
+      <TopTriggers
+        triggers={topTriggers}
+        episodeCount={episodeCount}
+        onOpen={(id) => onOpen({ ...days, triggerIds: [id] })}
+      />
       <TechniqueEffects effects={effects} />
       {signs.length > 0 && <EarlySigns signs={signs} />}
-    </>
+      <When grid={when} />
+    </View>
   );
 }
 
-export function Insights() {
+export function Insights({ navigation }) {
   const [weekCount, setWeekCount] = useState(RANGES[0].value);
   const today = useToday();
   const loadInsights = useCallback(
     async (repository) => {
       const range = rangeOf(weekCount, today);
-      return { weekCount, ...buildInsights(await repository.tally(range), range, today) };
+      return { weekCount, range, ...buildInsights(await repository.tally(range), range, today) };
     },
     [weekCount, today],
   );
   const insights = useQuery(TOPICS, loadInsights);
+  // One range's figures never stand under another's name.
+  const isCurrent = insights?.weekCount === weekCount;
 
   return (
-    <Screen title="Insights">
-      <View className="gap-4">
-        <Segments label="Range" options={RANGES} value={weekCount} onChange={setWeekCount} />
-        {/* One range's figures never stand under another's name. */}
-        {insights?.weekCount === weekCount && <Findings {...insights} />}
-      </View>
+    // With the ranges pinned, SOS docks beside them and covers no figure.
+    <Screen
+      title="Insights"
+      footer={<Segments label="Range" isPinned options={OPTIONS} value={weekCount} onChange={setWeekCount} />}
+    >
+      {isCurrent && insights.episodeCount < MIN_EPISODES && (
+        <TooFew fullRange={insights.fullRange} onChoose={setWeekCount} />
+      )}
+      {isCurrent && insights.episodeCount >= MIN_EPISODES && (
+        <Findings insights={insights} onOpen={(filter) => navigation.navigate(Routes.history, { filter })} />
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,19 @@
 import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { Hint, Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import { formatAverage } from "@/entities/figures";
 import { countOf, formatCount } from "@/entities/text";
 
-function RankRow({ testID, name, part, whole, percent, note }) {
+function RankRow({ testID, name, part, whole, percent, note, onPress }) {
+  const Row = onPress ? Touchable : View;
   return (
-    <View testID={testID} accessible className="gap-1">
+    <Row
+      testID={testID}
+      accessible
+      className="min-h-11 justify-center gap-1"
+      {...(onPress && { onPress, accessibilityHint: "Lists its episodes" })}
+    >
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text isStrong className="shrink">
           {name}
@@ -17,14 +24,22 @@ function RankRow({ testID, name, part, whole, percent, note }) {
         <View className="h-2 rounded-full bg-action" style={{ width: `${percent}%` }} />
       </View>
       {note && <Hint>{note}</Hint>}
-    </View>
+    </Row>
   );
 }
 
-export const TopTriggers = ({ triggers, episodeCount }) => (
-  <Card title="Top triggers" hint="Out of the episodes in this range.">
+export const TopTriggers = ({ triggers, episodeCount, onOpen }) => (
+  <Card title="Top triggers" hint="Out of the episodes in this range. Tap one for its episodes.">
     {triggers.map(({ id, name, count, percent }) => (
-      <RankRow key={id} testID="top-trigger" name={name} part={count} whole={episodeCount} percent={percent} />
+      <RankRow
+        key={id}
+        testID="top-trigger"
+        name={name}
+        part={count}
+        whole={episodeCount}
+        percent={percent}
+        onPress={() => onOpen(id)}
+      />
     ))}
     {triggers.length === 0 && <Text tone="muted">No triggers were chosen in this range.</Text>}
   </Card>

@@ -2,9 +2,11 @@ import { Button } from "@/components/Button";
 import { Section } from "@/components/Card";
 import { Problem } from "@/components/Problem";
 import { Screen } from "@/components/Screen";
+import { TaskButton } from "@/components/TaskButton";
 import { Text } from "@/components/Text";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useDatabase } from "@/stores/database";
+import { replaceWithCopy } from "@/stores/restore";
 import { confirmStartAgain, repair } from "./recovery";
 import { retry } from "./retry";
 
@@ -56,7 +58,17 @@ export function DatabaseFailure({ reason }) {
         </Section>
       )}
       {canStartAgain && (
-        <Section title="If nothing else works" hint="Erase the file, and begin with no logs.">
+        <Section
+          title="If nothing else works"
+          hint="Erase the file, and begin with a copy that you saved, or with no logs."
+        >
+          <TaskButton
+            testID="restore-copy"
+            label="Restore from a copy"
+            isLarge
+            disabled={isOpening}
+            job={replaceWithCopy}
+          />
           <Problem message={erasing.failure} />
           {button({
             testID: "start-again",

@@ -3,7 +3,7 @@ import { Section } from "@/components/Card";
 import { Disclaimer } from "@/components/Disclaimer";
 import { Screen } from "@/components/Screen";
 import { useAllTags } from "@/stores/tags";
-import { EraseSection } from "./EraseSection";
+import { DataSection } from "./DataSection";
 import { Preferences } from "./Preferences";
 import { TagList } from "./TagList";
 
@@ -22,10 +22,10 @@ export function Settings({ navigation }) {
       {Object.entries(tags).map(([kind, list]) => (
         <TagList key={kind} kind={kind} tags={list} />
       ))}
+      <DataSection />
       <Section title="Disclaimer">
         <Disclaimer />
       </Section>
-      <EraseSection />
     </Screen>
   );
 }

@@ -1,25 +1,58 @@
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
+import { matchingWords, searchKey } from "@/entities/search";
+import { KINDS } from "@/entities/tag";
 import { momentFrom } from "./columns";
+import { listAllTags, TAG_LINKS } from "./tags";
 
-// Newest first, and of two at the same time the one that was logged later.
-export async function listEpisodes(
-  db,
-  { limit, triggerId = null, minIntensity = MIN_LEVEL, maxIntensity = MAX_LEVEL },
-) {
-  const rows = await db.getAllAsync(
-    `SELECT id, occurredAt, utcOffsetMinutes, intensity,
-       (SELECT name FROM episodeTriggers CROSS JOIN triggers ON triggers.id = triggerId
-        WHERE episodeId = episodes.id ORDER BY sortOrder LIMIT 1) AS firstTrigger
-     FROM episodes
-     WHERE intensity BETWEEN ?1 AND ?2
-       AND (?3 IS NULL OR EXISTS (SELECT 1 FROM episodeTriggers WHERE triggerId = ?3 AND episodeId = episodes.id))
-     ORDER BY localDate DESC, occurredAt DESC, loggedAt DESC, id DESC LIMIT ?4`,
-    [minIntensity, maxIntensity, triggerId, limit],
-  );
-  return rows.map((row) => ({
-    id: row.id,
-    moment: momentFrom(row.occurredAt, row.utcOffsetMinutes),
-    intensity: row.intensity,
-    firstTrigger: row.firstTrigger,
+const NEWEST_FIRST = "localDate DESC, occurredAt DESC, loggedAt DESC, id DESC";
+
+const isAmong = (parameter) => `IN (SELECT value FROM json_each(${parameter}))`;
+
+const linkedTo = (kind, parameter) =>
+  `SELECT episodeId FROM ${TAG_LINKS[kind].links} WHERE ${TAG_LINKS[kind].column} ${isAmong(parameter)}`;
+
+// instr has no wildcards. The plus keeps SQLite walking the index that is already in order.
+const MATCHES = `FROM episodes WHERE localDate BETWEEN ?1 AND ?2 AND intensity BETWEEN ?3 AND ?4
+  AND (?5 = '[]' OR +id IN (${linkedTo("triggers", "?5")}))
+  AND (?6 = '' OR +id IN (SELECT episodeId FROM noteKeys WHERE instr(key, ?6)
+    UNION ALL ${KINDS.map((kind) => linkedTo(kind, "?7")).join(" UNION ALL ")}))`;
+
+const FOUND_NAME = `coalesce(${KINDS.map((kind) => {
+  const { links, column } = TAG_LINKS[kind];
+  return `(SELECT name FROM ${links} CROSS JOIN ${kind} ON ${kind}.id = ${column}
+    WHERE episodeId = episodes.id AND ${column} ${isAmong("?7")} ORDER BY sortOrder)`;
+})})`;
+
+// Of its triggers, a row names the first that the filter or the search asks for, or else the first.
+const ROW = `id, occurredAt, utcOffsetMinutes, intensity, notes NOT NULL AS hasNote, iif(?6 = '', NULL, notes) AS notes,
+  (SELECT count(*) FROM episodeTriggers WHERE episodeId = episodes.id) AS triggerCount,
+  (SELECT name FROM episodeTriggers CROSS JOIN triggers ON triggers.id = triggerId WHERE episodeId = episodes.id
+   ORDER BY triggerId ${isAmong("?5")} DESC, triggerId ${isAmong("?7")} DESC, sortOrder) AS firstTrigger,
+  ${FOUND_NAME} AS foundName`;
+
+// A filter is any of `{ from, to, minIntensity, maxIntensity, triggerIds, search }`. Any one of its triggers will do.
+async function parametersOf(db, filter) {
+  const { from = "0000", to = "9999", minIntensity = MIN_LEVEL, maxIntensity = MAX_LEVEL, triggerIds = [] } = filter;
+  const key = searchKey(filter.search ?? "");
+  const tags = key === "" ? [] : Object.values(await listAllTags(db)).flat();
+  const foundIds = tags.filter(({ name }) => searchKey(name).includes(key)).map(({ id }) => id);
+  return [from, to, minIntensity, maxIntensity, JSON.stringify(triggerIds), key, JSON.stringify(foundIds)];
+}
+
+// Newest first, and of two at the same time the one that was logged later. A row's `match` is what a search found in it.
+export async function listEpisodes(db, { limit, ...filter }) {
+  const parameters = await parametersOf(db, filter);
+  const rows = await db.getAllAsync(`SELECT ${ROW} ${MATCHES} ORDER BY ${NEWEST_FIRST} LIMIT ?8`, [
+    ...parameters,
+    limit,
+  ]);
+  return rows.map(({ occurredAt, utcOffsetMinutes, hasNote, notes, foundName, ...row }) => ({
+    ...row,
+    moment: momentFrom(occurredAt, utcOffsetMinutes),
+    hasNote: hasNote === 1,
+    match: (notes && matchingWords(notes, parameters[5])) ?? foundName,
   }));
 }
+
+export const countEpisodes = async (db, filter) =>
+  (await db.getFirstAsync(`SELECT count(*) AS count ${MATCHES}`, await parametersOf(db, filter))).count;

@@ -2,8 +2,9 @@ import { firstProblemIn, storedNotes } from "@/entities/episode";
 import { refuseIf } from "@/entities/refusal";
 import { momentFrom, toIso } from "./columns";
 import { deleteDraft } from "./drafts";
-import { listEpisodes } from "./episodeList";
+import { countEpisodes, listEpisodes } from "./episodeList";
 import { LINKED_FIELDS, readLinks, writeLinks } from "./links";
+import { writeNoteKeys } from "./noteKeys";
 import { noteDeletedText } from "./scrub";
 import { findSession, upsertSession } from "./sessions";
 
@@ -42,6 +43,7 @@ async function saveEpisode(db, episode) {
     [id, toIso(moment.at), moment.offset, timing, intensity, storedNotes(notes), session?.id ?? null, toIso(now)],
   );
   await writeLinks(db, [episode]);
+  await writeNoteKeys(db, [{ id, notes: storedNotes(notes) }]);
   await deleteDraft(db, id);
 }
 
@@ -58,6 +60,8 @@ export const createEpisodes = ({ read, write }) => ({
   find: (id) => read((db) => findEpisode(db, id)),
 
   list: (page) => read((db) => listEpisodes(db, page)),
+
+  count: (filter) => read((db) => countEpisodes(db, filter)),
 
   save: (episode) => write(TOPICS, (db) => saveEpisode(db, episode)),
 

@@ -1,4 +1,7 @@
+import { writeAllNoteKeys } from "./noteKeys";
+
 // Entry N takes a file from schemaVersion N to N + 1. A released entry never changes: add another.
+// A step is SQL, or a function of the database.
 export const migrations = [
   [
     `CREATE TABLE settings (
@@ -91,8 +94,14 @@ export const migrations = [
       `CREATE INDEX ${links}ByTag ON ${links} (${column})`,
     ]),
     `DROP INDEX episodesInOrder`,
-    `CREATE INDEX episodesInOrder ON episodes (localDate, occurredAt, loggedAt, id, intensity)`,
+    `CREATE INDEX episodesInOrder ON episodes (localDate, occurredAt, loggedAt, id, intensity, utcOffsetMinutes)`,
     `UPDATE episodes SET notes = NULL WHERE trim(notes, char(9, 10, 11, 12, 13, 32, 160, 12288)) = ''`,
+    `ALTER TABLE settings ADD COLUMN lastCopyAt TEXT`,
+    `CREATE TABLE noteKeys (
+      episodeId TEXT PRIMARY KEY REFERENCES episodes (id) ON DELETE CASCADE,
+      key TEXT NOT NULL
+    ) STRICT`,
+    writeAllNoteKeys,
     `UPDATE drafts SET body = json_insert(
       body, '$.strategies', json('{}'), '$.signIds', json('[]'), '$.strategyName', '', '$.signName', ''
     )`,

@@ -3,13 +3,14 @@ import { refuseIf } from "@/entities/refusal";
 import { openFile, openMemory } from "./file";
 import { insertRows } from "./insertRows";
 import { migrations } from "./migrations";
+import { writeAllNoteKeys } from "./noteKeys";
 import { countIndexedEpisodes, readUnlessDamaged, salvageByEpisode, salvageByRowid } from "./salvage";
 import { seedPresets } from "./tags";
 import { bringUpToDate, migrate } from "./upgrade";
 
 const BEYOND_REPAIR = "Nothing in the file could be recovered. It has not been changed.";
 
-const HOLD_NO_LOGS = ["settings"];
+const HOLD_NO_LOGS = ["settings", "noteKeys"];
 
 // Each table with its stored columns. Tables of links come last, since they are found through the episodes.
 const LAYOUT = `SELECT list.name, list.wr AS isLinks, group_concat(info.name) AS columns
@@ -76,7 +77,8 @@ async function fillCopy(file, copy) {
     const areAllSound = await insertSoundRows(copy, name, rows);
     if (!HOLD_NO_LOGS.includes(name)) checks.push(isWhole, areAllSound);
   }
-  for (const { name } of format.tables) checks.push(await dropLinksToLostRows(copy, name));
+  for (const { name } of format.tables)
+    checks.push((await dropLinksToLostRows(copy, name)) || HOLD_NO_LOGS.includes(name));
 
   await copy.runAsync(
     "INSERT INTO settings (id, schemaVersion) VALUES (1, ?1) ON CONFLICT DO UPDATE SET schemaVersion = ?1",
@@ -84,6 +86,7 @@ async function fillCopy(file, copy) {
   );
   await bringUpToDate(copy, migrations);
   await seedPresets(copy);
+  await writeAllNoteKeys(copy);
 
   const recovered = (await episodeIdsIn(copy)).length;
   const lost = Math.max(0, ((await countIndexedEpisodes(file)) ?? 0) - recovered);

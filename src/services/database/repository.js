@@ -4,6 +4,7 @@ import { createDrafts } from "./drafts";
 import { createEpisodes } from "./episodes";
 import { eraseAll, finishErasing } from "./erase";
 import { openFile, openMemory } from "./file";
+import { createHistory } from "./history";
 import { migrations } from "./migrations";
 import { scrubIfOwed } from "./scrub";
 import { createSessions } from "./sessions";
@@ -31,6 +32,7 @@ const createRepository = (connection) => ({
   sessions: createSessions(connection),
   settings: createSettings(connection),
   drafts: createDrafts(connection),
+  history: createHistory(connection, ALL_TOPICS),
   listTags: () => connection.read(listAllTags),
   tally: (range) => connection.read((db) => tallyRange(db, range)),
   tallyTechniques: () => connection.read(tallyTechniques),

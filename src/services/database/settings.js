@@ -9,6 +9,7 @@ export async function readSettings(db) {
     sound: row.sound,
     noHolds: row.noHolds === 1,
     routines: JSON.parse(row.routines),
+    lastCopyAt: row.lastCopyAt,
     disclaimerAcknowledged: row.disclaimerAcknowledged === 1,
   };
 }

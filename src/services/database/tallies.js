@@ -1,38 +1,52 @@
-import { startOf } from "@/entities/insights";
+import { MIN_EPISODES } from "@/entities/insights";
 import { TAG_LINKS } from "./tags";
 
 const DAYS = `SELECT localDate AS day, count(*) AS count, sum(intensity) AS intensitySum
   FROM episodes WHERE localDate BETWEEN ? AND ? GROUP BY localDate ORDER BY localDate`;
 
-// CROSS JOIN makes SQLite start from the episodes in range, so older ones cost nothing.
-function tagTally(kind, sums) {
+// CROSS JOIN makes SQLite start from the episodes in range, so older ones cost nothing. All time needs no episodes.
+const linksIn = (range, links) =>
+  range.isOpen
+    ? `${links} WHERE ?1 < ?2`
+    : `episodes CROSS JOIN ${links} ON episodeId = episodes.id WHERE localDate BETWEEN ?1 AND ?2`;
+
+const USE_SUMS = "count(*) AS used, sum(helped) AS helped";
+
+function tagTally(range, kind, sums) {
   const { links, column } = TAG_LINKS[kind];
-  return `SELECT name, tally.* FROM (
-      SELECT ${column} AS id, ${sums} FROM episodes CROSS JOIN ${links} ON episodeId = episodes.id
-      WHERE localDate BETWEEN ? AND ? GROUP BY ${column}
-    ) AS tally CROSS JOIN ${kind} ON ${kind}.id = tally.id`;
+  return `SELECT name, tally.* FROM (SELECT ${column} AS id, ${sums} FROM ${linksIn(range, links)} GROUP BY ${column})
+    AS tally CROSS JOIN ${kind} ON ${kind}.id = tally.id`;
 }
 
-const QUERIES = {
-  triggers: tagTally("triggers", "count(*) AS count"),
-  signs: tagTally("signs", "count(*) AS count"),
-  strategies: tagTally("strategies", "count(*) AS used, sum(helped) AS helped"),
-  uses: `SELECT techniqueId AS id, count(*) AS used, sum(helped) AS helped
-    FROM episodes CROSS JOIN episodeTechniques ON episodeId = episodes.id
-    WHERE localDate BETWEEN ? AND ? GROUP BY techniqueId`,
+const techniqueTally = (range) =>
+  `SELECT techniqueId AS id, ${USE_SUMS} FROM ${linksIn(range, "episodeTechniques")} GROUP BY techniqueId`;
+
+const queriesFor = (range) => ({
+  days: DAYS,
+  // In quarters of a day since 1970 began, which was a Thursday.
+  times: `SELECT (quarter / 4 + 3) % 7 AS weekday, quarter % 4 AS part, count(*) AS count FROM (
+      SELECT (unixepoch(occurredAt) + utcOffsetMinutes * 60) / 21600 AS quarter FROM episodes WHERE localDate BETWEEN ? AND ?
+    ) GROUP BY 1, 2`,
+  triggers: tagTally(range, "triggers", "count(*) AS count"),
+  signs: tagTally(range, "signs", "count(*) AS count"),
+  strategies: tagTally(range, "strategies", USE_SUMS),
+  uses: techniqueTally(range),
   feelings: `SELECT techniqueId AS id, count(feelingAfter) AS count, sum(feelingAfter) AS sum
     FROM sessions WHERE localDate BETWEEN ? AND ? AND completed GROUP BY techniqueId`,
-};
+});
 
+// `enoughSince` is the latest day from which there are enough episodes for Insights.
 export async function tallyRange(db, range) {
-  const days = await db.getAllAsync(DAYS, [range.from, range.to]);
-  const tallies = { days };
-  for (const [name, sql] of Object.entries(QUERIES)) {
-    tallies[name] = await db.getAllAsync(sql, [startOf(range, days), range.to]);
-  }
-  return tallies;
+  const tallies = {};
+  for (const [name, sql] of Object.entries(queriesFor(range)))
+    tallies[name] = await db.getAllAsync(sql, [range.from, range.to]);
+  const daysBefore = range.before ? await db.getAllAsync(DAYS, [range.before.from, range.before.to]) : [];
+  const enough = await db.getFirstAsync(
+    "SELECT localDate FROM episodes ORDER BY localDate DESC LIMIT 1 OFFSET ?",
+    MIN_EPISODES - 1,
+  );
+  return { ...tallies, daysBefore, enoughSince: enough?.localDate };
 }
 
 // All time, without the rest of Insights.
-export const tallyTechniques = (db) =>
-  db.getAllAsync("SELECT techniqueId AS id, count(*) AS used, sum(helped) AS helped FROM episodeTechniques GROUP BY 1");
+export const tallyTechniques = (db) => db.getAllAsync(techniqueTally({ isOpen: true }), ["0000", "9999"]);

@@ -15,7 +15,7 @@ async function readVersion(db) {
 }
 
 export async function migrate(db, steps) {
-  for (const statement of steps.flat()) await db.execAsync(statement);
+  for (const step of steps.flat()) await (typeof step === "function" ? step(db) : db.execAsync(step));
 }
 
 // Checks the file before anything is written to it, then migrates it in one transaction, or not at all.

@@ -1,17 +1,18 @@
 import { Button } from "@/components/Button";
-import { Section } from "@/components/Card";
 import { Problem } from "@/components/Problem";
 import { withCause } from "@/entities/fault";
 import { refuseIf } from "@/entities/refusal";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { removeTemporaryFiles } from "@/services/files";
 import { forgetData } from "@/stores/database";
 import { confirm } from "@/stores/dialog";
 import { showToast } from "@/stores/toast";
 
 const QUESTION = {
   title: "Erase all data?",
-  message: "Every episode, draft, exercise record and name of your own is removed. This cannot be undone.",
+  message:
+    "Every episode, draft, exercise record and name of your own is removed. Your preferences stay. This cannot be undone.",
   confirmLabel: "Erase",
   requiredWord: "ERASE",
 };
@@ -21,11 +22,12 @@ const TRACES_REMAIN = "Your data is erased, but its text is still in the app's f
 async function eraseAll(repository) {
   const scrubError = await repository.eraseAll();
   forgetData();
+  removeTemporaryFiles();
   refuseIf(scrubError && withCause(TRACES_REMAIN, scrubError));
   showToast("All data has been erased.");
 }
 
-export function EraseSection() {
+export function EraseButton() {
   const { attempt, failure, isWorking } = useAttempt();
   // The outcome is shown here, so this screen stays until there is one.
   useLeaveGuard(
@@ -35,9 +37,9 @@ export function EraseSection() {
   const erase = async () => (await confirm(QUESTION)) && attempt(eraseAll);
 
   return (
-    <Section title="Your data" hint="Erasing keeps your preferences.">
+    <>
       <Problem message={failure} />
       <Button label="Erase all data" busyLabel="Erasing…" isBusy={isWorking} variant="caution" onPress={erase} />
-    </Section>
+    </>
   );
 }

@@ -1,0 +1,175 @@
+import * as fc from "fast-check";
+import { formatCopy, parseCopy, refuseTooLarge } from "@/entities/copy";
+import { explainFailure } from "@/entities/fault";
+import { DAY_MS } from "@/entities/moment";
+import { closeSession, newSession } from "@/entities/session";
+import { KINDS, withTag } from "@/entities/tag";
+import { techniques } from "@/entities/technique";
+import { openMemoryRepository } from "@/services/database/repository";
+import { anEpisode } from "../support/episodes";
+import { fixture } from "../support/fixtures";
+import { dumpTables, inconsistenciesIn, insertEpisode } from "../support/rows";
+import { disk } from "../support/sqliteNative";
+import { travelTo, ZONES } from "../support/timeZone";
+
+const COPY_1 = fixture("copy-1.json").toString();
+const unwatched = () => {};
+
+const copyOf = async ({ history }) => formatCopy(await history.read(unwatched), new Date().toISOString(), unwatched);
+const restore = async ({ history }, text) => history.restore(await parseCopy(text, unwatched), unwatched);
+
+// Presets get new ids at each Erase, so tags are compared by name.
+async function contentsOf({ history }) {
+  const contents = await history.read(unwatched);
+  const names = new Map(KINDS.flatMap((kind) => contents[kind].map(({ id, name }) => [id, name])));
+  const named = (ids) => ids.map((id) => names.get(id)).sort();
+  const byId = (rows) => [...rows].sort((a, b) => a.id.localeCompare(b.id));
+  return {
+    settings: contents.settings,
+    tags: KINDS.map((kind) => contents[kind].map(({ id: _id, ...tag }) => tag)),
+    sessions: byId(contents.sessions),
+    episodes: byId(contents.episodes).map((episode) => ({
+      ...episode,
+      triggerIds: named(episode.triggerIds),
+      signIds: named(episode.signIds),
+    })),
+  };
+}
+
+const techniqueId = fc.constantFrom(...techniques.map(({ id }) => id));
+const histories = fc.record({
+  tags: fc.array(fc.tuple(fc.constantFrom(...KINDS), fc.string({ unit: "grapheme", maxLength: 6 }))),
+  archived: fc.array(fc.nat(20), { maxLength: 3 }),
+  episodes: fc.array(
+    fc.record({
+      age: fc.nat(3000 * DAY_MS),
+      offset: fc.constantFrom(-660, 0, 345, 840),
+      intensity: fc.integer({ min: 1, max: 10 }),
+      notes: fc.oneof(fc.string({ unit: "grapheme" }), fc.constant('\uFFFD "a"\r\n\\ \u2028')),
+      techniques: fc.dictionary(techniqueId, fc.constantFrom("used", "helped")),
+      tags: fc.array(fc.nat(20), { maxLength: 4 }),
+      rating: fc.option(fc.integer({ min: 1, max: 10 })),
+    }),
+  ),
+  zone: fc.constantFrom(...ZONES),
+});
+
+test("copy, erase, restore gives back the same history in any zone, and a second restore adds nothing", () =>
+  fc.assert(
+    fc.asyncProperty(histories, async ({ tags, archived, episodes, zone }) => {
+      disk.wipe();
+      const repository = await openMemoryRepository();
+      for (const [kind, name] of tags) await repository[kind].add(name).catch(explainFailure);
+      const lists = await repository.listTags();
+      const all = KINDS.flatMap((kind) => lists[kind].map(({ id }) => [kind, id])).reverse();
+      for (const [kind, id] of archived.map((index) => all[index % all.length]))
+        await repository[kind].setArchived(id, true);
+      for (const [index, { age, offset, tags: chosen, rating, ...fields }] of episodes.entries()) {
+        const at = Date.now() - age;
+        const session = rating && {
+          ...closeSession(newSession(`s${index}`, "box", at), true, at + 9),
+          feelingAfter: rating,
+        };
+        const episode = anEpisode({ ...fields, id: `e${index}`, moment: { at, offset }, session });
+        for (const pick of chosen) Object.assign(episode, withTag(episode, ...all[pick % all.length]));
+        await repository.episodes.save(episode);
+      }
+
+      const [before, text] = [await contentsOf(repository), await copyOf(repository)];
+      await repository.eraseAll();
+      travelTo(zone);
+      await restore(repository, text);
+      expect(await contentsOf(repository)).toEqual(before);
+      const once = dumpTables(disk.db);
+      await restore(repository, text);
+      expect([dumpTables(disk.db), inconsistenciesIn(disk.db)]).toEqual([once, []]);
+    }),
+    { numRuns: 40 },
+  ));
+
+// Every later release must pass this with the fixture unchanged.
+test.each([
+  ["as saved", COPY_1],
+  ["with a byte-order mark and Windows line ends", `\uFEFF${COPY_1.replaceAll("\n", "\r\n")}`],
+  ["laid out afresh", JSON.stringify(JSON.parse(COPY_1), null, 2)],
+])("a format 1 copy is restored whole, %s", async (_, text) => {
+  const repository = await openMemoryRepository();
+  await restore(repository, text);
+  expect(await contentsOf(repository)).toMatchObject(await contentsOf({ history: { read: () => JSON.parse(COPY_1) } }));
+  expect(await repository.episodes.count({ search: "outside" })).toBe(1);
+});
+
+test("a restore merges: the newer edit wins, equal names become one, and nothing is deleted", async () => {
+  const repository = await openMemoryRepository();
+  const [first, second] = JSON.parse(COPY_1).episodes;
+  await repository.triggers.add("  queues 🛒");
+  await repository.settings.update({ theme: "light" });
+  insertEpisode(disk.db, { id: first.id, at: 0, notes: "Older edit" });
+  insertEpisode(disk.db, { id: second.id, at: Date.UTC(2099, 0), notes: "Newer edit" });
+  insertEpisode(disk.db, { id: "own", at: Date.UTC(2001, 0), notes: "Only here" });
+  const { counts } = await repository.history.plan(await parseCopy(COPY_1, unwatched));
+  expect(counts).toEqual({ added: 2, updated: 1, sessions: 3, names: 3 });
+
+  await restore(repository, COPY_1);
+  const notesOf = async (id) => (await repository.episodes.find(id)).notes;
+  expect(await Promise.all([first.id, second.id, "own"].map(notesOf))).toEqual([
+    first.notes ?? "",
+    "Newer edit",
+    "Only here",
+  ]);
+  expect((await repository.triggers.list()).slice(6).map(({ name }) => name)).toEqual(["queues 🛒", "École"]);
+  expect([(await repository.settings.get()).theme, await repository.episodes.count({ search: "older" })]).toEqual([
+    "light",
+    0,
+  ]);
+
+  // The episode from 2001 is past the form's ten years, and still makes the trip.
+  const text = await copyOf(repository);
+  await repository.eraseAll();
+  await restore(repository, text);
+  expect(await notesOf("own")).toBe("Only here");
+});
+
+const edited = (change) => {
+  const copy = JSON.parse(COPY_1);
+  change(copy);
+  return JSON.stringify(copy);
+};
+
+test.each([
+  ["", "This file is empty."],
+  [COPY_1.slice(0, 900), "cut off"],
+  ["Dear diary", "not a copy"],
+  ['{"exportDate":"2026-01-01","data":{}}', "not a copy"],
+  ["null", "not a copy"],
+  [edited((copy) => (copy.format = 2)), "newer version"],
+  [edited((copy) => (copy.format = "one")), "format is not known"],
+  [COPY_1.replace("É", "\uFFFD"), "no longer in UTF-8"],
+  [edited((copy) => delete copy.sessions), "sessions: is not a list"],
+  [edited((copy) => (copy.episodes[1].intensity = 11)), "episode 2: intensity"],
+  [edited((copy) => (copy.episodes[0].occurredAt = "2026-02-30T10:00:00.000Z")), "occurredAt: is not a date"],
+  [edited((copy) => (copy.episodes[0].notes = "x".repeat(2001))), "notes: are too long"],
+  [edited((copy) => copy.episodes.push(copy.episodes[0])), "id is used twice"],
+  [edited((copy) => (copy.episodes[0].triggerIds = ["nobody"])), "one of the triggers that is not in the file"],
+  [edited((copy) => (copy.triggers[6].name = " ")), "trigger 7: name"],
+])("bad file %# is refused with its cause", async (text, cause) => {
+  expect(await parseCopy(text, unwatched).catch(explainFailure)).toContain(cause);
+});
+
+test("a file over 200 MB is refused by its size", () => {
+  expect(() => refuseTooLarge(200_000_001)).toThrow("over the limit of 200 MB");
+  expect(() => refuseTooLarge(200_000_000)).not.toThrow();
+});
+
+test("a restore that fails at any statement changes nothing", async () => {
+  const repository = await openMemoryRepository();
+  const before = dumpTables(disk.db);
+  let failures = 0;
+  for (; ; failures++) {
+    disk.failStatement(failures);
+    const [{ status }] = await Promise.allSettled([restore(repository, COPY_1)]);
+    if (status === "fulfilled") break;
+    expect(dumpTables(disk.db)).toEqual(before);
+  }
+  expect(failures).toBeGreaterThan(20);
+});

@@ -1,0 +1,68 @@
+import * as fc from "fast-check";
+import { parse } from "papaparse";
+import { formatSpreadsheet } from "@/entities/spreadsheet";
+import { formatSummary } from "@/entities/summary";
+import { anEpisode } from "../support/episodes";
+
+const tagsWith = (name) => ({ triggers: [{ id: "t", name }], strategies: [{ id: "s", name: "Walk" }], signs: [] });
+const episodeWith = (notes) =>
+  anEpisode({
+    moment: { at: Date.parse("2027-01-06T02:10Z"), offset: -210 },
+    notes,
+    triggerIds: ["t"],
+    techniques: { box: "used" },
+    strategies: { s: "helped" },
+  });
+
+const rowsIn = (text, delimiter) => parse(text.slice(1), { header: true, delimiter }).data;
+
+test("a spreadsheet is marked as UTF-8, and has one episode a row on its own wall clock", () => {
+  const text = formatSpreadsheet([episodeWith('Two, "lines"\nhere')], tagsWith("École"), ".");
+  expect(text[0]).toBe("\uFEFF");
+  expect(rowsIn(text, ",")).toMatchObject([
+    {
+      Date: "2027-01-05",
+      Time: "22:40",
+      Zone: "UTC-03:30",
+      Intensity: "5",
+      Triggers: "École",
+      Used: "Box breathing | Walk",
+      Helped: "Walk",
+      Notes: 'Two, "lines"\nhere',
+    },
+  ]);
+});
+
+test("any text comes back as it was, and no cell can run as a formula", () => {
+  const texts = fc.string({ unit: fc.constantFrom(..."=+-@ \t\n,;\"'aé😤") });
+  fc.assert(
+    fc.property(texts, fc.constantFrom([".", ","], [",", ";"]), (text, [decimalMark, delimiter]) => {
+      const [row] = rowsIn(formatSpreadsheet([episodeWith(text)], tagsWith(text), decimalMark), delimiter);
+      expect([text, `'${text}`]).toContain(row.Notes);
+      for (const cell of Object.values(row)) expect(cell).not.toMatch(/^\s*[=+\-@]/);
+    }),
+  );
+});
+
+test("a summary keeps the user's text as text, and holds notes only when asked", () => {
+  const name = "<img src=x>&";
+  const insights = {
+    episodeCount: 1,
+    weeks: [{ monday: "2027-01-04", count: 1, average: 5 }],
+    topTriggers: [{ name, count: 1, percent: 100 }],
+    signs: [],
+    effects: [],
+  };
+  const summary = (hasNotes) =>
+    formatSummary({
+      insights,
+      episodes: [episodeWith("<script>Private")],
+      tags: tagsWith(name),
+      today: "2027-01-06",
+      hasNotes,
+      formatTime: () => "22:40",
+    });
+  expect(summary(true)).not.toMatch(/<img|<script/);
+  expect(summary(true)).toContain("&#60;script&#62;Private");
+  expect(summary(false)).not.toContain("Private");
+});

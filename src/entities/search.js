@@ -1,0 +1,30 @@
+import { withoutAccents } from "./text";
+
+// What a text is searched by. Notes are stored in this form too, so a change here needs a migration.
+export const searchKey = withoutAccents;
+
+// Up to a word's length of letters, in the scripts that put spaces between their words.
+const WORD_PART = "(?:(?![\\u0E00-\\u0EFF\\u2E80-\\uD7FF])[\\p{L}\\p{M}\\p{N}]){0,24}";
+const WORD_END = new RegExp(`${WORD_PART}$`, "u");
+const WORD_START = new RegExp(`^${WORD_PART}`, "u");
+
+// The first whole number up to `last` for which `holds` is true, given that it is true from there on.
+function firstWhere(last, holds) {
+  let [low, high] = [0, last];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (holds(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+// The words of a text, as they were written, in which a key is first found. Nothing around them is given away.
+export function matchingWords(text, key) {
+  const hasKey = (start, end) => searchKey(text.slice(start, end)).includes(key);
+  if (!hasKey(0, text.length)) return null;
+  const end = firstWhere(text.length, (index) => hasKey(0, index));
+  const start = firstWhere(end, (index) => !hasKey(index, end)) - 1;
+  const before = text.slice(Math.max(0, start - 24), start).match(WORD_END)[0];
+  return (before + text.slice(start, end) + text.slice(end).match(WORD_START)[0]).replace(/\s+/g, " ");
+}

@@ -1,0 +1,18 @@
+import { formatDay } from "@/entities/calendar";
+import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
+
+// `from` and `to` come only from a week or a trigger in Insights.
+export const NO_FILTER = { search: "", triggerIds: [], minIntensity: MIN_LEVEL, maxIntensity: MAX_LEVEL };
+
+// All of a filter but its search, which is in plain view.
+export function describeFilter({ from, to, triggerIds, minIntensity, maxIntensity }, triggers) {
+  const isNarrowed = minIntensity > MIN_LEVEL || maxIntensity < MAX_LEVEL;
+  const names = triggers.filter(({ id }) => triggerIds.includes(id)).map(({ name }) => name);
+  return [
+    from && `${formatDay(from, "d MMM")} to ${formatDay(to, "d MMM yyyy")}`,
+    names.join(" or "),
+    isNarrowed && `Intensity ${minIntensity} to ${maxIntensity}`,
+  ]
+    .filter(Boolean)
+    .join(", ");
+}

@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { Card, Section } from "@/components/Card";
+import { Chip } from "@/components/Chip";
+import { Segments } from "@/components/Segments";
+import { TaskButton } from "@/components/TaskButton";
+import { RANGES } from "@/entities/insights";
+import { momentAt } from "@/entities/moment";
+import { useTimeWords } from "@/stores/device";
+import { restoreCopy } from "@/stores/restore";
+import { useSettings } from "@/stores/settings";
+import { EraseButton } from "./EraseButton";
+import { exportSpreadsheet, saveCopy, shareSummary } from "./exports";
+
+const SUMMARY_RANGES = RANGES.map((range) => ({ ...range, testID: `summary-${range.value ?? "all"}` }));
+
+function CopyCard() {
+  const lastCopyAt = useSettings((settings) => settings.lastCopyAt);
+  const { nameMoment } = useTimeWords();
+  const last = lastCopyAt
+    ? `Last made: ${nameMoment(momentAt(Date.parse(lastCopyAt)))}.`
+    : "None has been made on this device.";
+  return (
+    <Card title="A copy" hint={`Everything but drafts, to keep or to move to a new phone. ${last}`}>
+      <TaskButton testID="save-copy" label="Save a copy" job={saveCopy} />
+      <TaskButton testID="restore-copy" label="Restore from a copy" job={restoreCopy} />
+    </Card>
+  );
+}
+
+function SummaryCard() {
+  const [weekCount, setWeekCount] = useState(RANGES[0].value);
+  const [hasNotes, setHasNotes] = useState(false);
+  return (
+    <Card title="A summary for a counsellor" hint="A PDF of the figures and the episodes.">
+      <Segments label="Range of the summary" options={SUMMARY_RANGES} value={weekCount} onChange={setWeekCount} />
+      <Chip
+        testID="summary-notes"
+        role="checkbox"
+        label="Include my notes"
+        aria-checked={hasNotes}
+        look={hasNotes ? "on" : "off"}
+        onPress={() => setHasNotes(!hasNotes)}
+      />
+      <TaskButton
+        testID="share-summary"
+        label="Share a summary"
+        job={(...tools) => shareSummary({ weekCount, hasNotes }, ...tools)}
+      />
+    </Card>
+  );
+}
+
+export const DataSection = () => (
+  <Section
+    title="Your data"
+    hint="Logs leave this device only in a file that you hand over. Whoever has that file can read it."
+  >
+    <CopyCard />
+    <SummaryCard />
+    <TaskButton testID="export-csv" label="Export a spreadsheet" job={exportSpreadsheet} />
+    <EraseButton />
+  </Section>
+);
