@@ -2,7 +2,7 @@ const { version } = require("./package.json");
 const { themes } = require("./src/styles/palette");
 
 const IDENTIFIER = "app.sagepause.journal";
-const GROUND = themes.light.band;
+const GROUND = themes.launch.page;
 
 // A debug build fetches its code from Metro, so it alone may use the network.
 const isDevelopmentBuild = process.env.APP_VARIANT === "development";
@@ -47,6 +47,7 @@ module.exports = {
     ["expo-localization", { supportsRTL: false }],
     // Built with Xcode 27, an app without the UIScene life cycle crashes at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    "./plugins/withAccent",
     "./plugins/withNoBackup",
     "./plugins/withPrivateRecents",
   ],

@@ -1,7 +1,9 @@
 const { themes } = require("./src/styles/palette");
+const { lineHeightOf } = require("./src/styles/type");
 
 const inEach = (names, valueOf) => Object.fromEntries(names.map((name) => [name, valueOf(name)]));
-const textSize = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+const growing = (size) => [`${size / 16}rem`, `${lineHeightOf(size) / 16}rem`];
+const pinned = (size) => [`${size}px`, `${lineHeightOf(size)}px`];
 
 module.exports = {
   content: ["./App.js", "./src/**/*.js"],
@@ -19,17 +21,17 @@ module.exports = {
     colors: { transparent: "transparent", ...inEach(Object.keys(themes.light), (role) => `var(--${role})`) },
     // Type is in rem and space in px, so a browser's large text behaves as a phone's does.
     fontSize: {
-      small: textSize(14, 20),
-      compact: textSize(16, 20),
-      body: textSize(17, 24),
-      lead: textSize(20, 26),
-      title: textSize(26, 32),
+      small: growing(14),
+      compact: growing(16),
+      body: growing(17),
+      lead: growing(20),
+      title: growing(26),
       // Titles that never scroll away stay as they are, or a small phone would have no room for the page.
-      cue: ["32px", "40px"],
-      header: ["24px", "30px"],
-      pinned: ["17px", "24px"],
-      badge: ["12px", "17px"],
-      caption: ["14px", "20px"],
+      cue: pinned(32),
+      header: pinned(24),
+      pinned: pinned(17),
+      badge: pinned(12),
+      caption: pinned(14),
     },
     spacing: inEach(
       [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 16, 18, 24, 32, 60],

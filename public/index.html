@@ -17,6 +17,8 @@
       }
       body {
         overflow: hidden;
+        /* The launch theme's page, in src/styles/palette.js. */
+        background: #2b4432;
       }
       #root {
         display: flex;

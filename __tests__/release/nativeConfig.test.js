@@ -3,6 +3,7 @@ const path = require("node:path");
 const { AndroidConfig } = require("expo/config-plugins");
 const { build } = require("../../eas.json");
 const { dependencies } = require("../../package.json");
+const { themes } = require("../../src/styles/palette");
 const { makeTemporaryFolder, ROOT, runExpo } = require("./project");
 
 const ANDROID_MAIN = "android/app/src/main";
@@ -64,6 +65,12 @@ describe("Android", () => {
       "false",
     );
     expect(dependencies).not.toHaveProperty("expo-updates");
+  });
+
+  test("gives the system's pickers and cursors the app's accent, in both themes", () => {
+    expect(read(`${ANDROID_MAIN}/res/values/styles.xml`)).toContain('"colorAccent">@color/colorAccent');
+    expect(read(`${ANDROID_MAIN}/res/values/colors.xml`)).toContain(`"colorAccent">${themes.light.action}`);
+    expect(read(`${ANDROID_MAIN}/res/values-night/colors.xml`)).toContain(`"colorAccent">${themes.dark.action}`);
   });
 
   test("hides its preview in the app switcher", () => {

@@ -1,6 +1,10 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { getCalendars } from "expo-localization";
 import { screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { Appearance, Platform } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
+import { themes } from "@/styles/palette";
+import appConfig from "../../app.config";
 import { feltPulses } from "../support/exercise";
 import { anEpisode } from "../support/episodes";
 import {
@@ -28,6 +32,7 @@ beforeEach(() => travelTo("Europe/Berlin"));
 test("the notice has no SOS, and never returns after Continue", async () => {
   await start();
   expect(screen.queryByTestId("sos")).toBeNull();
+  for (const line of [/^Sage helps/, /SOS .* calls nobody/]) expect(screen.getByText(line)).toBeOnTheScreen();
   await press("Continue");
   await killAndRestart();
   expect(button("Log an episode")).toBeOnTheScreen();
@@ -137,8 +142,36 @@ test("iOS covers the screen while the app is inactive", async () => {
   await launch();
   await emit("change", "inactive");
   expect(screen.queryAllByTestId("privacy-cover")).toHaveLength(Platform.OS === "ios" ? 1 : 0);
+  expect(KeyboardController.dismiss.mock.calls).toEqual(Platform.OS === "ios" ? [[{ animated: false }]] : []);
   await emit("change", "active");
   expect(screen.queryByTestId("privacy-cover")).toBeNull();
+});
+
+test("with Dark chosen no light page shows at launch, and the system's own parts follow the choice", async () => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+  await launch(({ settings }) => settings.update({ theme: "dark" }));
+  disk.shutDown();
+  screen.unmount();
+  const release = stallDisk();
+  await start();
+  const page = () => screen.UNSAFE_getByType(NavigationContainer).props.theme.colors.background;
+  expect(page()).toBe(appConfig.backgroundColor);
+  release();
+  await settle();
+  expect([page(), setColorScheme.mock.lastCall]).toEqual([themes.dark.page, ["dark"]]);
+  await tap("open-settings", "theme-system");
+  expect(setColorScheme).toHaveBeenLastCalledWith("unspecified");
+});
+
+test("an article that teaches an exercise starts it, and Close returns there", async () => {
+  await launch();
+  await tap("tab-learn");
+  await press("When to seek professional help, 5 min read");
+  expect(screen.queryByTestId("start-exercise")).toBeNull();
+  await press("Back", "Why counting to 10 works, 30 sec read", "Start: Countdown");
+  expect(screen.getByTestId("phase-label")).toHaveTextContent("10");
+  await press("End", "Close");
+  expect(screen.getByTestId("article")).toBeOnTheScreen();
 });
 
 test("every tab and an article render on this platform", async () => {

@@ -1,7 +1,7 @@
 // Drives the whole app on a phone preset, with fake timers and stand-ins for the device.
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, AppState, BackHandler } from "react-native";
-import { DOUBLE_TAP_MS } from "@/components/TapGuard";
+import { DOUBLE_TAP_MS, useTapGuard } from "@/stores/tapGuard";
 import { openRepository } from "@/services/database/repository";
 import { retryOpening, useDatabase } from "@/stores/database";
 import { useDialog } from "@/stores/dialog";
@@ -75,6 +75,7 @@ export async function start() {
   useDatabase.setState(useDatabase.getInitialState());
   useSettings.setState({}, true);
   retryOpening();
+  useTapGuard.setState({ isClosed: false });
   useDialog.setState({ question: null });
   useToast.setState({ message: null });
   clearVisit();

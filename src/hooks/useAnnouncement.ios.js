@@ -1,9 +1,11 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { AccessibilityInfo } from "react-native";
 
 // VoiceOver has no live regions.
-export function useAnnouncement(text) {
+export function useAnnouncement(text, { isQuietAtFirst = false } = {}) {
+  const known = useRef(isQuietAtFirst ? text : null);
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
+    if (text && text !== known.current) AccessibilityInfo.announceForAccessibility(text);
+    known.current = text;
   }, [text]);
 }

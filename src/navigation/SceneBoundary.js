@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { ErrorBoundary } from "react-error-boundary";
-import { Button } from "@/components/Button";
-import { Problem } from "@/components/Problem";
-import { Screen } from "@/components/Screen";
+import { Button } from "@/components/base/Button";
+import { Problem } from "@/components/base/Problem";
+import { Screen } from "@/components/screen/Screen";
 
 function SceneFailure({ resetErrorBoundary }) {
   const { type, index } = useNavigation().getState();

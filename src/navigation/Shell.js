@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useNavigationState } from "@react-navigation/native";
 import { View } from "react-native";
-import { TapGuard } from "@/components/TapGuard";
 import { Routes } from "@/routes";
 import { Home } from "@/scenes/home/Home";
 import { Notice } from "@/scenes/launch/Notice";
@@ -28,17 +27,13 @@ const renderTabBar = (props) => <TabBar {...props} />;
 
 // The tabs are mounted while the database opens, so that SOS is there from the first frame.
 function Tabs() {
-  // With the database already open, they are following a tap on Continue or Retry.
-  const isLaunching = useDatabase.getState().status === "opening";
   return (
-    <TapGuard className="flex-1" isOpenAtFirst={isLaunching}>
-      <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={inTabScene} tabBar={renderTabBar}>
-        <Tab.Screen name={Routes.home} component={Home} />
-        <Tab.Screen name={Routes.history} getComponent={() => require("@/scenes/history/History").History} />
-        <Tab.Screen name={Routes.insights} getComponent={() => require("@/scenes/insights/Insights").Insights} />
-        <Tab.Screen name={Routes.learn} getComponent={() => require("@/scenes/learn/Learn").Learn} />
-      </Tab.Navigator>
-    </TapGuard>
+    <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={inTabScene} tabBar={renderTabBar}>
+      <Tab.Screen name={Routes.home} component={Home} />
+      <Tab.Screen name={Routes.history} getComponent={() => require("@/scenes/history/History").History} />
+      <Tab.Screen name={Routes.insights} getComponent={() => require("@/scenes/insights/Insights").Insights} />
+      <Tab.Screen name={Routes.learn} getComponent={() => require("@/scenes/learn/Learn").Learn} />
+    </Tab.Navigator>
   );
 }
 

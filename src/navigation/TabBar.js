@@ -1,7 +1,7 @@
 import { Platform, View } from "react-native";
-import { Icon } from "@/components/Icon";
-import { FixedText } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Icon } from "@/components/base/Icon";
+import { FixedText } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { Routes } from "@/routes";
 import { useDatabase } from "@/stores/database";
 

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { guardNextTap } from "./tapGuard";
 
 export const useDialog = create(() => ({ question: null }));
 
@@ -10,9 +11,11 @@ export function ask(question) {
   return new Promise((resolve) => {
     const answer = (choice) => {
       useDialog.setState({ question: null });
+      guardNextTap();
       resolve(choice);
     };
     useDialog.setState({ question: { ...question, answer } });
+    guardNextTap();
   });
 }
 

@@ -85,6 +85,9 @@ const themes = {
   },
 };
 
+// Until the settings say which theme is wanted, the splash screen's ground stays.
+themes.launch = { ...themes.dark, page: themes.light.band, band: themes.light.band };
+
 // One colour for each intensity, from sage to clay.
 const intensityRamp = [
   sage[300],

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { Screen } from "@/components/Screen";
+import { Screen } from "@/components/screen/Screen";
 import { useClose } from "@/hooks/useClose";
 import { createForm } from "@/stores/form";
 import { Form } from "./Form";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { LinkedSession } from "@/components/LinkedSession";
-import { Hint } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { Hint } from "@/components/base/Text";
+import { LinkedSession } from "@/components/records/LinkedSession";
 import { findTechnique } from "@/entities/technique";
 import { UseChip } from "./UseChip";
 import { useField } from "./useField";

@@ -1,9 +1,9 @@
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
-import { AfterFirstPaint } from "@/components/AfterFirstPaint";
-import { Button } from "@/components/Button";
-import { DeleteEpisodeButton } from "@/components/DeleteEpisodeButton";
-import { Screen } from "@/components/Screen";
+import { Button } from "@/components/base/Button";
+import { DeleteEpisodeButton } from "@/components/records/DeleteEpisodeButton";
+import { AfterFirstPaint } from "@/components/screen/AfterFirstPaint";
+import { Screen } from "@/components/screen/Screen";
 import { useLastPresent } from "@/hooks/useLastPresent";
 import { ExerciseField } from "./ExerciseField";
 import { IntensityField } from "./IntensityField";

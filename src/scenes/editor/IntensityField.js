@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { LevelBars } from "@/components/LevelBars";
-import { Problem } from "@/components/Problem";
-import { Heading, Text } from "@/components/Text";
+import { Problem } from "@/components/base/Problem";
+import { Heading, Text } from "@/components/base/Text";
+import { LevelBars } from "@/components/inputs/LevelBars";
 import { intensityProblem } from "@/entities/episode";
 import { wordFor } from "@/entities/intensity";
 import { useTick } from "@/hooks/useTick";

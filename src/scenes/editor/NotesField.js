@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { LengthCounter, LongTextField } from "@/components/LongTextField";
-import { Heading } from "@/components/Text";
+import { Heading } from "@/components/base/Text";
+import { LengthCounter, LongTextField } from "@/components/inputs/LongTextField";
 import { NOTES_LIMIT, TIMINGS } from "@/entities/episode";
 import { useField } from "./useField";
 

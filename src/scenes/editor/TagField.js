@@ -1,8 +1,8 @@
 import { useCallback, useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { TagChips } from "@/components/TagChips";
-import { Heading } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { Heading } from "@/components/base/Text";
+import { TagChips } from "@/components/inputs/TagChips";
 import { toggleId } from "@/entities/selection";
 import { TAG_KINDS } from "@/entities/tag";
 import { FieldRow } from "./FieldRow";

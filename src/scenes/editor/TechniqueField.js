@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { ChipRow } from "@/components/Chip";
-import { FewTags } from "@/components/TagChips";
-import { Heading, Hint } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { Heading, Hint } from "@/components/base/Text";
+import { ChipRow } from "@/components/inputs/Chip";
+import { FewTags } from "@/components/inputs/TagChips";
 import { techniques } from "@/entities/technique";
 import { useCellStyle } from "@/hooks/useCellStyle";
 import { UseChip } from "./UseChip";

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { ChipRow } from "@/components/Chip";
-import { LiveText } from "@/components/LiveText";
-import { Problem } from "@/components/Problem";
+import { Button } from "@/components/base/Button";
+import { LiveText } from "@/components/base/LiveText";
+import { Problem } from "@/components/base/Problem";
+import { ChipRow } from "@/components/inputs/Chip";
 import { probablyMeant, timeProblem } from "@/entities/episode";
 import { storedMomentOf } from "@/entities/form";
 import { HOUR_MS, momentAt, momentFromWallTime, wallTimeOf, yesterdayAt } from "@/entities/moment";

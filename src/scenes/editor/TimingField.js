@@ -1,4 +1,4 @@
-import { Segments } from "@/components/Segments";
+import { Segments } from "@/components/inputs/Segments";
 import { TIMINGS } from "@/entities/episode";
 import { useField } from "./useField";
 

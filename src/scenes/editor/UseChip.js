@@ -1,4 +1,4 @@
-import { Chip } from "@/components/Chip";
+import { Chip } from "@/components/inputs/Chip";
 import { withNextUse } from "@/entities/draft";
 import { useForm, useFormValue } from "./useField";
 

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { Button } from "@/components/Button";
-import { ChipRow } from "@/components/Chip";
+import { Button } from "@/components/base/Button";
+import { ChipRow } from "@/components/inputs/Chip";
 import { fromPickerDate, PICKER_ZONE, toPickerDate } from "./pickerDates";
 
 // The dialogs are opened by a call and not by rendering, so a render of the form cannot reset them.

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Problem } from "@/components/Problem";
-import { TextField } from "@/components/TextField";
+import { Button } from "@/components/base/Button";
+import { Problem } from "@/components/base/Problem";
+import { TextField } from "@/components/inputs/TextField";
 import { TAG_KINDS } from "@/entities/tag";
 import { useField, useForm } from "./useField";
 

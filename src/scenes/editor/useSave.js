@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { KeyboardController } from "@/components/keyboard";
+import { KeyboardController } from "@/components/screen/keyboard";
 import { firstProblemIn } from "@/entities/episode";
 import { isDirty, storedMomentOf } from "@/entities/form";
 import { dayOf, isSameMoment, MINUTE_MS, momentAt } from "@/entities/moment";

@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { LiveText } from "@/components/LiveText";
-import { TagChips } from "@/components/TagChips";
-import { Heading } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { Card } from "@/components/base/Card";
+import { LiveText } from "@/components/base/LiveText";
+import { Heading } from "@/components/base/Text";
+import { TagChips } from "@/components/inputs/TagChips";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 import { toggleId } from "@/entities/selection";
 

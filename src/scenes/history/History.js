@@ -1,16 +1,16 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { memo, useEffect, useRef, useState } from "react";
 import { FlatList, Platform, View } from "react-native";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { EpisodeRow } from "@/components/EpisodeRow";
-import { LiveText } from "@/components/LiveText";
-import { LogButton } from "@/components/LogButton";
-import { Screen } from "@/components/Screen";
-import { COLUMN } from "@/components/ScrollBody";
-import { SOS_CLEARANCE } from "@/components/SosButton";
-import { Heading, Text } from "@/components/Text";
-import { TextField } from "@/components/TextField";
+import { Button } from "@/components/base/Button";
+import { EmptyCard } from "@/components/base/EmptyCard";
+import { LiveText } from "@/components/base/LiveText";
+import { Heading } from "@/components/base/Text";
+import { TextField } from "@/components/inputs/TextField";
+import { EpisodeRow } from "@/components/records/EpisodeRow";
+import { LogButton } from "@/components/records/LogButton";
+import { Screen } from "@/components/screen/Screen";
+import { COLUMN } from "@/components/screen/ScrollBody";
+import { SOS_CLEARANCE } from "@/components/screen/SosButton";
 import { nameDay } from "@/entities/calendar";
 import { dayOf } from "@/entities/moment";
 import { countOf } from "@/entities/text";
@@ -37,14 +37,13 @@ const Entry = memo(function Entry({ episode, isFirstOfDay }) {
 function Empty({ isFiltered }) {
   return (
     <View className={`${COLUMN} pt-3`}>
-      <Card>
-        <Text tone="muted">
-          {isFiltered
-            ? "No episodes match these filters."
-            : "Nothing here yet. Episodes that you log are listed by day."}
-        </Text>
-        {!isFiltered && <LogButton />}
-      </Card>
+      {isFiltered ? (
+        <EmptyCard message="No episodes match these filters." />
+      ) : (
+        <EmptyCard plant="eucalyptus" message="Nothing here yet. Episodes that you log are listed by day.">
+          <LogButton />
+        </EmptyCard>
+      )}
     </View>
   );
 }
@@ -119,7 +118,7 @@ export function History({ navigation, route }) {
         {/* With the filters open it is there already, or the first tick would move them. */}
         {(isFiltered || areFiltersOpen) && (
           <View className="-mb-1 flex-row items-center justify-between gap-2">
-            <LiveText testID="match-count" size="pinned" maxFontSizeMultiplier={1.3} tone="muted" className="shrink">
+            <LiveText testID="match-count" size="pinned" tone="muted" className="shrink">
               {count === null ? "" : countOf(count, "episode")}
             </LiveText>
             <Button

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Text } from "@/components/Text";
+import { Text } from "@/components/base/Text";
 import { isRightToLeft } from "@/entities/text";
 
 const RIGHT_TO_LEFT = { textAlign: "right", writingDirection: "rtl" };

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Icon } from "@/components/Icon";
-import { IntensityChip } from "@/components/IntensityChip";
-import { Problem } from "@/components/Problem";
-import { Hint, Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Button } from "@/components/base/Button";
+import { Icon } from "@/components/base/Icon";
+import { Problem } from "@/components/base/Problem";
+import { Hint, Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { IntensityChip } from "@/components/records/IntensityChip";
 import { useAttempt } from "@/hooks/useAttempt";
 import { Routes } from "@/routes";
 import { useTimeWords } from "@/stores/device";

@@ -1,6 +1,6 @@
-import { Section } from "@/components/Card";
-import { LogButton } from "@/components/LogButton";
-import { Screen } from "@/components/Screen";
+import { Section } from "@/components/base/Card";
+import { LogButton } from "@/components/records/LogButton";
+import { Screen } from "@/components/screen/Screen";
 import { useClose } from "@/hooks/useClose";
 import { useQuery } from "@/hooks/useQuery";
 import { DraftRow } from "./DraftRow";

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { ArticleRow } from "@/components/ArticleRow";
-import { Button } from "@/components/Button";
-import { Card, Section } from "@/components/Card";
-import { EpisodeRow } from "@/components/EpisodeRow";
-import { LogButton } from "@/components/LogButton";
-import { Screen } from "@/components/Screen";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { Section } from "@/components/base/Card";
+import { EmptyCard } from "@/components/base/EmptyCard";
+import { ArticleRow } from "@/components/records/ArticleRow";
+import { EpisodeRow } from "@/components/records/EpisodeRow";
+import { LogButton } from "@/components/records/LogButton";
+import { Screen } from "@/components/screen/Screen";
 import { randomTip } from "@/entities/article";
 import { useQuery } from "@/hooks/useQuery";
 import { Routes } from "@/routes";
@@ -44,9 +44,7 @@ function HomeContent({ episodes, drafts, onSeeDrafts }) {
           <EpisodeRow key={episode.id} episode={episode} when={nameMoment(episode.moment)} />
         ))}
         {episodes.length === 0 && (
-          <Card>
-            <Text tone="muted">{"No episodes yet. Log one whenever you're ready."}</Text>
-          </Card>
+          <EmptyCard plant="seedling" message="No episodes yet. Log one whenever you're ready." />
         )}
       </Section>
       <Section title="A quick tip">

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Path } from "react-native-svg";
-import { Card } from "@/components/Card";
+import { Card } from "@/components/base/Card";
 import { formatAverage } from "@/entities/figures";
 import { MAX_LEVEL } from "@/entities/intensity";
 import { useTheme } from "@/hooks/useTheme";

@@ -1,6 +1,6 @@
 import { Fragment } from "react";
 import { Path } from "react-native-svg";
-import { Card } from "@/components/Card";
+import { Card } from "@/components/base/Card";
 import { useTheme } from "@/hooks/useTheme";
 import { ChartLabel, WeekChart } from "./WeekChart";
 

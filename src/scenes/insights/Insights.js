@@ -1,10 +1,10 @@
 import { useCallback, useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { Screen } from "@/components/Screen";
-import { Segments } from "@/components/Segments";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { EmptyCard } from "@/components/base/EmptyCard";
+import { Text } from "@/components/base/Text";
+import { Segments } from "@/components/inputs/Segments";
+import { Screen } from "@/components/screen/Screen";
 import { buildInsights, describeComparison, MIN_EPISODES, rangeOf, RANGES } from "@/entities/insights";
 import { KINDS } from "@/entities/tag";
 import { useQuery } from "@/hooks/useQuery";
@@ -20,8 +20,7 @@ const TOPICS = ["episodes", "sessions", ...KINDS];
 const OPTIONS = RANGES.map((range) => ({ ...range, testID: `range-${range.value ?? "all"}` }));
 
 const TooFew = ({ fullRange, onChoose }) => (
-  <Card>
-    <Text tone="muted">Log a few more episodes to see patterns.</Text>
+  <EmptyCard plant="olive" message="Log a few more episodes to see patterns.">
     {fullRange && (
       <Button
         testID="wider-range"
@@ -31,7 +30,7 @@ const TooFew = ({ fullRange, onChoose }) => (
         onPress={() => onChoose(fullRange.value)}
       />
     )}
-  </Card>
+  </EmptyCard>
 );
 
 function Findings({ insights, onOpen }) {

@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { Card } from "@/components/Card";
-import { Hint, Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Card } from "@/components/base/Card";
+import { Hint, Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { formatAverage } from "@/entities/figures";
 import { countOf, formatCount } from "@/entities/text";
 

@@ -1,10 +1,10 @@
 import { memo, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import Svg, { Path, Rect, Text as SvgText } from "react-native-svg";
-import { Button } from "@/components/Button";
-import { scrollerProps } from "@/components/keyboardProps";
-import { LiveText } from "@/components/LiveText";
-import { Hint } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { scrollerProps } from "@/components/base/keyboardProps";
+import { LiveText } from "@/components/base/LiveText";
+import { Hint } from "@/components/base/Text";
 import { formatDay, shiftDay } from "@/entities/calendar";
 import { describeWeek } from "@/entities/insights";
 import { useTheme } from "@/hooks/useTheme";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { Card } from "@/components/Card";
-import { FixedText } from "@/components/Text";
+import { Card } from "@/components/base/Card";
+import { FixedText } from "@/components/base/Text";
 import { DAY_PARTS } from "@/entities/insights";
 import { countOf } from "@/entities/text";
 

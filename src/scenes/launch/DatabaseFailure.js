@@ -1,9 +1,9 @@
-import { Button } from "@/components/Button";
-import { Section } from "@/components/Card";
-import { Problem } from "@/components/Problem";
-import { Screen } from "@/components/Screen";
-import { TaskButton } from "@/components/TaskButton";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { Section } from "@/components/base/Card";
+import { Problem } from "@/components/base/Problem";
+import { TaskButton } from "@/components/base/TaskButton";
+import { Text } from "@/components/base/Text";
+import { Screen } from "@/components/screen/Screen";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useDatabase } from "@/stores/database";
 import { replaceWithCopy } from "@/stores/restore";
@@ -34,7 +34,7 @@ export function DatabaseFailure({ reason }) {
   const isOpening = useDatabase((state) => state.status === "opening");
   const repairing = useAttempt();
   const erasing = useAttempt();
-  const button = (props) => <Button isLarge disabled={isOpening} {...props} />;
+  const button = (props) => <Button isLarge shouldGuardNextTap disabled={isOpening} {...props} />;
 
   return (
     <Screen

@@ -1,10 +1,14 @@
 import { Fragment } from "react";
 import { View } from "react-native";
 import Markdown from "react-native-markdown-display";
-import { readTimeOf } from "@/components/ArticleRow";
-import { Screen } from "@/components/Screen";
-import { Heading, Hint, Text } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { Plant } from "@/components/base/Plant";
+import { Heading, Hint, Text } from "@/components/base/Text";
+import { readTimeOf } from "@/components/records/ArticleRow";
+import { Screen } from "@/components/screen/Screen";
 import { findArticle } from "@/entities/article";
+import { findTechnique } from "@/entities/technique";
+import { useStartExercise } from "@/hooks/useStartExercise";
 
 const block = (className) =>
   function Block(node, children) {
@@ -42,13 +46,30 @@ const RULES = {
 
 export function ArticleReader({ route }) {
   const article = findArticle(route.params.id);
+  const technique = findTechnique(article.techniqueId);
+  const start = useStartExercise();
   return (
-    <Screen testID="article" title={article.kind === "tip" ? "Quick tip" : "Deep dive"} hasBack>
+    <Screen
+      testID="article"
+      title={article.kind === "tip" ? "Quick tip" : "Deep dive"}
+      hasBack
+      footer={<Hint size="caption">General information, not reviewed by a clinician.</Hint>}
+    >
       <View className="gap-1">
+        <Plant name={article.plant} />
         <Heading size="title">{article.title}</Heading>
-        <Hint>{`${readTimeOf(article)}. General information, not reviewed by a clinician.`}</Hint>
+        <Hint>{readTimeOf(article)}</Hint>
       </View>
       <Markdown rules={RULES}>{article.body}</Markdown>
+      {technique && (
+        <Button
+          testID="start-exercise"
+          label={`Start: ${technique.name}`}
+          icon={technique.icon}
+          isLarge
+          onPress={() => start(technique.id)}
+        />
+      )}
     </Screen>
   );
 }

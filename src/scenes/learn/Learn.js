@@ -1,6 +1,6 @@
-import { ArticleRow } from "@/components/ArticleRow";
-import { Section } from "@/components/Card";
-import { Screen } from "@/components/Screen";
+import { Section } from "@/components/base/Card";
+import { ArticleRow } from "@/components/records/ArticleRow";
+import { Screen } from "@/components/screen/Screen";
 import { articlesOfKind } from "@/entities/article";
 
 const SECTIONS = { tip: "Quick tips", deep: "Deep dives" };

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Icon } from "@/components/Icon";
-import { useKeyboardState } from "@/components/keyboard";
-import { LengthCounter } from "@/components/LongTextField";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Button } from "@/components/base/Button";
+import { Icon } from "@/components/base/Icon";
+import { Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { LengthCounter } from "@/components/inputs/LongTextField";
+import { useKeyboardState } from "@/components/screen/keyboard";
 import { ANSWER_LIMIT, answerProblem } from "@/entities/answers";
 import { moveBySteps, pauseRun, resumeRun } from "@/entities/run";
 import { isTimed } from "@/entities/technique";
@@ -17,7 +17,7 @@ import { endExercise } from "./endExercise";
 function RoundButton({ label, icon, isMain, ...props }) {
   return (
     <View className="flex-1 items-center">
-      <Touchable aria-label={label} className="min-w-16 items-center gap-0.5" {...props}>
+      <Touchable shouldGuardNextTap aria-label={label} className="min-w-16 items-center gap-0.5" {...props}>
         <View className="h-16 justify-center">
           <View
             className={`items-center justify-center rounded-full border ${isMain ? "h-16 w-16 border-action bg-action" : "h-14 w-14 border-outline bg-card"}`}
@@ -25,7 +25,7 @@ function RoundButton({ label, icon, isMain, ...props }) {
             <Icon name={icon} tone={isMain ? "onAction" : "action"} size={isMain ? 28 : 24} />
           </View>
         </View>
-        <Text size="caption" tone="action" isStrong maxFontSizeMultiplier={1.3} className="text-center">
+        <Text size="caption" tone="action" isStrong className="text-center">
           {label}
         </Text>
       </Touchable>
@@ -40,7 +40,6 @@ function MuteButton() {
       testID="mute"
       label={isMuted ? "Unmute" : "Mute"}
       icon={isMuted ? "muted" : "sound"}
-      shouldGuardNextTap
       onPress={() => setIsMuted(!isMuted)}
     />
   );
@@ -50,7 +49,12 @@ function StepButtons({ timeline }) {
   const { index } = useReading("step");
   const answer = useAnswer(index);
   const isAnswerTooLong = Boolean(answerProblem(answer));
-  const stepBy = (count) => ({ isLarge: true, className: "flex-1", onPress: () => steer(moveBySteps, count) });
+  const stepBy = (count) => ({
+    isLarge: true,
+    shouldGuardNextTap: true,
+    className: "flex-1",
+    onPress: () => steer(moveBySteps, count),
+  });
   return (
     <>
       <LengthCounter text={answer} limit={ANSWER_LIMIT} />

@@ -1,12 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button } from "@/components/Button";
-import { scrollerProps } from "@/components/keyboardProps";
-import { COLUMN } from "@/components/ScrollBody";
-import { useSoundChoice } from "@/components/SoundChoice";
-import { SystemNavigationBar } from "@/components/SystemNavigationBar";
-import { Text } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { scrollerProps } from "@/components/base/keyboardProps";
+import { Text } from "@/components/base/Text";
+import { useSoundChoice } from "@/components/inputs/SoundChoice";
+import { COLUMN } from "@/components/screen/ScrollBody";
+import { SystemNavigationBar } from "@/components/screen/SystemNavigationBar";
 import { rhythmsIn } from "@/entities/rhythm";
 import { remember } from "@/stores/choices";
 import { useCues } from "@/stores/cues";

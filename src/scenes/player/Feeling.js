@@ -1,8 +1,8 @@
 import { useRef } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { LevelBars } from "@/components/LevelBars";
-import { Heading, Hint, Text } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { Heading, Hint, Text } from "@/components/base/Text";
+import { LevelBars } from "@/components/inputs/LevelBars";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
@@ -24,7 +24,7 @@ export function Feeling({ level, onChange, onAdvice }) {
   return (
     <View className="gap-1">
       <View className="min-h-14 flex-row items-center justify-between gap-2">
-        <Heading size="pinned" maxFontSizeMultiplier={1.3} className="flex-1">
+        <Heading size="pinned" className="flex-1">
           How do you feel?
         </Heading>
         <View className="items-end">

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { Pressable } from "react-native";
 import Animated from "react-native-reanimated";
-import { Text } from "@/components/Text";
+import { Text } from "@/components/base/Text";
 import { useTheme } from "@/hooks/useTheme";
 import { useIsMotionReduced } from "@/stores/device";
 import { keepTouch } from "./keepTouch";

@@ -1,8 +1,9 @@
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Chip, ChipRow } from "@/components/Chip";
-import { Segments } from "@/components/Segments";
-import { Hint } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { Hint } from "@/components/base/Text";
+import { ChipRow } from "@/components/inputs/Chip";
+import { Segments } from "@/components/inputs/Segments";
+import { Switch } from "@/components/inputs/Switch";
 import { formatDuration } from "@/entities/duration";
 import { skipIntro, skipPart } from "@/entities/run";
 import { hasPhase, lengthsOf } from "@/entities/technique";
@@ -27,7 +28,7 @@ function LengthChoice({ technique, plan }) {
 export function Options({ run: { technique, plan, timeline } }) {
   const isInIntro = useExercise((state) => state.reading.step.start < timeline.introEnd);
   const isInPart = useExercise((state) => state.reading.step.part !== undefined);
-  const cell = useCellStyle(128);
+  const cell = useCellStyle(136);
   const skip = { variant: "outline", isLarge: true, style: cell, shouldGuardNextTap: true };
   if (!technique.caution) return null;
   return (
@@ -35,15 +36,12 @@ export function Options({ run: { technique, plan, timeline } }) {
       <Hint className="text-center">{[technique.note, technique.caution].filter(Boolean).join(" ")}</Hint>
       <ChipRow>
         {hasPhase(technique, "hold") && (
-          <Chip
+          <Switch
             testID="no-holds"
-            role="switch"
             label="No holds"
-            aria-checked={!plan.hasHolds}
-            look={plan.hasHolds ? "off" : "on"}
-            isLarge
+            isOn={!plan.hasHolds}
             style={cell}
-            onPress={() => remember({ noHolds: plan.hasHolds })}
+            onChange={(noHolds) => remember({ noHolds })}
           />
         )}
         {hasPhase(technique, "tense") && (

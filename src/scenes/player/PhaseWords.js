@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Text } from "@/components/Text";
+import { Text } from "@/components/base/Text";
 import { isBrief, wordsOf } from "@/entities/script";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
@@ -26,7 +26,7 @@ export function PhaseWords({ step, size = "cue", tone, isCentered = true, hasLon
         <Text
           aria-hidden={isBrief(step)}
           tone={tone ?? "muted"}
-          className={`${isCentered ? "text-center" : ""} ${hasLongLines ? "min-h-12" : ""}`}
+          className={`${isCentered ? "text-center" : ""} ${hasLongLines ? "min-h-13" : ""}`}
         >
           {step.detail}
         </Text>

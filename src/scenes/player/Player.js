@@ -1,8 +1,6 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useLayoutEffect, useState } from "react";
-import { TapGuard } from "@/components/TapGuard";
 import { isOver, pauseRun, resumeRun } from "@/entities/run";
-import { isTimed } from "@/entities/technique";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { Routes } from "@/routes";
 import { watchLeaving } from "@/services/presence";
@@ -49,17 +47,14 @@ export function Player({ navigation }) {
     setAreEyesClosed(true);
   }
 
-  // A double tap must not undo a pause, or pass over an untimed step.
-  const layoutKey = [areEyesClosed || run.status, !isTimed(run.technique) && run.position].join();
-
   return (
-    <TapGuard className="flex-1" changeKey={layoutKey}>
+    <>
       {run.status === "running" && <KeepAwake />}
       {areEyesClosed ? (
         <EyesClosed run={run} onLeave={() => setAreEyesClosed(false)} />
       ) : (
         <Stage run={run} onCloseEyes={closeEyes} />
       )}
-    </TapGuard>
+    </>
   );
 }

@@ -2,9 +2,9 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLUMN, ScrollBody } from "@/components/ScrollBody";
-import { SoundChoice } from "@/components/SoundChoice";
-import { Heading, Text } from "@/components/Text";
+import { Heading, Text } from "@/components/base/Text";
+import { SoundChoice } from "@/components/inputs/SoundChoice";
+import { COLUMN, ScrollBody } from "@/components/screen/ScrollBody";
 import { formatClock } from "@/entities/duration";
 import { isTimed } from "@/entities/technique";
 import { useTheme } from "@/hooks/useTheme";
@@ -30,7 +30,7 @@ const GUIDES = {
   prompts: PromptGuide,
 };
 
-const CORNER = { size: "pinned", maxFontSizeMultiplier: 1.3, tone: "muted", isStrong: true };
+const CORNER = { size: "pinned", tone: "muted", isStrong: true };
 
 const TimeLeft = () => (
   <Text testID="time-left" role="timer" style={{ fontVariant: ["tabular-nums"] }} {...CORNER}>
@@ -63,7 +63,7 @@ export function Stage({ run, onCloseEyes }) {
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       {technique.guide === "countdown" && <CountdownFade total={timeline.total} position={position} />}
       <View className={`${COLUMN} flex-row items-center gap-3 pt-3`}>
-        <Heading level={1} size="pinned" maxFontSizeMultiplier={1.3} className="flex-1">
+        <Heading level={1} size="pinned" className="flex-1">
           {technique.name}
         </Heading>
         {isTimed(technique) ? <TimeLeft /> : <StepCount timeline={timeline} />}

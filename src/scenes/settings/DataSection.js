@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { Card, Section } from "@/components/Card";
-import { Chip } from "@/components/Chip";
-import { Segments } from "@/components/Segments";
-import { TaskButton } from "@/components/TaskButton";
+import { Card, Section } from "@/components/base/Card";
+import { TaskButton } from "@/components/base/TaskButton";
+import { Chip } from "@/components/inputs/Chip";
+import { Segments } from "@/components/inputs/Segments";
 import { RANGES } from "@/entities/insights";
 import { momentAt } from "@/entities/moment";
 import { useTimeWords } from "@/stores/device";

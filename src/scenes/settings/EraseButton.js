@@ -1,5 +1,5 @@
-import { Button } from "@/components/Button";
-import { Problem } from "@/components/Problem";
+import { Button } from "@/components/base/Button";
+import { Problem } from "@/components/base/Problem";
 import { withCause } from "@/entities/fault";
 import { refuseIf } from "@/entities/refusal";
 import { useAttempt } from "@/hooks/useAttempt";

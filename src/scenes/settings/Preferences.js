@@ -1,8 +1,8 @@
-import { Section } from "@/components/Card";
-import { Chip } from "@/components/Chip";
-import { Problem } from "@/components/Problem";
-import { Segments } from "@/components/Segments";
-import { SoundChoice } from "@/components/SoundChoice";
+import { Section } from "@/components/base/Card";
+import { Problem } from "@/components/base/Problem";
+import { Segments } from "@/components/inputs/Segments";
+import { SoundChoice } from "@/components/inputs/SoundChoice";
+import { Switch } from "@/components/inputs/Switch";
 import { THEME_NAMES } from "@/entities/settings";
 import { useAttempt } from "@/hooks/useAttempt";
 import { saveSettings, useSettings } from "@/stores/settings";
@@ -16,20 +16,20 @@ export function Preferences() {
   const { attempt: attemptSound, failure: soundFailure } = useAttempt();
   return (
     <>
-      <Section title="Haptics" hint="Taps that you can feel, at each phase of an exercise.">
-        <Chip
+      <Section title="Touch" hint="Taps that you can feel, at each phase of an exercise.">
+        <Switch
           testID="haptics"
-          role="switch"
-          aria-label="Haptics"
-          aria-checked={hapticsEnabled}
-          label={hapticsEnabled ? "Haptics are on" : "Haptics are off"}
-          look={hapticsEnabled ? "on" : "off"}
-          onPress={() => attemptHaptics((repository) => saveSettings(repository, { hapticsEnabled: !hapticsEnabled }))}
+          label="Haptics"
+          isOn={hapticsEnabled}
+          onChange={(isOn) => attemptHaptics((repository) => saveSettings(repository, { hapticsEnabled: isOn }))}
         />
         <Problem message={hapticsFailure} />
       </Section>
-      <Section title="Sound">
-        <SoundChoice onChoose={(change) => attemptSound((repository) => saveSettings(repository, change))} />
+      <Section>
+        <SoundChoice
+          title="Sound"
+          onChoose={(change) => attemptSound((repository) => saveSettings(repository, change))}
+        />
         <Problem message={soundFailure} />
       </Section>
       <Section title="Theme">

@@ -1,21 +1,21 @@
-import { Button } from "@/components/Button";
-import { Section } from "@/components/Card";
-import { Disclaimer } from "@/components/Disclaimer";
-import { Screen } from "@/components/Screen";
+import { Section } from "@/components/base/Card";
+import { Hint } from "@/components/base/Text";
+import { Disclaimer } from "@/components/records/Disclaimer";
+import { Screen } from "@/components/screen/Screen";
 import { useAllTags } from "@/stores/tags";
 import { DataSection } from "./DataSection";
 import { Preferences } from "./Preferences";
 import { TagList } from "./TagList";
 
-export function Settings({ navigation }) {
+export function Settings() {
   const tags = useAllTags();
   return (
-    // A pinned action docks SOS beside it, clear of the buttons in the rows.
+    // A footer docks SOS beside it, clear of the buttons in the rows.
     <Screen
       testID="settings"
       title="Settings"
       hasBack
-      footer={<Button label="Close" variant="outline" isLarge onPress={() => navigation.goBack()} />}
+      footer={<Hint size="caption">Changes are kept as you make them.</Hint>}
     >
       <Preferences />
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { Section } from "@/components/Card";
+import { Button } from "@/components/base/Button";
+import { Section } from "@/components/base/Card";
 import { TAG_KINDS } from "@/entities/tag";
 import { TagRow } from "./TagRow";
 

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { ChipRow } from "@/components/Chip";
-import { Problem } from "@/components/Problem";
-import { Hint, Text } from "@/components/Text";
-import { TextField } from "@/components/TextField";
+import { Button } from "@/components/base/Button";
+import { Problem } from "@/components/base/Problem";
+import { Hint, Text } from "@/components/base/Text";
+import { ChipRow } from "@/components/inputs/Chip";
+import { TextField } from "@/components/inputs/TextField";
 import { TAG_KINDS } from "@/entities/tag";
 import { countOf } from "@/entities/text";
 import { useAttempt } from "@/hooks/useAttempt";

@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
-import { Icon } from "@/components/Icon";
-import { FixedText } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Icon } from "@/components/base/Icon";
+import { FixedText } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { useIsMotionReduced } from "@/stores/device";
 
 // Less than this is only padding.

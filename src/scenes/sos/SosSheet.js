@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button } from "@/components/Button";
-import { ChipRow } from "@/components/Chip";
-import { TapGuard } from "@/components/TapGuard";
-import { Heading, Hint } from "@/components/Text";
+import { Button } from "@/components/base/Button";
+import { TapGuard } from "@/components/base/TapGuard";
+import { Heading, Hint } from "@/components/base/Text";
+import { ChipRow } from "@/components/inputs/Chip";
 import { techniques } from "@/entities/technique";
 import { useStartExercise } from "@/hooks/useStartExercise";
 import { ScrollWithMoreBelow } from "./ScrollWithMoreBelow";
@@ -59,8 +59,7 @@ export function SosSheet({ navigation }) {
             group="quick"
             markedId={markedId}
             onStart={start}
-            isOpenAtFirst
-            changeKey={isQuickUnderFinger}
+            isExempt={!isQuickUnderFinger}
             onLayout={({ nativeEvent: { layout } }) =>
               setIsQuickUnderFinger(top + layout.y + layout.height > height - insets.bottom - OPENER_REACH)
             }

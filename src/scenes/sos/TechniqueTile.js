@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { Badge } from "@/components/Chip";
-import { Icon } from "@/components/Icon";
-import { Hint, Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Icon } from "@/components/base/Icon";
+import { Hint, Text } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
+import { Badge } from "@/components/inputs/Chip";
 import { formatDuration } from "@/entities/duration";
 import { isTimed, planFor } from "@/entities/technique";
 import { buildTimeline } from "@/entities/timeline";

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import Animated, { interpolateColor, useAnimatedStyle } from "react-native-reanimated";
-import { FixedText, Text } from "@/components/Text";
+import { FixedText, Text } from "@/components/base/Text";
 import { useTheme } from "@/hooks/useTheme";
 import { useIsMotionReduced } from "@/stores/device";
 import { useReading } from "@/stores/exercise";

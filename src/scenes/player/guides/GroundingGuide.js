@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { Icon } from "@/components/Icon";
-import { FixedText, Hint } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
+import { Icon } from "@/components/base/Icon";
+import { FixedText, Hint } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { toggleId } from "@/entities/selection";
 import { useTick } from "@/hooks/useTick";
 import { useReading } from "@/stores/exercise";

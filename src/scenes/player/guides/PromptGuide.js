@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { Icon } from "@/components/Icon";
-import { LongTextField } from "@/components/LongTextField";
-import { Hint } from "@/components/Text";
+import { Icon } from "@/components/base/Icon";
+import { Hint } from "@/components/base/Text";
+import { LongTextField } from "@/components/inputs/LongTextField";
 import { ANSWER_LIMIT } from "@/entities/answers";
 import { useDatabase } from "@/stores/database";
 import { useReading } from "@/stores/exercise";

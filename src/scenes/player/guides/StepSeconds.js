@@ -1,4 +1,4 @@
-import { FixedText } from "@/components/Text";
+import { FixedText } from "@/components/base/Text";
 import { useReading } from "@/stores/exercise";
 
 // Hidden from screen readers, which should hear each phase and not each second.

@@ -1,8 +1,0 @@
-import { confirm } from "@/stores/dialog";
-import { Button } from "./Button";
-
-const QUESTION = { title: "Delete this episode?", message: "This cannot be undone.", confirmLabel: "Delete" };
-
-export const DeleteEpisodeButton = ({ onConfirm }) => (
-  <Button label="Delete" variant="caution" onPress={async () => (await confirm(QUESTION)) && onConfirm()} />
-);

@@ -1,0 +1,83 @@
+import { memo, useState } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/base/Button";
+import { Hint } from "@/components/base/Text";
+import { matchesSearch, TAG_KINDS } from "@/entities/tag";
+import { Chip, ChipRow } from "./Chip";
+import { TextField } from "./TextField";
+
+const SHOWN_AT_FIRST = 12;
+
+// Shows the first dozen tags of a kind, with the rest behind a search. One that is chosen always shows.
+// `children(shown)` draws them.
+export function FewTags({ kind, tags, selectedIds, children }) {
+  const [search, setSearch] = useState(null);
+  // A chip that is unticked stays where it is, or the next one would slide under the thumb.
+  const [keptIds, setKeptIds] = useState(selectedIds);
+  const newIds = selectedIds.filter((id) => !keptIds.includes(id));
+  if (newIds.length > 0) setKeptIds([...keptIds, ...newIds]);
+
+  const isExpanded = search !== null;
+  const isWanted = (tag, index) => (isExpanded ? search === "" || matchesSearch(tag, search) : index < SHOWN_AT_FIRST);
+  const shown = tags.filter((tag, index) => isWanted(tag, index) || keptIds.includes(tag.id));
+  const { noun } = TAG_KINDS[kind];
+
+  return (
+    <>
+      {isExpanded && (
+        <TextField label={`Find a ${noun}`} placeholder={`Find a ${noun}`} value={search} onChangeText={setSearch} />
+      )}
+      {isExpanded && !tags.some(isWanted) && <Hint>{`No ${noun} has that in its name.`}</Hint>}
+      {children(shown)}
+      {(isExpanded || shown.length < tags.length) && (
+        <Button
+          label={isExpanded ? "Show fewer" : `Search all ${tags.length}`}
+          variant="outline"
+          shouldGuardNextTap
+          aria-expanded={isExpanded}
+          onPress={() => setSearch(isExpanded ? null : "")}
+        />
+      )}
+    </>
+  );
+}
+
+const TagChip = memo(function TagChip({ tag: { id, name, archived }, isChecked, onToggle }) {
+  return (
+    <Chip
+      role="checkbox"
+      label={name}
+      aria-label={name}
+      badge={archived ? "archived" : undefined}
+      aria-checked={isChecked}
+      look={isChecked ? "on" : "off"}
+      onPress={() => onToggle(id)}
+    />
+  );
+});
+
+// Hundreds of chips go in groups, so that a tap lays out and paints only its own. The padding is room for a badge.
+const GROUP_SIZE = 24;
+const GROUP = "-mt-2 pt-2 web:skipped-off-screen";
+
+const inGroups = (tags) =>
+  Array.from({ length: Math.ceil(tags.length / GROUP_SIZE) }, (_, index) =>
+    tags.slice(index * GROUP_SIZE, (index + 1) * GROUP_SIZE),
+  );
+
+// `onToggle` should keep its identity, so that a tap draws one chip again and not all of them.
+export const TagChips = ({ onToggle, ...props }) => (
+  <FewTags {...props}>
+    {(shown) => (
+      <View role="group" aria-label={TAG_KINDS[props.kind].title} className="gap-2">
+        {inGroups(shown).map((group, index) => (
+          <ChipRow key={index} className={index > 0 ? GROUP : ""}>
+            {group.map((tag) => (
+              <TagChip key={tag.id} tag={tag} isChecked={props.selectedIds.includes(tag.id)} onToggle={onToggle} />
+            ))}
+          </ChipRow>
+        ))}
+      </View>
+    )}
+  </FewTags>
+);

@@ -1,0 +1,25 @@
+import { Platform, TextInput } from "react-native";
+import { useTheme } from "@/hooks/useTheme";
+
+// iOS takes the cursor's colour from the selection's, and thins it by itself. Android's come from plugins/withAccent.
+const caretProps = (colors) => Platform.OS === "ios" && { selectionColor: colors.action };
+
+export function TextField({ label, hasProblem = false, className = "", style, ...props }) {
+  const { colors, fonts, scheme } = useTheme();
+  return (
+    <TextInput
+      aria-label={label}
+      aria-invalid={hasProblem}
+      // Nothing typed here belongs in a browser's or a phone's autofill.
+      autoComplete="off"
+      importantForAutofill="no"
+      keyboardAppearance={scheme}
+      {...caretProps(colors)}
+      placeholderTextColor={colors.muted}
+      textAlignVertical={props.multiline ? "top" : "center"}
+      className={`min-w-0 rounded-control border bg-card px-3 py-3 text-body text-ink ${hasProblem ? "border-caution" : "border-outline"} ${className}`}
+      style={[fonts.regular, style]}
+      {...props}
+    />
+  );
+}

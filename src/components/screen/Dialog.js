@@ -1,0 +1,96 @@
+import { useState } from "react";
+import { Modal, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/base/Button";
+import { TapGuard } from "@/components/base/TapGuard";
+import { Heading, Text } from "@/components/base/Text";
+import { TextField } from "@/components/inputs/TextField";
+import { useDialog } from "@/stores/dialog";
+import { KeyboardAvoidingView } from "./keyboard";
+import { PrivacyCover } from "./PrivacyCover";
+import { COLUMN } from "./ScrollBody";
+import { ThemeScope } from "./ThemeProvider";
+
+function Question({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  alternativeLabel,
+  requiredWord,
+  isSafe,
+  answer,
+}) {
+  const [typed, setTyped] = useState("");
+  const isLocked = Boolean(requiredWord) && typed.trim().toUpperCase() !== requiredWord;
+  const instruction = `Type ${requiredWord} to confirm`;
+  return (
+    // In a browser the card takes the focus, so a stray Enter confirms nothing.
+    <TapGuard tabIndex={-1} className="gap-3 rounded-sheet border border-line bg-card p-5 web:outline-none">
+      <Heading>{title}</Heading>
+      <Text tone="muted">{message}</Text>
+      {requiredWord && (
+        <View className="gap-1">
+          <Text isStrong>{instruction}</Text>
+          <TextField
+            testID="erase-word"
+            label={instruction}
+            value={typed}
+            onChangeText={setTyped}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </View>
+      )}
+      <View className="gap-2 pt-1">
+        <Button
+          testID="confirm"
+          label={confirmLabel}
+          variant={isSafe ? "filled" : "caution"}
+          isLarge
+          disabled={isLocked}
+          onPress={() => answer("confirm")}
+        />
+        {alternativeLabel && (
+          <Button label={alternativeLabel} variant="outline" isLarge onPress={() => answer("alternative")} />
+        )}
+        <Button
+          testID="cancel"
+          label={cancelLabel}
+          variant={isSafe ? "outline" : "filled"}
+          isLarge
+          onPress={() => answer("cancel")}
+        />
+      </View>
+    </TapGuard>
+  );
+}
+
+// Shows the question from stores/dialog. Alert.alert would do nothing on web.
+export function Dialog() {
+  const question = useDialog((state) => state.question);
+  const insets = useSafeAreaInsets();
+  if (!question) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={question.title}
+      onRequestClose={() => question.answer("cancel")}
+    >
+      <ThemeScope>
+        <View className="flex-1 bg-scrim">
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-end">
+              <View className={COLUMN} style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}>
+                <Question {...question} />
+              </View>
+            </ScrollView>
+          </KeyboardAvoidingView>
+        </View>
+        <PrivacyCover />
+      </ThemeScope>
+    </Modal>
+  );
+}

@@ -1,0 +1,75 @@
+import { useImperativeHandle, useRef, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { scrollerProps } from "@/components/base/keyboardProps";
+import { useIsMotionReduced } from "@/stores/device";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
+
+export const COLUMN = "w-full max-w-page self-center px-4";
+
+// Room for a counter or a message under the line being typed.
+const CURSOR_CLEARANCE = 56;
+const REVEAL_MARGIN = 16;
+
+// Scrolling content over a pinned footer. Both the cursor and the footer stay above the keyboard.
+// Its ref has `scrollToTop()`, and `reveal(view)`, which brings a view into sight, or its end if it is too tall.
+export function ScrollBody({
+  ref,
+  footer,
+  footerClassName = "",
+  className = "",
+  paddingBottom = 16,
+  bottomInset,
+  children,
+}) {
+  const safeBottom = useSafeAreaInsets().bottom;
+  const inset = bottomInset ?? safeBottom;
+  const isMotionReduced = useIsMotionReduced();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scroller = useRef(null);
+  const content = useRef(null);
+  const viewportHeight = useRef(0);
+  const offset = useRef(0);
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
+    reveal: (view) =>
+      view?.measureLayout(content.current, (_x, top, _width, height) => {
+        const showingEnd = top + height + REVEAL_MARGIN - viewportHeight.current;
+        if (top >= offset.current && showingEnd - REVEAL_MARGIN <= offset.current) return;
+        const y = Math.max(0, top - REVEAL_MARGIN, showingEnd);
+        scroller.current?.scrollTo({ y, animated: !isMotionReduced });
+      }),
+  }));
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        ref={scroller}
+        bottomOffset={Math.max(0, footerHeight - inset) + CURSOR_CLEARANCE}
+        onLayout={(event) => (viewportHeight.current = event.nativeEvent.layout.height)}
+        onScroll={(event) => (offset.current = event.nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+        contentContainerStyle={{ flexGrow: 1 }}
+        {...scrollerProps}
+      >
+        <View ref={content} collapsable={false} className={`${COLUMN} grow ${className}`} style={{ paddingBottom }}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: inset }}>
+          <View
+            className={footerClassName}
+            style={{ paddingBottom: inset }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
