@@ -130,6 +130,24 @@ test("a restore merges: the newer edit wins, equal names become one, and nothing
   expect(await notesOf("own")).toBe("Only here");
 });
 
+test("a tag that was deleted comes back to its episodes", async () => {
+  const repository = await openMemoryRepository();
+  await restore(repository, COPY_1);
+  const before = await contentsOf(repository);
+  await repository.strategies.remove((await repository.strategies.list())[0].id);
+  await restore(repository, COPY_1);
+  expect(await contentsOf(repository)).toEqual(before);
+});
+
+test("two names that become one stay on the form if either was", async () => {
+  const repository = await openMemoryRepository();
+  await restore(
+    repository,
+    edited((copy) => copy.triggers.push({ id: "twin", name: "ÉCOLE", isPreset: false, archived: false })),
+  );
+  expect((await repository.triggers.list()).at(-1)).toMatchObject({ name: "École", archived: false });
+});
+
 const edited = (change) => {
   const copy = JSON.parse(COPY_1);
   change(copy);

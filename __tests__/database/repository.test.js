@@ -123,7 +123,7 @@ describe("episodes", () => {
     const clock = jest.spyOn(Date, "now").mockReturnValue(episode.moment.at - DAY_MS);
     await repository.episodes.save({ ...episode, intensity: 3 });
     clock.mockRestore();
-    const updatedAt = new Date(episode.moment.at - DAY_MS).toISOString();
+    const updatedAt = new Date(Date.parse(before.updatedAt) + 1).toISOString();
     expect(dumpTables(disk.db).episodes).toEqual([{ ...before, intensity: 3, updatedAt }]);
   });
 

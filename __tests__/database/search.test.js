@@ -7,6 +7,8 @@ import { disk } from "../support/sqliteNative";
 const WORDS = {
   Café: "cafe",
   "cafe\u0301s": "cafes",
+  Łódź: "lodz",
+  שָׁלוֹם: "שלום",
   İŞ: "is",
   "100%": "100%",
   a_b: "a_b",
@@ -37,17 +39,19 @@ test("% and _ are ordinary characters, names are searched, and an edit is search
   const { episodes, strategies, signs } = await openMemoryRepository();
   const found = async (search) => (await episodes.list({ limit: 9, search })).map(({ match }) => match);
   const chosen = {
+    techniques: { box: "used" },
     strategies: { [await strategies.add("Long walk")]: "used" },
     signIds: [await signs.add("Cold hands")],
   };
   await episodes.save(anEpisode({ notes: "Said too much", ...chosen }));
   await episodes.save(anEpisode({ notes: "Gave 110% today", ...chosen }));
-  expect(await Promise.all(["%", "_", "WALK", "cold h", "too much"].map(found))).toEqual([
+  expect(await Promise.all(["%", "_", "WALK", "cold h", "too much", "box"].map(found))).toEqual([
     ["110%"],
     [],
     ["Long walk"],
     ["Cold hands"],
     [],
+    ["Box breathing"],
   ]);
 });
 

@@ -53,8 +53,13 @@ test("a copy warns first, goes to the share sheet under a neutral name, and leav
   expect([screen.getByText(/Whoever has it can read/) !== null, shared]).toEqual([true, []]);
   await tap("confirm");
   expect(shared).toMatchObject([{ name: "sage-copy-2027-01-06.json", mimeType: "application/json" }]);
-  expect([JSON.parse(shared[0].text).episodes[0].notes, leftBehind()]).toEqual(["Private", []]);
+  expect([JSON.parse(shared[0].text).episodes[0].notes, leftBehind()]).toEqual([
+    "Private",
+    Platform.OS === "android" ? ["Outgoing"] : [],
+  ]);
   expect(screen.getByText(/Last made: Today, 6:40 PM/)).toBeOnTheScreen();
+  await wait(300_000);
+  expect(leftBehind()).toEqual([]);
 });
 
 test("the summary and the spreadsheet are shared as what they are", async () => {
@@ -65,6 +70,7 @@ test("the summary and the spreadsheet are shared as what they are", async () => 
     ["sage-summary-2027-01-06.pdf", "application/pdf", true],
     ["sage-table-2027-01-06.csv", "text/csv", true],
   ]);
+  await wait(300_000);
   expect(leftBehind()).toEqual([]);
 });
 
@@ -73,6 +79,7 @@ test("a share that fails says so, leaves nothing, and is not counted as a copy",
   sharer.shareAsync.mockRejectedValue(new Error("No space left on device"));
   await tap("save-copy", "confirm");
   expect(screen.getByRole("alert")).toHaveTextContent(/no free space/);
+  await wait(300_000);
   expect([leftBehind(), rows("SELECT lastCopyAt FROM settings")]).toEqual([[], [{ lastCopyAt: null }]]);
 });
 
@@ -135,7 +142,12 @@ test("from the error screen a copy replaces the file, once ERASE is typed", asyn
   await settle();
   expect(screen.getByTestId("confirm")).toBeDisabled();
   await type("erase-word", "ERASE");
+  const release = stallDisk();
   await tap("confirm");
+  expect([button("Restoring… 0%"), screen.getByTestId("sos")]).not.toContain(null);
+  release();
+  await settle();
+  await settle();
   await press("Continue");
   expect(screen.getAllByTestId("episode-row")).toHaveLength(3);
 });

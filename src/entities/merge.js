@@ -1,5 +1,5 @@
 // Works out what restoring a copy changes. It adds and updates, and never deletes.
-import { KINDS, nameKey, TAG_KINDS } from "./tag";
+import { KINDS, nameKey, TAG_KINDS, tagIdsIn } from "./tag";
 
 // A tag of the copy is one that is already here if it has its id, which a rename keeps, or else its name.
 function mergeTags(copied, present) {
@@ -15,7 +15,13 @@ function mergeTags(copied, present) {
     }
     ids.set(tag.id, presentIds.has(tag.id) ? tag.id : idsByName.get(key));
   }
-  return { ids, added, archivedIds: copied.filter(({ archived }) => archived).map(({ id }) => ids.get(id)) };
+  // Of two that become one, either is enough to keep it on the form.
+  const activeIds = new Set(copied.filter(({ archived }) => !archived).map(({ id }) => ids.get(id)));
+  return {
+    ids,
+    added: added.map((tag) => ({ ...tag, archived: !activeIds.has(tag.id) })),
+    archivedIds: [...ids.values()].filter((id) => !activeIds.has(id)),
+  };
 }
 
 function withTagsOf(tags, episode) {
@@ -38,15 +44,22 @@ export const detailOf = ({ endedAt, feelingAfter }) => Number(endedAt !== null) 
 // A phone with no episodes yet also takes the copy's preferences, and what it had archived.
 export function planMerge(copy, present) {
   const tags = Object.fromEntries(KINDS.map((kind) => [kind, mergeTags(copy[kind], present.tags[kind])]));
-  const episodes = copy.episodes.filter(({ id, updatedAt }) => updatedAt > (present.editedAt.get(id) ?? ""));
+  const addedIds = new Set(KINDS.flatMap((kind) => tags[kind].added.map(({ id }) => id)));
+  const copied = copy.episodes.map((episode) => withTagsOf(tags, episode));
+  const episodes = copied.filter(({ id, updatedAt }) => updatedAt > (present.editedAt.get(id) ?? ""));
+  // Deleting a tag takes it from its episodes without counting as an edit, so it comes back to them.
+  const retagged = copied.filter(
+    (episode) =>
+      episode.updatedAt === present.editedAt.get(episode.id) &&
+      KINDS.some((kind) => tagIdsIn(episode, kind).some((id) => addedIds.has(id))),
+  );
   const sessions = copy.sessions.filter((session) => detailOf(session) > (present.sessionDetail.get(session.id) ?? -1));
   const updated = episodes.filter(({ id }) => present.editedAt.has(id)).length;
-  const names = KINDS.reduce((sum, kind) => sum + tags[kind].added.length, 0);
   return {
     tags,
     sessions,
-    episodes: episodes.map((episode) => withTagsOf(tags, episode)),
-    counts: { added: episodes.length - updated, updated, sessions: sessions.length, names },
+    episodes: [...episodes, ...retagged],
+    counts: { added: episodes.length - updated, updated, sessions: sessions.length, names: addedIds.size },
     takesPreferences: present.editedAt.size === 0,
   };
 }

@@ -31,10 +31,17 @@ export function fold(text) {
   );
 }
 
+// Combining accents, and the vowel marks of Hebrew and Arabic.
+const ACCENTS = /[\u0300-\u036F\u0591-\u05BD\u05C1\u05C2\u064B-\u0652]/g;
+
+// Unicode does not take these letters apart.
+const STRUCK_LETTERS = { ł: "l", ø: "o", đ: "d", ħ: "h" };
+
 export const withoutAccents = (text) =>
   fold(text)
     .normalize("NFD")
-    .replace(/[\u0300-\u036F]/g, "")
+    .replace(ACCENTS, "")
+    .replace(/[łøđħ]/g, (letter) => STRUCK_LETTERS[letter])
     .normalize("NFC");
 
 export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ",");

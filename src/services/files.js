@@ -1,3 +1,4 @@
+import { logFault } from "./logFault";
 // Files that the user takes away or brings. None stays in the app's folders for longer than it is needed.
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
@@ -12,6 +13,11 @@ const PRINTED = "Print";
 // In points. iOS ignores the page's own margins, and Android these.
 const MARGINS = { top: 45, right: 45, bottom: 45, left: 45 };
 
+// On Android the sheet closes before the app that was chosen has had to read the file.
+const KEPT_FOR_MS = Platform.OS === "android" ? 5 * 60_000 : 0;
+
+let removal;
+
 // Also for what a killed app has left.
 export function removeTemporaryFiles() {
   for (const name of [OUTGOING, PRINTED]) {
@@ -20,15 +26,21 @@ export function removeTemporaryFiles() {
   }
 }
 
+function temporaryFile(name) {
+  clearTimeout(removal);
+  removeTemporaryFiles();
+  const folder = new Directory(Paths.cache, OUTGOING);
+  folder.create();
+  return new File(folder, name);
+}
+
 async function share(name, mimeType, fill) {
   try {
-    const folder = new Directory(Paths.cache, OUTGOING);
-    folder.create({ idempotent: true });
-    const file = new File(folder, name);
+    const file = temporaryFile(name);
     await fill(file);
     await shareAsync(file.uri, { mimeType });
   } finally {
-    removeTemporaryFiles();
+    removal = setTimeout(() => Promise.resolve().then(removeTemporaryFiles).catch(logFault), KEPT_FOR_MS);
   }
 }
 
@@ -45,12 +57,14 @@ export async function readPickedFile(checkSize) {
   // Any type, since a file's name may have been changed on its way here.
   const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
   if (!assets) return null;
-  const file = new File(assets[0].uri);
+  const [{ uri, size }] = assets;
+  const file = new File(uri);
+  // Android points to the user's own file. iOS always hands over a copy, which goes where a kill cannot leave it.
+  if (Platform.OS === "ios") await file.move(temporaryFile("picked"));
   try {
-    checkSize(assets[0].size);
+    checkSize(size);
     return await file.text();
   } finally {
-    // iOS always hands over a copy. Android points to the user's own file.
-    if (Platform.OS === "ios") file.delete();
+    if (Platform.OS === "ios") removeTemporaryFiles();
   }
 }

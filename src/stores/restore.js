@@ -1,3 +1,5 @@
+import { deleteFile } from "@/services/database/file";
+import { openRepository } from "@/services/database/repository";
 // Restoring a copy, as a job of hooks/useFileTask, from Settings or from the error screen.
 import { parseCopy, refuseTooLarge } from "@/entities/copy";
 import { explainFailure } from "@/entities/fault";
@@ -5,7 +7,7 @@ import { Refusal } from "@/entities/refusal";
 import { countOf } from "@/entities/text";
 import { readPickedFile } from "@/services/files";
 import { logFault } from "@/services/logFault";
-import { forgetData, getRepository, startAgain } from "./database";
+import { forgetData, reopenAfter } from "./database";
 import { confirm } from "./dialog";
 import { loadSettings } from "./settings";
 import { showToast } from "./toast";
@@ -33,12 +35,7 @@ function describePlan({ counts: { added, updated, sessions, names }, takesPrefer
     .join(" ");
 }
 
-async function write(repository, copy, { step }) {
-  await repository.history.restore(copy, step("Restoring…", 0, 100));
-  forgetData();
-  showToast("The copy has been restored.");
-  await loadSettings(repository).catch(logFault);
-}
+const RESTORED = "The copy has been restored.";
 
 export async function restoreCopy(repository, task) {
   const copy = await pickCopy(task);
@@ -52,7 +49,11 @@ export async function restoreCopy(repository, task) {
     confirmLabel: "Restore",
     isSafe: true,
   };
-  if (await confirm(question)) await write(repository, copy, task);
+  if (!(await confirm(question))) return;
+  await repository.history.restore(copy, task.step("Restoring…", 0, 100));
+  forgetData();
+  showToast(RESTORED);
+  await loadSettings(repository).catch(logFault);
 }
 
 // A file that does not open cannot be added to, so the copy takes its place.
@@ -66,7 +67,12 @@ export async function replaceWithCopy(_repository, task) {
     requiredWord: "ERASE",
   };
   if (!copy || !(await confirm(question))) return;
-  await startAgain();
-  // The error screen has gone by now, and could show no failure.
-  await write(await getRepository(), copy, task).catch((error) => showToast(explainFailure(error)));
+  const onProgress = task.step("Restoring…", 0, 100);
+  async function fillNewFile() {
+    await deleteFile();
+    const repository = await openRepository();
+    await repository.history.restore(copy, onProgress).finally(repository.close);
+  }
+  // By the end the error screen has gone, and could show no failure.
+  showToast(await reopenAfter(fillNewFile).then(() => RESTORED, explainFailure));
 }

@@ -86,7 +86,7 @@ const themes = {
 };
 
 // Until the settings say which theme is wanted, the splash screen's ground stays.
-themes.launch = { ...themes.dark, page: themes.light.band, band: themes.light.band };
+themes.launch = { ...themes.dark, page: themes.light.band, band: themes.light.band, outline: sage[400] };
 
 // One colour for each intensity, from sage to clay.
 const intensityRamp = [

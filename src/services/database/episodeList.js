@@ -1,6 +1,7 @@
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 import { matchingWords, searchKey } from "@/entities/search";
 import { KINDS } from "@/entities/tag";
+import { findTechnique, techniques } from "@/entities/technique";
 import { momentFrom } from "./columns";
 import { listAllTags, TAG_LINKS } from "./tags";
 
@@ -15,7 +16,8 @@ const linkedTo = (kind, parameter) =>
 const MATCHES = `FROM episodes WHERE localDate BETWEEN ?1 AND ?2 AND intensity BETWEEN ?3 AND ?4
   AND (?5 = '[]' OR +id IN (${linkedTo("triggers", "?5")}))
   AND (?6 = '' OR +id IN (SELECT episodeId FROM noteKeys WHERE instr(key, ?6)
-    UNION ALL ${KINDS.map((kind) => linkedTo(kind, "?7")).join(" UNION ALL ")}))`;
+    UNION ALL ${KINDS.map((kind) => linkedTo(kind, "?7")).join(" UNION ALL ")}
+    UNION ALL SELECT episodeId FROM episodeTechniques WHERE techniqueId ${isAmong("?7")}))`;
 
 const FOUND_NAME = `coalesce(${KINDS.map((kind) => {
   const { links, column } = TAG_LINKS[kind];
@@ -28,13 +30,14 @@ const ROW = `id, occurredAt, utcOffsetMinutes, intensity, notes NOT NULL AS hasN
   (SELECT count(*) FROM episodeTriggers WHERE episodeId = episodes.id) AS triggerCount,
   (SELECT name FROM episodeTriggers CROSS JOIN triggers ON triggers.id = triggerId WHERE episodeId = episodes.id
    ORDER BY triggerId ${isAmong("?5")} DESC, triggerId ${isAmong("?7")} DESC, sortOrder) AS firstTrigger,
+  (SELECT techniqueId FROM episodeTechniques WHERE episodeId = episodes.id AND techniqueId ${isAmong("?7")}) AS foundUse,
   ${FOUND_NAME} AS foundName`;
 
 // A filter is any of `{ from, to, minIntensity, maxIntensity, triggerIds, search }`. Any one of its triggers will do.
 async function parametersOf(db, filter) {
   const { from = "0000", to = "9999", minIntensity = MIN_LEVEL, maxIntensity = MAX_LEVEL, triggerIds = [] } = filter;
   const key = searchKey(filter.search ?? "");
-  const tags = key === "" ? [] : Object.values(await listAllTags(db)).flat();
+  const tags = key === "" ? [] : [...Object.values(await listAllTags(db)).flat(), ...techniques];
   const foundIds = tags.filter(({ name }) => searchKey(name).includes(key)).map(({ id }) => id);
   return [from, to, minIntensity, maxIntensity, JSON.stringify(triggerIds), key, JSON.stringify(foundIds)];
 }
@@ -46,11 +49,11 @@ export async function listEpisodes(db, { limit, ...filter }) {
     ...parameters,
     limit,
   ]);
-  return rows.map(({ occurredAt, utcOffsetMinutes, hasNote, notes, foundName, ...row }) => ({
+  return rows.map(({ occurredAt, utcOffsetMinutes, hasNote, notes, foundName, foundUse, ...row }) => ({
     ...row,
     moment: momentFrom(occurredAt, utcOffsetMinutes),
     hasNote: hasNote === 1,
-    match: (notes && matchingWords(notes, parameters[5])) ?? foundName,
+    match: (notes && matchingWords(notes, parameters[5])) ?? foundName ?? findTechnique(foundUse)?.name ?? null,
   }));
 }
 

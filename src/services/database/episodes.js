@@ -25,6 +25,7 @@ async function findEpisode(db, id) {
 }
 
 // An upsert under the id that the editor chose, so saving twice gives one episode.
+// An edit is always stamped later than the last, even by a clock that was set back, or an older copy could undo it.
 async function saveEpisode(db, episode) {
   const { id, moment, timing, intensity, notes, session } = episode;
   const now = Date.now();
@@ -39,7 +40,7 @@ async function saveEpisode(db, episode) {
      VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?8, ?8)
      ON CONFLICT (id) DO UPDATE SET
        occurredAt = ?2, utcOffsetMinutes = ?3, timing = ?4, intensity = ?5, notes = ?6, exerciseSessionId = ?7,
-       updatedAt = ?8`,
+       updatedAt = max(?8, strftime('%Y-%m-%dT%H:%M:%fZ', updatedAt, '+0.001 seconds'))`,
     [id, toIso(moment.at), moment.offset, timing, intensity, storedNotes(notes), session?.id ?? null, toIso(now)],
   );
   await writeLinks(db, [episode]);
