@@ -1,38 +1,33 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Dialog } from "@/components/screen/Dialog";
+import { GestureRoot } from "@/components/screen/GestureRoot";
 import { KeyboardProvider } from "@/components/screen/keyboard";
 import { PrivacyCover } from "@/components/screen/PrivacyCover";
 import { ThemeProvider } from "@/components/screen/ThemeProvider";
-import { afterLaunch } from "@/navigation/afterLaunch";
-import { RootStack } from "@/navigation/RootStack";
+import { Root } from "@/navigation/Root";
 import { watchSound } from "@/stores/cues";
-import { openDatabase, scrubOnLeaving } from "@/stores/database";
-import { watchDevice } from "@/stores/device";
+import { scrubOnLeaving } from "@/stores/database";
+import { watchAccessibility } from "@/stores/device";
 
 export function App() {
-  useEffect(() => {
-    openDatabase();
-    return scrubOnLeaving();
-  }, []);
-  useEffect(watchDevice, []);
+  useEffect(scrubOnLeaving, []);
+  useEffect(watchAccessibility, []);
   useEffect(watchSound, []);
-  useEffect(afterLaunch, []);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider preload={false}>
           <ThemeProvider>
             <StatusBar style="light" />
-            <RootStack />
+            <Root />
             <Dialog />
             <PrivacyCover />
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -154,11 +154,13 @@ test("with Dark chosen no light page shows at launch, and the system's own parts
   screen.unmount();
   const release = stallDisk();
   await start();
+  await tap("sos");
   const page = () => screen.UNSAFE_getByType(NavigationContainer).props.theme.colors.background;
   expect(page()).toBe(appConfig.backgroundColor);
   release();
   await settle();
   expect([page(), setColorScheme.mock.lastCall]).toEqual([themes.dark.page, ["dark"]]);
+  await press("Close");
   await tap("open-settings", "theme-system");
   expect(setColorScheme).toHaveBeenLastCalledWith("unspecified");
 });

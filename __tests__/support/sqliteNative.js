@@ -41,8 +41,11 @@ class NativeDatabase {
   }
 
   async execAsync(sql) {
-    await beforeStatement?.(sql);
-    this.db.exec(sql);
+    // One at a time, so that a test can fail any statement of a script.
+    for (const statement of sql.split(";\n")) {
+      await beforeStatement?.(statement);
+      this.db.exec(statement);
+    }
   }
 
   async prepareAsync(statement, sql) {

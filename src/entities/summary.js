@@ -80,7 +80,9 @@ export function formatSummary({ insights, episodes, today, ...options }) {
   ];
   return markup`<!doctype html>
     <html lang="en">
-      <head><meta charset="utf-8"><title>Summary</title><style>${STYLE}</style></head>
+      <head><meta charset="utf-8">
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+        <title>Summary</title><style>${STYLE}</style></head>
       <body>
         <h1>Summary of logged episodes</h1>
         <p>${longDay(weeks[0].monday)} to ${longDay(today)}: ${countOf(episodeCount, "episode")}.</p>

@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { Platform } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { Routes } from "@/routes";
-import { useIsMotionReduced } from "@/stores/device";
+import { useIsMotionReduced, watchClock } from "@/stores/device";
 import { Shell } from "./Shell";
 import { StackScene } from "./StackScene";
 
@@ -16,10 +16,12 @@ const EDGE_SWIPE = { gestureResponseDistance: 14 };
 // Each tab would otherwise put its name in the browser's title, and so in its history.
 const FIXED_TITLE = { enabled: false };
 
-const inStackScene = ({ route, children }) => <StackScene route={route}>{children}</StackScene>;
+const WITH_SOS_OPEN = { routes: [{ name: Routes.shell }, { name: Routes.sos }] };
+
+const inStackScene = (props) => <StackScene {...props} />;
 
 // getComponent keeps a scene's code from running until the scene is opened.
-export function RootStack() {
+export function RootStack({ isSosOpen }) {
   const { colors, scheme } = useTheme();
   const isMotionReduced = useIsMotionReduced();
   const theme = useMemo(
@@ -27,12 +29,14 @@ export function RootStack() {
     [colors, scheme],
   );
 
+  useEffect(watchClock, []);
+
   const animate = (animation) => (isMotionReduced || Platform.OS === "web" ? "none" : animation);
   // Left to the default, whatever replaces the sheet would rise as a modal card and then jump to full size.
   const quietEntrance = { gestureEnabled: false, animation: animate("fade") };
 
   return (
-    <NavigationContainer theme={theme} documentTitle={FIXED_TITLE}>
+    <NavigationContainer theme={theme} documentTitle={FIXED_TITLE} initialState={isSosOpen ? WITH_SOS_OPEN : undefined}>
       <Stack.Navigator
         screenLayout={inStackScene}
         screenOptions={{

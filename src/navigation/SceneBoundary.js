@@ -1,20 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { ErrorBoundary } from "react-error-boundary";
-import { Button } from "@/components/base/Button";
-import { Problem } from "@/components/base/Problem";
-import { Screen } from "@/components/screen/Screen";
+import { SceneContext } from "@/hooks/useScene";
 
-function SceneFailure({ resetErrorBoundary }) {
-  const { type, index } = useNavigation().getState();
-  return (
-    <Screen title="Something went wrong" hasBack={type === "stack" && index > 0}>
-      <Problem message="This screen could not be shown. Your logs have not been changed." />
-      <Button label="Try again" onPress={() => resetErrorBoundary()} />
-    </Screen>
-  );
+function renderFailure(props) {
+  const { SceneFailure } = require("./SceneFailure");
+  return <SceneFailure {...props} />;
 }
 
 // A fault stays inside its own screen, so SOS and the other screens go on working.
 export const SceneBoundary = ({ children }) => (
-  <ErrorBoundary FallbackComponent={SceneFailure}>{children}</ErrorBoundary>
+  <SceneContext value={useNavigation()}>
+    <ErrorBoundary fallbackRender={renderFailure}>{children}</ErrorBoundary>
+  </SceneContext>
 );

@@ -3,7 +3,7 @@ import { Icon } from "@/components/base/Icon";
 import { FixedText } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { Routes } from "@/routes";
-import { useDatabase } from "@/stores/database";
+import { TAB_ROW_HEIGHT, tabBarHeight } from "@/styles/tabBar";
 
 const ICONS = { [Routes.home]: "home", [Routes.history]: "clock", [Routes.insights]: "bars", [Routes.learn]: "book" };
 
@@ -34,27 +34,23 @@ function TabButton({ name, isActive, onPress }) {
 }
 
 export function TabBar({ state, navigation, insets }) {
-  // Until the settings are read, the first-launch notice may still take this screen's place.
-  const isReady = useDatabase((database) => database.status === "ready");
   return (
-    <View className="bg-page" style={{ paddingBottom: Math.max(insets.bottom, 10) }}>
-      <View className="h-16 w-full max-w-page self-center px-3">
-        {isReady && (
-          <View role="tablist" className="flex-1 flex-row rounded-card bg-bar p-1.5" style={SHADOW}>
-            {state.routes.map(({ name, key }, index) => (
-              <TabButton
-                key={name}
-                name={name}
-                isActive={index === state.index}
-                onPress={() => {
-                  // The present tab answers this by scrolling to its top.
-                  navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
-                  navigation.navigate(name);
-                }}
-              />
-            ))}
-          </View>
-        )}
+    <View className="bg-page" style={{ height: tabBarHeight(insets) }}>
+      <View className="w-full max-w-page self-center px-3" style={{ height: TAB_ROW_HEIGHT }}>
+        <View role="tablist" className="flex-1 flex-row rounded-card bg-bar p-1.5" style={SHADOW}>
+          {state.routes.map(({ name, key }, index) => (
+            <TabButton
+              key={name}
+              name={name}
+              isActive={index === state.index}
+              onPress={() => {
+                // The present tab answers this by scrolling to its top.
+                navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );

@@ -1,9 +1,10 @@
 import { logFault } from "@/services/logFault";
 
-const AFTER_LAUNCH_MS = 700;
+const AFTER_LAUNCH_MS = 300;
 
 // The main job's code, in the order in which it is needed, and then the tidying.
 const CHORES = [
+  () => require("./RootStack"),
   () => require("@/scenes/sos/SosSheet"),
   () => require("@/scenes/player/Player"),
   () => require("@/entities/episode"),

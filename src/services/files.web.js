@@ -10,11 +10,10 @@ export async function handOverText(name, type, text) {
   setTimeout(() => URL.revokeObjectURL(href), 1000);
 }
 
-// Opens the print dialog on a frame of its own, in which no script may run.
+// Opens the print dialog on a frame of its own.
 export function handOverPage(_name, srcdoc) {
   const frame = Object.assign(document.createElement("iframe"), {
     srcdoc,
-    sandbox: "allow-modals allow-same-origin",
     inert: true,
   });
   frame.style = "position: fixed; width: 50rem; visibility: hidden";

@@ -16,7 +16,7 @@ function clockReading() {
 
 const useDevice = create(() => ({ clock: null, isMotionReduced: false, isScreenReaderOn: false }));
 
-// The first screen draws before watchDevice has run.
+// A screen may draw before watchClock has read the clock.
 let firstReading;
 const useClock = (select) => useDevice((state) => select(state.clock ?? (firstReading ??= clockReading())));
 
@@ -59,27 +59,27 @@ function watchStaleZone() {
   });
 }
 
-// Follows the date, the screen reader and the reduce-motion setting, which Reanimated reads only at launch.
-export function watchDevice() {
+// Follows the date. It starts Intl, which is slow, so the first frame and the notice go without it.
+export function watchClock() {
   let nextMinute;
   const readEachMinute = () => {
     readClock();
     clearTimeout(nextMinute);
     nextMinute = setTimeout(readEachMinute, MINUTE_MS - (Date.now() % MINUTE_MS));
   };
-  const setIsMotionReduced = (isMotionReduced) => useDevice.setState({ isMotionReduced });
-
   readEachMinute();
+  const stops = [watchReturn(readEachMinute), watchStaleZone(), () => clearTimeout(nextMinute)];
+  return () => stops.forEach((stop) => stop());
+}
+
+// Follows the screen reader and the reduce-motion setting, which Reanimated reads only at launch.
+export function watchAccessibility() {
+  const setIsMotionReduced = (isMotionReduced) => useDevice.setState({ isMotionReduced });
   AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
   const motion = AccessibilityInfo.addEventListener("reduceMotionChanged", setIsMotionReduced);
-  const stops = [
-    watchReturn(readEachMinute),
-    watchStaleZone(),
-    watchScreenReader((isOn) => useDevice.setState({ isScreenReaderOn: isOn })),
-  ];
+  const stopWatchingReader = watchScreenReader((isOn) => useDevice.setState({ isScreenReaderOn: isOn }));
   return () => {
-    clearTimeout(nextMinute);
     motion.remove();
-    stops.forEach((stop) => stop());
+    stopWatchingReader();
   };
 }

@@ -6,8 +6,8 @@ const sirv = require("sirv");
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: "en-GB", timezoneId: "Europe/Berlin" };
 
 // Serves the release web build on loopback. Any other path is an empty page, for reaching storage with the app closed.
-async function serveSite() {
-  const serveFile = sirv(path.resolve(__dirname, "../../../dist"), { etag: true });
+async function serveSite(folder = path.resolve(__dirname, "../../../dist")) {
+  const serveFile = sirv(folder, { etag: true });
   const server = http.createServer((request, response) =>
     serveFile(request, response, () => response.setHeader("content-type", "text/html").end("<title>Blank</title>")),
   );

@@ -1,13 +1,12 @@
-import { NavigationContext } from "@react-navigation/native";
-import { useContext } from "react";
 import { Pressable } from "react-native";
+import { useScene } from "@/hooks/useScene";
 import { guardNextTap } from "@/stores/tapGuard";
 import { hideToast } from "@/stores/toast";
 import { keyboardProps } from "./keyboardProps";
 
 // `shouldGuardNextTap` is for a control that puts something else under the finger.
 export function Touchable({ role = "button", className = "", shouldGuardNextTap = false, onPress, ...props }) {
-  const navigation = useContext(NavigationContext);
+  const navigation = useScene();
 
   function pressIfOnScreen(event) {
     // A second tap can already be queued when the first one leaves the screen.

@@ -17,7 +17,6 @@ export function Screen({
   footnote,
   footer,
   failure,
-  hasSos = true,
   isScrolling = true,
   bodyRef,
   children,
@@ -28,7 +27,7 @@ export function Screen({
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const ownBodyRef = useRef(null);
   useScrollToTop(ownBodyRef);
-  const isSosFloating = hasSos && !footer;
+  const isSosFloating = !footer;
 
   const pinned = footer && (
     <>
@@ -38,7 +37,7 @@ export function Screen({
         <Toast />
         <View className="flex-row items-center gap-4">
           <View className="flex-1 gap-2">{footer}</View>
-          {hasSos && <SosButton />}
+          <SosButton />
         </View>
       </View>
     </>

@@ -27,11 +27,11 @@ export function Feeling({ level, onChange, onAdvice }) {
         <Heading size="pinned" className="flex-1">
           How do you feel?
         </Heading>
-        <View className="items-end">
+        <View className="-mr-3 items-end">
           {level === null ? (
-            <Hint>Optional</Hint>
+            <Hint className="pr-3">Optional</Hint>
           ) : (
-            <Button label="Clear" variant="text" isLarge className="-mr-3" onPress={() => onChange(null)} />
+            <Button label="Clear" variant="text" isLarge onPress={() => onChange(null)} />
           )}
         </View>
       </View>

@@ -10,7 +10,7 @@ import { LINKED_FIELDS, readLinks, writeLinks } from "./links";
 import { writeNoteKeys } from "./noteKeys";
 import { noteDeletedText } from "./scrub";
 import { readSettings, updateSettings } from "./settings";
-import { insertTag, listAllTags } from "./tags";
+import { insertTags, listAllTags } from "./tags";
 
 const BATCH_SIZE = 500;
 
@@ -101,7 +101,7 @@ const inBatches = (rows) =>
 async function restore(db, copy, onProgress) {
   const { tags, sessions, episodes, counts, takesPreferences } = await planRestore(db, copy);
   for (const kind of KINDS) {
-    for (const tag of tags[kind].added) await insertTag(db, kind, tag);
+    await insertTags(db, kind, tags[kind].added);
     const archivedIds = JSON.stringify(takesPreferences ? tags[kind].archivedIds : []);
     await db.runAsync(`UPDATE ${kind} SET archived = 1 WHERE id IN (SELECT value FROM json_each(?))`, archivedIds);
   }

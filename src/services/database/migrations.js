@@ -1,7 +1,7 @@
 import { writeAllNoteKeys } from "./noteKeys";
 
 // Entry N takes a file from schemaVersion N to N + 1. A released entry never changes: add another.
-// A step is SQL, or a function of the database.
+// A step is SQL, or a function of the database, which runs after its entry's SQL.
 export const migrations = [
   [
     `CREATE TABLE settings (
@@ -101,9 +101,9 @@ export const migrations = [
       episodeId TEXT PRIMARY KEY REFERENCES episodes (id) ON DELETE CASCADE,
       key TEXT NOT NULL
     ) STRICT`,
-    writeAllNoteKeys,
     `UPDATE drafts SET body = json_insert(
       body, '$.strategies', json('{}'), '$.signIds', json('[]'), '$.strategyName', '', '$.signName', ''
     )`,
+    writeAllNoteKeys,
   ],
 ];

@@ -24,21 +24,35 @@ export async function listAllTags(db) {
 
 const listTags = async (db, kind) => (await listAllTags(db))[kind];
 
-export async function insertTag(db, kind, { id = newId(), name, isPreset = false, archived = false }) {
+// Adds them in order, after those that are there.
+export async function insertTags(db, kind, tags) {
+  if (tags.length === 0) return;
+  const rows = tags.map(({ id = newId(), name, isPreset = false, archived = false }) => [
+    id,
+    tidy(name),
+    nameKey(name),
+    isPreset,
+    archived,
+  ]);
   await db.runAsync(
     `INSERT INTO ${kind} (id, name, nameKey, isPreset, archived, sortOrder)
-     SELECT ?, ?, ?, ?, ?, coalesce(max(sortOrder) + 1, 0) FROM ${kind}`,
-    [id, tidy(name), nameKey(name), isPreset, archived],
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
+       key + (SELECT coalesce(max(sortOrder) + 1, 0) FROM ${kind}) FROM json_each(?)`,
+    JSON.stringify(rows),
   );
-  return id;
 }
 
 // Adds each preset that is not there.
 export async function seedPresets(db) {
+  const tags = await listAllTags(db);
   for (const kind of KINDS) {
-    const present = new Set((await listTags(db, kind)).map(({ name }) => nameKey(name)));
+    const present = new Set(tags[kind].map(({ name }) => nameKey(name)));
     const missing = TAG_KINDS[kind].presets.filter((name) => !present.has(nameKey(name)));
-    for (const name of missing) await insertTag(db, kind, { name, isPreset: true });
+    await insertTags(
+      db,
+      kind,
+      missing.map((name) => ({ name, isPreset: true })),
+    );
   }
 }
 
@@ -70,7 +84,9 @@ export function createTags({ read, write }, kind) {
     add: (name) =>
       write([kind], async (db) => {
         await refuseBadName(db, name);
-        return insertTag(db, kind, { name });
+        const id = newId();
+        await insertTags(db, kind, [{ id, name }]);
+        return id;
       }),
 
     rename: (id, name) =>

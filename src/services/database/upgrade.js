@@ -14,8 +14,11 @@ async function readVersion(db) {
   return row.schemaVersion;
 }
 
-export async function migrate(db, steps) {
-  for (const step of steps.flat()) await (typeof step === "function" ? step(db) : db.execAsync(step));
+export async function migrate(db, migrations) {
+  for (const steps of migrations) {
+    await db.execAsync(steps.filter((step) => typeof step === "string").join(";\n"));
+    for (const step of steps.filter((other) => typeof other === "function")) await step(db);
+  }
 }
 
 // Checks the file before anything is written to it, then migrates it in one transaction, or not at all.

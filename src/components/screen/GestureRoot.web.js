@@ -1,0 +1,2 @@
+// The navigator has no gestures in a browser.
+export const GestureRoot = ({ children }) => children;
