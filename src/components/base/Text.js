@@ -1,6 +1,7 @@
-import { Text as NativeText } from "react-native";
+import { Platform, Text as NativeText } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { lineHeightOf } from "@/styles/type";
+import { useGrowthCap } from "./textGrowth";
 
 const SIZES = {
   small: "text-small",
@@ -19,13 +20,26 @@ const SIZES = {
 const PINNED_SIZES = ["cue", "header", "pinned", "caption", "badge"];
 const MOST_PINNED_GROWTH = 1.3;
 
-export function Text({ size = "body", tone = "ink", isStrong = false, className = "", style, ...props }) {
+// Android caps the letters but goes on growing a line height that is set, so there the font's own takes over.
+const CAPPED_LINE = Platform.OS === "android" && { lineHeight: null, includeFontPadding: false };
+
+export function Text({
+  size = "body",
+  tone = "ink",
+  isStrong = false,
+  className = "",
+  style,
+  maxFontSizeMultiplier,
+  ...props
+}) {
   const { colors, fonts } = useTheme();
+  const most = maxFontSizeMultiplier ?? (PINNED_SIZES.includes(size) ? MOST_PINNED_GROWTH : undefined);
+  const cap = useGrowthCap(most);
   return (
     <NativeText
       className={`min-w-0 max-w-full ${SIZES[size] ?? ""} ${className}`}
-      maxFontSizeMultiplier={PINNED_SIZES.includes(size) ? MOST_PINNED_GROWTH : undefined}
-      style={[isStrong ? fonts.strong : fonts.regular, { color: colors[tone] }, style]}
+      maxFontSizeMultiplier={most ?? cap}
+      style={[isStrong ? fonts.strong : fonts.regular, { color: colors[tone] }, cap && CAPPED_LINE, style]}
       {...props}
     />
   );

@@ -8,7 +8,7 @@ export const Switch = ({ label, isOn, onChange, className = "", ...props }) => (
     role="switch"
     aria-label={label}
     aria-checked={isOn}
-    className={`min-h-14 flex-row items-center justify-between gap-1.5 rounded-card border border-line bg-card px-3 ${className}`}
+    className={`min-h-14 max-w-full flex-row items-center justify-between gap-1.5 rounded-card border border-line bg-card px-3 ${className}`}
     onPress={() => onChange(!isOn)}
     {...props}
   >

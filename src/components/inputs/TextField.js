@@ -1,4 +1,5 @@
 import { Platform, TextInput } from "react-native";
+import { useGrowthCap } from "@/components/base/textGrowth";
 import { useTheme } from "@/hooks/useTheme";
 
 // iOS takes the cursor's colour from the selection's, and thins it by itself. Android's come from plugins/withAccent.
@@ -13,6 +14,7 @@ export function TextField({ label, hasProblem = false, className = "", style, ..
       // Nothing typed here belongs in a browser's or a phone's autofill.
       autoComplete="off"
       importantForAutofill="no"
+      maxFontSizeMultiplier={useGrowthCap()}
       keyboardAppearance={scheme}
       {...caretProps(colors)}
       placeholderTextColor={colors.muted}
