@@ -27,9 +27,10 @@ export function Feeling({ level, onChange, onAdvice }) {
         <Heading size="pinned" className="flex-1">
           How do you feel?
         </Heading>
-        <View className="-mr-3 items-end">
+        {/* On the button, the margin would narrow this view, and with it the most that the button may take. */}
+        <View className={level === null ? "mr-0" : "-mr-3"}>
           {level === null ? (
-            <Hint className="pr-3">Optional</Hint>
+            <Hint>Optional</Hint>
           ) : (
             <Button label="Clear" variant="text" isLarge onPress={() => onChange(null)} />
           )}

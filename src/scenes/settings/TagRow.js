@@ -71,7 +71,8 @@ export function TagRow({ kind, tag, isFirst }) {
         <RenameForm kind={kind} tag={tag} onClose={() => setIsRenaming(false)} />
       ) : (
         <View className="flex-row flex-wrap items-center justify-between gap-x-4">
-          <View className="max-w-full py-1">
+          {/* Both can shrink, because Yoga counts a row's only flexible child as having no width, and never wraps it. */}
+          <View className="max-w-full shrink py-1">
             <Text>{name}</Text>
             {archived && <Hint>Archived</Hint>}
           </View>
