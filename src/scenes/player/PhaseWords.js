@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/base/Text";
 import { isBrief, wordsOf } from "@/entities/script";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -12,12 +12,17 @@ export function PhaseRegion({ step, ...props }) {
 
 // It never gets shorter, or the guide above it would change size with each line of text.
 export function PhaseWords({ step, size = "cue", tone, isCentered = true, hasLongLines }) {
-  const [tallest, setTallest] = useState(0);
+  // What was measured at one text size or width says nothing about another.
+  const { width, fontScale } = useWindowDimensions();
+  const setting = `${width} ${fontScale}`;
+  const [heights, setHeights] = useState({});
+  const tallest = heights[setting] ?? 0;
+  const remember = (height) => height > tallest && setHeights({ [setting]: height });
   return (
     <PhaseRegion
       step={step}
       style={{ minHeight: tallest }}
-      onLayout={({ nativeEvent: { layout } }) => setTallest(Math.max(tallest, Math.floor(layout.height)))}
+      onLayout={({ nativeEvent: { layout } }) => remember(Math.floor(layout.height))}
     >
       <Text testID="phase-label" size={size} tone={tone} isStrong className={isCentered ? "text-center" : ""}>
         {step.label}
