@@ -10,16 +10,16 @@ const phone = (platform, folders) => ({
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   setupFilesAfterEnv: ["./__tests__/support/setup.js"],
   transform: { [SOURCES]: ["<rootDir>/__tests__/support/sharedTransform.js", babelOptionsOf(platform)] },
-  transformIgnorePatterns: ["/node_modules/(?!(@?react-native|@?expo|@react-navigation|nativewind))"],
+  transformIgnorePatterns: ["/node_modules/(?!(@?react-native|@?expo|@react-navigation|nativewind|yoga-layout))"],
 });
 
 module.exports = {
   testTimeout: 60_000,
   maxWorkers: "100%",
   projects: [
-    phone("ios", ["entities", "database", "screens"]),
+    phone("ios", ["entities", "database", "screens", "layout"]),
     // The rules and the repository have no platform files, so once is enough for them.
-    phone("android", ["screens"]),
+    phone("android", ["screens", "layout"]),
     { displayName: "release", testMatch: ["<rootDir>/__tests__/release/*.test.js"], transform: {} },
   ],
 };

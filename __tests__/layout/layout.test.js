@@ -1,0 +1,81 @@
+import { render, screen } from "@testing-library/react-native";
+import { Pressable, ScrollView, Text, View } from "react-native";
+import { loadClasses } from "./support/classes";
+import { faultsIn } from "./support/faults";
+import "./support/noOwnerStacks";
+import { moveTo, PHONES } from "./support/phones";
+import { settleOn } from "./support/settle";
+import { OTHER_LEGS, SOS_LEGS } from "./support/tour";
+import { startYoga } from "./support/yoga";
+
+beforeAll(async () => {
+  loadClasses();
+  await startYoga();
+});
+
+async function faultsAlong(walk, leastTarget) {
+  const faults = [];
+  const phones = [...PHONES];
+  await moveTo(phones[0]);
+  await walk(async (stop) => {
+    // A screen that threw would otherwise pass, as the error screen.
+    expect([stop, screen.queryByText("Something went wrong") !== null]).toEqual([stop, stop === "broken-screen"]);
+    for (const phone of phones) {
+      const found = faultsIn(await settleOn(phone), phone, leastTarget);
+      faults.push(...found.map((fault) => `${stop}, ${phone.name}: ${fault}`));
+    }
+    // The next stop begins on the phone where this one ended, which saves a render.
+    phones.reverse();
+  });
+  return faults;
+}
+
+test.each(Object.keys(SOS_LEGS))("the SOS path fits every phone, with targets of 56 pt: %s", async (leg) => {
+  expect(await faultsAlong(SOS_LEGS[leg], 56)).toEqual([]);
+});
+
+test.each(Object.keys(OTHER_LEGS))("the other screens fit every phone, with targets of 44 pt: %s", async (leg) => {
+  expect(await faultsAlong(OTHER_LEGS[leg], 44)).toEqual([]);
+});
+
+describe("the checks themselves", () => {
+  const phone = PHONES.find(({ width, fontScale }) => width === 320 && fontScale > 1);
+  const Words = ({ lines, children, ...style }) => (
+    <Text numberOfLines={lines} style={{ fontSize: 17, ...style }}>
+      {children}
+    </Text>
+  );
+  const Key = ({ label, ...style }) => (
+    <Pressable aria-label={label} style={{ width: 56, height: 56, ...style }} onPress={() => {}} />
+  );
+  const Scroller = (style) => (
+    <ScrollView style={style}>
+      <Key label="End" height={400} />
+    </ScrollView>
+  );
+
+  test.each(
+    Object.entries({
+      'split: "10"': () => <Words width={28}>10</Words>,
+      'cut short: "Try another exercise"': () => (
+        <Words lines={1} width={240}>
+          Try another exercise
+        </Words>
+      ),
+      'off screen: "Done"': () => <Words top={520}>Done</Words>,
+      'line too low: "10"': () => <Words lineHeight={22}>10</Words>,
+      'out of reach: "Resume"': () => <Key label="Resume" left={280} />,
+      'small: "End", 40 x 56': () => <Key label="End" width={40} />,
+      'covered: "End"': () => (
+        <>
+          <Key label="End" />
+          <Key label="SOS" top={-56} />
+        </>
+      ),
+      "no room to scroll: 64 pt": () => <Scroller maxHeight={64} />,
+    }),
+  )("find %s and nothing else", async (fault, draw) => {
+    render(<View style={{ flex: 1, paddingTop: 64 }}>{draw()}</View>);
+    expect(faultsIn(await settleOn(phone), phone)).toEqual([fault]);
+  });
+});

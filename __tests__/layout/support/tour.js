@@ -1,0 +1,217 @@
+// Each leg starts at launch and calls `visit(name)` on every screen and state that it reaches.
+import { screen } from "@testing-library/react-native";
+import { fixture } from "../../support/fixtures";
+import { failWrites, launch, NOW, settle, start, tap, tapAtOnce, type, wait } from "../../support/phone";
+import { insertDraft, insertEpisode, insertTrigger } from "../../support/rows";
+import { fillHistory } from "../../support/sampleHistory";
+import { disk } from "../../support/sqliteNative";
+
+const DAY_MS = 86_400_000;
+const LONGEST_NAME = "W".repeat(30);
+
+function richHistory() {
+  fillHistory(disk.db, { count: 40, now: NOW - 3_600_000 });
+  insertEpisode(disk.db, { at: NOW - 140 * DAY_MS });
+  const triggers = ["Being interrupted in meetings", LONGEST_NAME];
+  for (const name of triggers) insertTrigger(disk.db, name);
+  for (let day = 0; day < 20; day++) {
+    insertEpisode(disk.db, {
+      at: NOW - 60_000 - day * DAY_MS,
+      intensity: 10,
+      triggers,
+      signs: ["Tight jaw"],
+      techniques: { box: "helped", countdown10: "used" },
+      notes: "Cut off twice in the review. Went outside before I answered.",
+    });
+  }
+}
+
+async function tapElement(element) {
+  await tapAtOnce(element);
+  await settle();
+}
+
+// By label, which costs far less than by role.
+async function press(...names) {
+  for (const name of names) await tapElement(screen.getAllByLabelText(name).at(-1));
+}
+
+const switchTo = async (techniqueId) => {
+  await press("End", "Try another exercise");
+  await tap(`technique-${techniqueId}`);
+};
+
+export const SOS_LEGS = {
+  async breathing(visit) {
+    await launch(richHistory);
+    await tap("sos");
+    await visit("sheet");
+    await tap("technique-box");
+    await visit("box-start");
+    await press("Pause");
+    await tap("sound-tones");
+    await visit("box-paused");
+    await switchTo("breath478");
+    await visit("breath478");
+    await switchTo("countdown10");
+    await visit("countdown");
+    await wait(10_000);
+    await visit("done");
+    await tap("feeling-10");
+    await visit("done-rated");
+  },
+
+  async otherGuides(visit) {
+    await launch(({ settings }) => settings.update({ hapticsEnabled: false }));
+    await tap("sos", "technique-pmr");
+    await visit("muscles-start");
+    await tap("skip-intro");
+    await visit("muscles-ready");
+    await press("Pause");
+    await visit("muscles-paused");
+    await press("Eyes closed");
+    await visit("eyes-closed-no-cue");
+    await press("Turn on haptics");
+    await visit("eyes-closed");
+  },
+
+  async untimed(visit) {
+    await launch();
+    await tap("sos", "technique-grounding54321", "mark-1");
+    await visit("grounding");
+    await switchTo("reframe");
+    await type("answer", "Too long. ".repeat(31));
+    await visit("reframing");
+    await type("answer", "He closed the laptop.");
+    await press("Pause");
+    await visit("reframing-paused");
+    await press("End");
+    failWrites(true);
+    await tap("feeling-3");
+    await visit("done-unsaved");
+    await press("Close");
+    await visit("answers-dialog");
+  },
+};
+
+export const OTHER_LEGS = {
+  async firstLaunch(visit) {
+    await start();
+    await visit("notice");
+    await press("Continue");
+    await visit("home-empty");
+    await tap("tab-history");
+    await visit("history-empty");
+    await tap("tab-insights");
+    await visit("insights-empty");
+  },
+
+  async failure(visit) {
+    disk.putFile(fixture("101-logs-damaged-index.db").subarray(0, 34 * 4096));
+    await start();
+    await visit("database-failure");
+    await tap("repair");
+    await settle();
+    await visit("repair-dialog");
+  },
+
+  async brokenScreen(visit) {
+    await launch();
+    // React logs what an error boundary catches.
+    const log = jest.spyOn(console, "error").mockImplementation(() => {});
+    disk.intercept(() => Promise.reject(new Error("disk I/O error")));
+    await tap("tab-insights");
+    log.mockRestore();
+    await visit("broken-screen");
+  },
+
+  async editor(visit) {
+    await launch();
+    await press("Log an episode");
+    await visit("editor-empty");
+    await tap("add-trigger");
+    await type("trigger-name", "work ");
+    await tap("confirm-trigger", "change-time");
+    await type("notes", "Too long. ".repeat(201));
+    await press("Save");
+    await visit("editor-errors");
+    await press("Select “Work”");
+    await type("notes", "Cut off twice in the review.");
+    await tap("use-box", "use-box", "use-countdown10", "intensity-10", "add-strategy");
+    await type("strategy-name", LONGEST_NAME);
+    await tap("confirm-strategy", "open-signs");
+    failWrites(true);
+    await press("Save");
+    await visit("editor-unsaved");
+    failWrites(false);
+    await tap("back");
+    await visit("leave-dialog");
+    await press("Keep as a draft");
+    await tap("draft-row");
+    await press("Save");
+    await visit("home-saved");
+    await tap("episode-row");
+    await press("Edit");
+    await tap("intensity-2", "back");
+    await press("Keep as a draft");
+    await visit("detail-draft");
+    await press("Edit");
+    await visit("draft-dialog");
+  },
+
+  async drafts(visit) {
+    await launch(() => [3, null, 10].forEach((intensity) => insertDraft(disk.db, { at: NOW, intensity })));
+    await visit("home-drafts");
+    await tap("all-drafts");
+    await visit("drafts");
+    await tap("sos", "technique-box");
+    await press("End", "Log this episode");
+    await visit("editor-after-exercise");
+  },
+
+  async history(visit) {
+    await launch(richHistory);
+    await visit("home");
+    await tapElement(screen.getAllByTestId("episode-row")[0]);
+    await visit("detail");
+    await tap("back", "tab-history");
+    await visit("history");
+    await type("search", "outside");
+    await settle();
+    await visit("history-search");
+    await press("Filter", "Work");
+    await visit("history-filter");
+  },
+
+  async insights(visit) {
+    await launch(richHistory);
+    await tap("tab-insights", "range-12");
+    await visit("insights");
+    await tap("week-2027-01-04");
+    await visit("insights-week");
+    await tap("range-all");
+    await visit("insights-all");
+  },
+
+  async learn(visit) {
+    await launch();
+    await tap("tab-learn");
+    await visit("learn");
+    for (const [index, row] of screen.getAllByTestId("article-row").entries()) {
+      await tapElement(row);
+      await visit(`article-${index + 1}`);
+      await tap("back");
+    }
+  },
+
+  async settings(visit) {
+    await launch(richHistory);
+    await tap("open-settings");
+    await visit("settings");
+    await tap("save-copy");
+    await visit("copy-dialog");
+    await tap("cancel");
+    await press("Erase all data");
+    await visit("erase-dialog");
+  },
+};
