@@ -5,8 +5,7 @@ import { Hint } from "@/components/base/Text";
 import { firstCharacters } from "@/entities/shorten";
 import { countOf, excessMessage, formatCount, lengthOf } from "@/entities/text";
 import { confirm } from "@/stores/dialog";
-import { PasteArea } from "./PasteArea";
-import { TextField } from "./TextField";
+import { TextArea } from "./TextArea";
 
 const COUNTER_FROM = 0.9;
 const HUGE_FROM = 2;
@@ -37,20 +36,14 @@ export function LongTextField({ value, limit, onChangeText, ...props }) {
 
   return (
     <View className="gap-2">
-      <PasteArea onChangeText={onChangeText}>
-        <TextField
-          multiline
-          // Working out each line's direction would freeze a browser for many seconds on a huge paste.
-          dir={isHuge ? "ltr" : "auto"}
-          value={value}
-          hasProblem={Boolean(problem)}
-          scrollEnabled={isHuge}
-          spellCheck={!isHuge}
-          style={{ minHeight: 76, height: isHuge ? 200 : undefined }}
-          onChangeText={onChangeText}
-          {...props}
-        />
-      </PasteArea>
+      <TextArea
+        value={value}
+        hasProblem={Boolean(problem)}
+        minHeight={76}
+        height={isHuge ? 200 : undefined}
+        onChangeText={onChangeText}
+        {...props}
+      />
       <Problem message={problem} />
       {isHuge && (
         <Button label={`Keep only the first ${formatCount(limit.most)}`} variant="outline" onPress={shorten} />

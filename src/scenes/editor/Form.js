@@ -26,9 +26,15 @@ function SaveButton({ isAdding, onPress }) {
 }
 
 // While a write is under way the fields take no touches, and look it.
+// A browser lays blocks out in one pass, and nested flex boxes in several at each keystroke.
 function Fields(props) {
   return (
-    <View collapsable={false} style={useFormValue(isWriting) && { opacity: 0.6, pointerEvents: "none" }} {...props} />
+    <View
+      collapsable={false}
+      className="web:block"
+      style={useFormValue(isWriting) && { opacity: 0.6, pointerEvents: "none" }}
+      {...props}
+    />
   );
 }
 
@@ -78,7 +84,12 @@ export function Form() {
     >
       <Fields>
         {Object.entries(fields).map(([name, field]) => (
-          <View key={name} collapsable={false} ref={(view) => void (anchors.current[name] = view)}>
+          <View
+            key={name}
+            collapsable={false}
+            className="web:block"
+            ref={(view) => void (anchors.current[name] = view)}
+          >
             {BELOW_FIRST_SCREEN.includes(name) ? <AfterFirstPaint>{field}</AfterFirstPaint> : field}
           </View>
         ))}

@@ -1,0 +1,2 @@
+// A browser scales text through rem, and pinned sizes are in px.
+export const useGrowthCap = () => undefined;

@@ -1,0 +1,72 @@
+import { useEffectEvent, useLayoutEffect, useRef } from "react";
+import { useTheme } from "@/hooks/useTheme";
+import { fieldFrame } from "./TextField";
+
+const LARGE_PASTE = 20_000;
+const PAUSE_MS = 100;
+const LONGEST_WAIT_MS = 1000;
+
+// Anything that could act on the text comes after one of these.
+const BEFORE_ACTING = ["click", "focusout", "visibilitychange"];
+
+// Grows with its text, unless it is given a `height` to scroll within.
+// The browser paints a keystroke first, and React hears of it at the next pause in the typing.
+export function TextArea({ testID, label, placeholder, value, hasProblem, minHeight, height, onChangeText }) {
+  const { fonts } = useTheme();
+  const field = useRef(null);
+  // `value` as the field holds it, which is with plain line ends.
+  const known = useRef("");
+
+  const report = useEffectEvent(() => {
+    if (field.current && field.current.value !== known.current) onChangeText(field.current.value);
+  });
+
+  useLayoutEffect(() => {
+    if (field.current.value !== value) field.current.value = value;
+    known.current = field.current.value;
+  }, [value]);
+
+  // From the moment when the field can be typed in.
+  useLayoutEffect(() => {
+    const listening = new AbortController();
+    const options = { capture: true, signal: listening.signal };
+    const node = field.current;
+    for (const type of BEFORE_ACTING) window.addEventListener(type, () => report(), options);
+    node.addEventListener("input", reportAtNextPause, options);
+    node.addEventListener("paste", takeLargePaste, options);
+
+    let [pause, reportedAt] = [null, 0];
+    function reportAtNextPause({ timeStamp }) {
+      const isOverdue = timeStamp - reportedAt > LONGEST_WAIT_MS;
+      if (isOverdue) reportedAt = timeStamp;
+      else clearTimeout(pause);
+      pause = setTimeout(() => report(), PAUSE_MS);
+    }
+
+    // A browser pastes line by line, which takes seconds for thousands of them.
+    function takeLargePaste(event) {
+      const text = event.clipboardData.getData("text");
+      if (text.length < LARGE_PASTE) return;
+      event.preventDefault();
+      Object.assign(node, { dir: "ltr" }).setRangeText(text);
+      report();
+    }
+    return () => listening.abort();
+  }, []);
+
+  return (
+    <textarea
+      ref={field}
+      data-testid={testID}
+      aria-label={label}
+      aria-invalid={hasProblem}
+      autoComplete="off"
+      placeholder={placeholder}
+      // Working out each line's direction would freeze the page for many seconds on a huge text.
+      dir={height ? "ltr" : "auto"}
+      spellCheck={!height}
+      className={`resize-none border-solid placeholder:text-muted ${fieldFrame(hasProblem)}`}
+      style={{ ...fonts.regular, minHeight, height }}
+    />
+  );
+}
