@@ -1,10 +1,10 @@
-import { logFault } from "./logFault";
 // Files that the user takes away or brings. None stays in the app's folders for longer than it is needed.
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+import { logFault } from "./logFault";
 
 const OUTGOING = "Outgoing";
 // expo-print writes here.

@@ -1,10 +1,10 @@
-import { deleteFile } from "@/services/database/file";
-import { openRepository } from "@/services/database/repository";
 // Restoring a copy, as a job of hooks/useFileTask, from Settings or from the error screen.
 import { parseCopy, refuseTooLarge } from "@/entities/copy";
 import { explainFailure } from "@/entities/fault";
 import { Refusal } from "@/entities/refusal";
 import { countOf } from "@/entities/text";
+import { deleteFile } from "@/services/database/file";
+import { openRepository } from "@/services/database/repository";
 import { readPickedFile } from "@/services/files";
 import { logFault } from "@/services/logFault";
 import { forgetData, reopenAfter } from "./database";

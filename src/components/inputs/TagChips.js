@@ -2,6 +2,7 @@ import { memo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Hint } from "@/components/base/Text";
+import { inChunks } from "@/entities/list";
 import { matchesSearch, TAG_KINDS } from "@/entities/tag";
 import { Chip, ChipRow } from "./Chip";
 import { TextField } from "./TextField";
@@ -60,17 +61,12 @@ const TagChip = memo(function TagChip({ tag: { id, name, archived }, isChecked, 
 const GROUP_SIZE = 24;
 const GROUP = "-mt-2 pt-2 web:skipped-off-screen";
 
-const inGroups = (tags) =>
-  Array.from({ length: Math.ceil(tags.length / GROUP_SIZE) }, (_, index) =>
-    tags.slice(index * GROUP_SIZE, (index + 1) * GROUP_SIZE),
-  );
-
 // `onToggle` should keep its identity, so that a tap draws one chip again and not all of them.
 export const TagChips = ({ onToggle, ...props }) => (
   <FewTags {...props}>
     {(shown) => (
       <View role="group" aria-label={TAG_KINDS[props.kind].title} className="gap-2">
-        {inGroups(shown).map((group, index) => (
+        {inChunks(shown, GROUP_SIZE).map((group, index) => (
           <ChipRow key={index} className={index > 0 ? GROUP : ""}>
             {group.map((tag) => (
               <TagChip key={tag.id} tag={tag} isChecked={props.selectedIds.includes(tag.id)} onToggle={onToggle} />

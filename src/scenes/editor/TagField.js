@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Heading } from "@/components/base/Text";
 import { TagChips } from "@/components/inputs/TagChips";
-import { toggleId } from "@/entities/selection";
+import { toggleId } from "@/entities/list";
 import { TAG_KINDS } from "@/entities/tag";
 import { FieldRow } from "./FieldRow";
 import { useField, useForm } from "./useField";

@@ -5,7 +5,7 @@ import { LiveText } from "@/components/base/LiveText";
 import { Heading } from "@/components/base/Text";
 import { TagChips } from "@/components/inputs/TagChips";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
-import { toggleId } from "@/entities/selection";
+import { toggleId } from "@/entities/list";
 
 function Bound({ label, value, lowest, highest, onChange }) {
   const stepper = (name, icon, next) => (

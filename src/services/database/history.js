@@ -1,5 +1,6 @@
 // Reads and writes the whole history, for the files that the user takes away and brings back.
 import { storedNotes } from "@/entities/episode";
+import { inChunks } from "@/entities/list";
 import { detailOf, planMerge } from "@/entities/merge";
 import { dayOf } from "@/entities/moment";
 import { preferencesIn } from "@/entities/settings";
@@ -93,11 +94,6 @@ const upsertRows = (db, table, columns, rows) =>
     `ON CONFLICT (id) DO UPDATE SET ${columns.slice(1).map((column) => `${column} = excluded.${column}`)}`,
   );
 
-const inBatches = (rows) =>
-  Array.from({ length: Math.ceil(rows.length / BATCH_SIZE) }, (_, index) =>
-    rows.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
-
 async function restore(db, copy, onProgress) {
   const { tags, sessions, episodes, counts, takesPreferences } = await planRestore(db, copy);
   for (const kind of KINDS) {
@@ -106,10 +102,13 @@ async function restore(db, copy, onProgress) {
     await db.runAsync(`UPDATE ${kind} SET archived = 1 WHERE id IN (SELECT value FROM json_each(?))`, archivedIds);
   }
   if (takesPreferences) await updateSettings(db, copy.settings);
-  for (const batch of inBatches(sessions)) await upsertRows(db, "sessions", SESSION_COLUMNS, batch);
+  for (const batch of inChunks(sessions, BATCH_SIZE)) await upsertRows(db, "sessions", SESSION_COLUMNS, batch);
 
   // In the order of their ids, which is that of most indexes, so that each page is written once.
-  const batches = inBatches([...episodes].sort((a, b) => (a.id < b.id ? -1 : 1)));
+  const batches = inChunks(
+    [...episodes].sort((a, b) => (a.id < b.id ? -1 : 1)),
+    BATCH_SIZE,
+  );
   for (const [index, copied] of batches.entries()) {
     const batch = copied.map((episode) => ({ ...episode, notes: storedNotes(episode.notes ?? "") }));
     await upsertRows(db, "episodes", EPISODE_COLUMNS, batch);

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/base/Icon";
 import { FixedText, Hint } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
-import { toggleId } from "@/entities/selection";
+import { toggleId } from "@/entities/list";
 import { useTick } from "@/hooks/useTick";
 import { useReading } from "@/stores/exercise";
 import { PhaseWords } from "../PhaseWords";
