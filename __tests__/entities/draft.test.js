@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { blankDraft, cycleUse, isChanged, withExercises } from "@/entities/draft";
-import { toggleId } from "@/entities/selection";
+import { toggleId } from "@/entities/list";
 import { closeSession, newSession } from "@/entities/session";
 import { findTechnique } from "@/entities/technique";
 
