@@ -1,6 +1,7 @@
 import Slider from "@react-native-community/slider";
 import { useRef, useState } from "react";
 import { View } from "react-native";
+import { AfterFirstPaint } from "@/components/screen/AfterFirstPaint";
 import { MAX_LEVEL, MIN_LEVEL, outOfTen } from "@/entities/intensity";
 import { useTheme } from "@/hooks/useTheme";
 import { adjustableProps } from "./adjustableProps";
@@ -30,26 +31,28 @@ export function IntensitySlider({ level, onChange }) {
       {...adjustableProps(level, stepBy)}
     >
       {/* A browser must leave a sideways drag to the slider. */}
-      <View aria-hidden className="web:touch-pan-y" onPointerCancel={undoHold}>
-        <Slider
-          key={resets}
-          testID="intensity-track"
-          style={{ height: 44 }}
-          minimumValue={MIN_LEVEL}
-          maximumValue={MAX_LEVEL}
-          step={1}
-          tapToSeek
-          value={level ?? MIN_LEVEL}
-          thumbTintColor={level ? colors.action : colors.outline}
-          minimumTrackTintColor={colors.action}
-          maximumTrackTintColor={colors.outline}
-          onSlidingStart={() => (hold.current = { levelBefore: level })}
-          onValueChange={(value) => hold.current && onChange(Math.round(value))}
-          onSlidingComplete={(value) => {
-            if (hold.current) onChange(Math.round(value));
-            hold.current = null;
-          }}
-        />
+      <View aria-hidden className="h-11 web:touch-pan-y" onPointerCancel={undoHold}>
+        <AfterFirstPaint>
+          <Slider
+            key={resets}
+            testID="intensity-track"
+            style={{ height: 44 }}
+            minimumValue={MIN_LEVEL}
+            maximumValue={MAX_LEVEL}
+            step={1}
+            tapToSeek
+            value={level ?? MIN_LEVEL}
+            thumbTintColor={level ? colors.action : colors.outline}
+            minimumTrackTintColor={colors.action}
+            maximumTrackTintColor={colors.outline}
+            onSlidingStart={() => (hold.current = { levelBefore: level })}
+            onValueChange={(value) => hold.current && onChange(Math.round(value))}
+            onSlidingComplete={(value) => {
+              if (hold.current) onChange(Math.round(value));
+              hold.current = null;
+            }}
+          />
+        </AfterFirstPaint>
       </View>
     </View>
   );
