@@ -14,12 +14,14 @@ const phone = (platform, folders) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // On a cold cache, a file's first test also compiles each scene that it opens.
+  testTimeout: 180_000,
   maxWorkers: "100%",
   projects: [
     phone("ios", ["entities", "database", "screens", "layout"]),
     // The rules and the repository have no platform files, so once is enough for them.
     phone("android", ["screens", "layout"]),
     { displayName: "release", testMatch: ["<rootDir>/__tests__/release/*.test.js"], transform: {} },
+    { displayName: "bundles", testMatch: ["<rootDir>/__tests__/bundles/*.test.js"], transform: {} },
   ],
 };

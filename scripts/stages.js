@@ -52,8 +52,9 @@ async function ensureChromium() {
 
 const lint = () => Promise.all([check("eslint --max-warnings 0 ."), check("prettier --check .")]);
 
-// Loads the app once and runs no test. On a cold cache, every worker would otherwise compile the same files.
-const warmJest = () => run("jest screens/shell --silent --selectProjects ios --testNamePattern no-such-test");
+// Takes the app through one log. On a cold cache, every worker would otherwise compile the same files.
+const warmJest = () =>
+  run('jest screens/editor --silent --selectProjects ios --testNamePattern "a log takes two taps"');
 
 function jest(...projects) {
   const report = `${RESULTS}/jest-${projects.join("-")}.json`;

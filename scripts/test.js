@@ -3,18 +3,15 @@ const fs = require("node:fs");
 const { jest, lint, playwright, prepareBrowser, RESULTS, totals, warmJest } = require("./stages");
 
 const PLANS = {
-  full() {
-    const browser = prepareBrowser();
-    return Promise.all([
-      browser.then((isReady) => isReady && playwright("--grep-invert @soak")),
-      // The phone exports wait for the web's, since NativeWind writes each one's styles into the same folder.
-      browser.then(() => jest("release")),
+  full: () =>
+    Promise.all([
+      prepareBrowser().then((isReady) => isReady && playwright("--grep-invert @soak")),
       warmJest().then(() => jest("ios", "android")),
-      lint(),
-    ]);
-  },
+      lint().then(() => jest("release")),
+    ]),
   quick: () => Promise.all([jest("ios"), lint()]),
-  soak: async () => (await prepareBrowser()) && playwright("--grep @soak"),
+  // The phone exports wait for the web's, since NativeWind writes each one's styles into the same folder.
+  soak: async () => (await prepareBrowser()) && Promise.all([playwright("--grep @soak"), jest("bundles")]),
 };
 
 fs.rmSync(RESULTS, { recursive: true, force: true });

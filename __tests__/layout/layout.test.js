@@ -2,7 +2,6 @@ import { render, screen } from "@testing-library/react-native";
 import { Pressable, ScrollView, Text, View } from "react-native";
 import { loadClasses } from "./support/classes";
 import { faultsIn } from "./support/faults";
-import "./support/noOwnerStacks";
 import { moveTo, PHONES } from "./support/phones";
 import { settleOn } from "./support/settle";
 import { OTHER_LEGS, SOS_LEGS } from "./support/tour";

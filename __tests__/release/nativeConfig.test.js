@@ -4,7 +4,7 @@ const { AndroidConfig } = require("expo/config-plugins");
 const { build } = require("../../eas.json");
 const { dependencies } = require("../../package.json");
 const { themes } = require("../../src/styles/palette");
-const { makeTemporaryFolder, ROOT, runExpo } = require("./project");
+const { makeTemporaryFolder, ROOT, runExpo } = require("../support/project");
 
 const ANDROID_MAIN = "android/app/src/main";
 

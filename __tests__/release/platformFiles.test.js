@@ -1,6 +1,6 @@
 const fs = require("node:fs");
 const path = require("node:path");
-const { ROOT } = require("./project");
+const { ROOT } = require("../support/project");
 
 // jest.config.js runs their tests on the iOS preset alone.
 test.each(["src/entities", "src/services/database"])("%s is the same code on both phones", (folder) => {

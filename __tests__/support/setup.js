@@ -1,3 +1,4 @@
+require("./noOwnerStacks");
 require("react-native-gesture-handler/jestSetup");
 require("react-native-reanimated").setUpTests();
 require("fast-check").configureGlobal({ seed: 20270106 });

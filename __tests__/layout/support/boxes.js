@@ -7,8 +7,9 @@ const { flatten } = StyleSheet;
 
 const isScroller = (view) => view.type === "RCTScrollView";
 
-// Jest's ScrollView leaves out the styles that the real one gives itself and its content.
+// Jest's stand-ins leave out the styles that the real views give themselves and their content.
 function styleOf(view, parent) {
+  if (view.type === "KeyboardProvider") return { flex: 1 };
   const direction = ({ props }) => ({ flexDirection: props.horizontal ? "row" : "column" });
   if (isScroller(view)) return [{ flexGrow: 1, flexShrink: 1, overflow: "scroll" }, direction(view), view.props.style];
   if (parent && isScroller(parent)) return [direction(parent), parent.props.contentContainerStyle];

@@ -1,6 +1,6 @@
 const fs = require("node:fs");
 const path = require("node:path");
-const { makeTemporaryFolder, runExpo } = require("./project");
+const { makeTemporaryFolder, runExpo } = require("../support/project");
 
 const HERMES_MAGIC = "c61fbc03c103191f";
 const SIZE_LIMIT = 4_900_000;
