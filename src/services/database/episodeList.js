@@ -2,12 +2,10 @@ import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 import { matchingWords, searchKey } from "@/entities/search";
 import { KINDS } from "@/entities/tag";
 import { findTechnique, techniques } from "@/entities/technique";
-import { momentFrom } from "./columns";
+import { isAmong, momentFrom } from "./columns";
 import { listAllTags, TAG_LINKS } from "./tags";
 
 const NEWEST_FIRST = "localDate DESC, occurredAt DESC, loggedAt DESC, id DESC";
-
-const isAmong = (parameter) => `IN (SELECT value FROM json_each(${parameter}))`;
 
 const linkedTo = (kind, parameter) =>
   `SELECT episodeId FROM ${TAG_LINKS[kind].links} WHERE ${TAG_LINKS[kind].column} ${isAmong(parameter)}`;

@@ -5,7 +5,7 @@ import { detailOf, planMerge } from "@/entities/merge";
 import { dayOf } from "@/entities/moment";
 import { preferencesIn } from "@/entities/settings";
 import { KINDS } from "@/entities/tag";
-import { momentFrom } from "./columns";
+import { isAmong, momentFrom } from "./columns";
 import { insertRows } from "./insertRows";
 import { LINKED_FIELDS, readLinks, writeLinks } from "./links";
 import { writeNoteKeys } from "./noteKeys";
@@ -99,7 +99,7 @@ async function restore(db, copy, onProgress) {
   for (const kind of KINDS) {
     await insertTags(db, kind, tags[kind].added);
     const archivedIds = JSON.stringify(takesPreferences ? tags[kind].archivedIds : []);
-    await db.runAsync(`UPDATE ${kind} SET archived = 1 WHERE id IN (SELECT value FROM json_each(?))`, archivedIds);
+    await db.runAsync(`UPDATE ${kind} SET archived = 1 WHERE id ${isAmong("?")}`, archivedIds);
   }
   if (takesPreferences) await updateSettings(db, copy.settings);
   for (const batch of inChunks(sessions, BATCH_SIZE)) await upsertRows(db, "sessions", SESSION_COLUMNS, batch);

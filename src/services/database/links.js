@@ -1,5 +1,6 @@
 // The four fields of an episode that are kept as rows in a table of links.
 import { KINDS, TAG_KINDS } from "@/entities/tag";
+import { isAmong } from "./columns";
 import { TAG_LINKS } from "./tags";
 
 const LINKS = [
@@ -19,7 +20,7 @@ export const readLinks = (row) => Object.fromEntries(LINKS.map(({ field }) => [f
 export async function writeLinks(db, episodes) {
   const episodeIds = JSON.stringify(episodes.map(({ id }) => id));
   for (const { field, hasUses, links, table } of LINKS) {
-    await db.runAsync(`DELETE FROM ${links} WHERE episodeId IN (SELECT value FROM json_each(?))`, episodeIds);
+    await db.runAsync(`DELETE FROM ${links} WHERE episodeId ${isAmong("?")}`, episodeIds);
     const rows = episodes.flatMap(({ id, [field]: chosen }) =>
       hasUses ? Object.entries(chosen).map(([linked, use]) => [id, linked, use]) : chosen.map((linked) => [id, linked]),
     );

@@ -1,12 +1,13 @@
 // Each note as it is searched. The keys have a table of their own, so that a search reads nothing else.
 import { searchKey } from "@/entities/search";
+import { isAmong } from "./columns";
 import { insertRows } from "./insertRows";
 
 const BATCH_SIZE = 500;
 
 export async function writeNoteKeys(db, episodes) {
   const ids = JSON.stringify(episodes.map(({ id }) => id));
-  await db.runAsync("DELETE FROM noteKeys WHERE episodeId IN (SELECT value FROM json_each(?))", ids);
+  await db.runAsync(`DELETE FROM noteKeys WHERE episodeId ${isAmong("?")}`, ids);
   const rows = episodes.filter(({ notes }) => notes).map(({ id, notes }) => ({ episodeId: id, key: searchKey(notes) }));
   if (rows.length > 0) await insertRows(db, "noteKeys", rows);
 }
