@@ -14,6 +14,9 @@ const cycleSeconds = (technique, plan) =>
 export const breathsPerCycle = (technique, plan) =>
   plan.length.isInMinutes ? cycleSeconds(technique, { hasHolds: true }) / cycleSeconds(technique, plan) : 1;
 
+// The step that opens each one.
+export const muscleGroupsIn = (steps) => steps.filter((step) => step.phase === "ready");
+
 // Lays a technique's steps end to end, in ms. `cyclesBegun` keeps a shorter length from cutting a breath.
 // A step's `cycle` and `slot` say where it stands in the script, whichever other steps the plan leaves out.
 export function buildTimeline(technique, plan, cyclesBegun = 0) {
@@ -45,7 +48,7 @@ export function buildTimeline(technique, plan, cyclesBegun = 0) {
   append(plan.length.close ?? [], cycleCount);
 
   // The second breath, or the second muscle group.
-  const second = steps.find((step) => step.cycle > 1) ?? steps.filter((step) => step.phase === "ready")[1];
+  const second = steps.find((step) => step.cycle > 1) ?? muscleGroupsIn(steps)[1];
   return { steps, introEnd, openingEnd: second?.start ?? end, cycleCount, total: end };
 }
 

@@ -8,6 +8,7 @@ import { useSoundChoice } from "@/components/inputs/SoundChoice";
 import { COLUMN } from "@/components/screen/ScrollBody";
 import { SystemNavigationBar } from "@/components/screen/SystemNavigationBar";
 import { rhythmsIn } from "@/entities/rhythm";
+import { muscleGroupsIn } from "@/entities/timeline";
 import { remember } from "@/stores/choices";
 import { useCues } from "@/stores/cues";
 import { useReading } from "@/stores/exercise";
@@ -41,7 +42,7 @@ function CueOffer() {
 function Legend({ timeline }) {
   const { hapticsEnabled, sound } = useSettings();
   const heard = useCues(({ outputs, isMuted }) => (outputs[sound] && !isMuted ? sound : null));
-  const groups = timeline.steps.filter((step) => step.phase === "ready").map((step) => step.label.toLowerCase());
+  const groups = muscleGroupsIn(timeline.steps).map((step) => step.label.toLowerCase());
   const rhythms = rhythmsIn(timeline).map(({ name, meaning }) => `${name}: ${meaning}`);
   return (
     <>

@@ -1,9 +1,10 @@
+import { muscleGroupsIn } from "@/entities/timeline";
 import { useReading } from "@/stores/exercise";
 import { PhaseWords } from "./PhaseWords";
 
 function describePlace({ technique, timeline }, step) {
   if (step.part) {
-    const groups = timeline.steps.filter(({ phase }) => phase === "ready");
+    const groups = muscleGroupsIn(timeline.steps);
     const index = groups.findIndex(({ part }) => part === step.part);
     return `${groups[index].label}, part ${index + 1} of ${groups.length}`;
   }
