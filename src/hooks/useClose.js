@@ -1,5 +1,6 @@
-import { CommonActions, useNavigation, useRoute } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
+import { changeRoutes } from "@/services/changeRoutes";
 
 // Closes this screen once `shouldClose` is true. Going back instead could close an SOS sheet opened meanwhile.
 export function useClose(shouldClose) {
@@ -7,9 +8,6 @@ export function useClose(shouldClose) {
   const { key } = useRoute();
   useEffect(() => {
     if (!shouldClose) return;
-    navigation.dispatch((state) => {
-      const routes = state.routes.filter((route) => route.key !== key);
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-    });
+    changeRoutes(navigation, (routes) => routes.filter((route) => route.key !== key));
   }, [shouldClose, navigation, key]);
 }

@@ -1,5 +1,6 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { Routes } from "@/routes";
+import { changeRoutes } from "@/services/changeRoutes";
 import { prepareExercise } from "@/stores/exercise";
 
 const LEADS_TO_PLAYER = [Routes.sos, Routes.done];
@@ -9,9 +10,9 @@ export function useStartExercise() {
   const navigation = useNavigation();
   return (techniqueId) => {
     prepareExercise(techniqueId);
-    navigation.dispatch((state) => {
-      const routes = [...state.routes.filter(({ name }) => !LEADS_TO_PLAYER.includes(name)), { name: Routes.player }];
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-    });
+    changeRoutes(navigation, (routes) => [
+      ...routes.filter(({ name }) => !LEADS_TO_PLAYER.includes(name)),
+      { name: Routes.player },
+    ]);
   };
 }
