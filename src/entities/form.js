@@ -17,6 +17,8 @@ const opened = (baseline, isNew, storedDraft) => ({
   draft: storedDraft ?? baseline,
   storedDraft,
   isFromDraft: storedDraft !== null,
+  failure: null,
+  autosaveFailure: null,
 });
 
 export const newForm = (id, moment, timing) => opened(blankDraft(id, moment, timing), true, null);

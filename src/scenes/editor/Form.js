@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { DeleteEpisodeButton } from "@/components/records/DeleteEpisodeButton";
@@ -38,7 +38,8 @@ function Fields(props) {
   );
 }
 
-export function Form() {
+// The editor renders at each change of status, which no field needs to follow.
+export const Form = memo(function Form() {
   const { finish } = useForm();
   const isNew = useFormValue((form) => form.isNew);
   const isFromDraft = useFormValue((form) => form.isFromDraft);
@@ -99,4 +100,4 @@ export function Form() {
       )}
     </Screen>
   );
-}
+});
