@@ -38,6 +38,19 @@ test("the notice has no SOS, and never returns after Continue", async () => {
   expect(button("Log an episode")).toBeOnTheScreen();
 });
 
+test("the notice shows while a new file is being set up, and a Continue from then is kept", async () => {
+  let finishSetUp;
+  disk.intercept((sql) => sql.startsWith("CREATE TABLE drafts") && new Promise((resolve) => (finishSetUp = resolve)));
+  await start();
+  await press("Continue");
+  expect(screen.queryByRole("alert")).toBeNull();
+
+  finishSetUp();
+  await settle();
+  expect(button("Log an episode")).toBeOnTheScreen();
+  expect(rows("SELECT disclaimerAcknowledged FROM settings")).toEqual([{ disclaimerAcknowledged: 1 }]);
+});
+
 test("SOS works while the database is opening, without vibrating, and its session is stored after", async () => {
   const release = stallDisk();
   await start();

@@ -4,7 +4,7 @@ import { deleteFile } from "@/services/database/file";
 import { openRepository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
 import { watchLeaving } from "@/services/presence";
-import { loadSettings } from "./settings";
+import { expectFirstLaunch, loadSettings } from "./settings";
 import { followTags } from "./tags";
 
 // `status` is "opening", "ready" or "failed", and `failure` is the reason for the last.
@@ -19,7 +19,7 @@ const noticeDamage = (error) =>
 
 async function open() {
   try {
-    const repository = await openRepository(noticeDamage);
+    const repository = await openRepository({ onFault: noticeDamage, onEmpty: expectFirstLaunch });
     useDatabase.setState({ repository });
     await Promise.all([loadSettings(repository), followTags(repository)]);
     useDatabase.setState({ status: "ready", failure: null });

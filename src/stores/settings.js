@@ -8,6 +8,9 @@ export const applySettings = (change) => useSettings.setState((settings) => with
 
 export const loadSettings = async (repository) => useSettings.setState(await repository.settings.get());
 
+// Lets the notice show while a new file is still being set up.
+export const expectFirstLaunch = () => useSettings.setState({ theme: "system", disclaimerAcknowledged: false });
+
 // Takes effect only once it is stored.
 export async function saveSettings(repository, change) {
   await repository.settings.update(change);

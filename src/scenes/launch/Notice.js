@@ -8,11 +8,13 @@ import { Disclaimer } from "@/components/records/Disclaimer";
 import { HeaderBand } from "@/components/screen/HeaderBand";
 import { ScrollBody } from "@/components/screen/ScrollBody";
 import { useAttempt } from "@/hooks/useAttempt";
+import { getRepository } from "@/stores/database";
 import { saveSettings } from "@/stores/settings";
 
 export function Notice() {
   const { attempt, failure } = useAttempt();
-  const acknowledge = () => attempt((repository) => saveSettings(repository, { disclaimerAcknowledged: true }));
+  // A new file may still be being set up.
+  const acknowledge = () => attempt(async () => saveSettings(await getRepository(), { disclaimerAcknowledged: true }));
   return (
     <View className="flex-1 bg-page">
       <HeaderBand title="Before you start" />

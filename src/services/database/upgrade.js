@@ -22,8 +22,9 @@ export async function migrate(db, migrations) {
 }
 
 // Checks the file before anything is written to it, then migrates it in one transaction, or not at all.
-export async function bringUpToDate(db, migrations) {
+export async function bringUpToDate(db, migrations, onEmpty) {
   const version = await readVersion(db);
+  if (version === 0) onEmpty?.();
   if (version > migrations.length) throw new StorageFault("newer");
   // The check reports a page that it failed to read as damage, so damage has to show twice.
   if (!(await isSound(db)) && !(await isSound(db))) throw new StorageFault("damaged");
