@@ -1,5 +1,6 @@
 import { useEffectEvent, useLayoutEffect, useRef } from "react";
 import { useTheme } from "@/hooks/useTheme";
+import { afterPaint } from "@/services/afterPaint";
 import { fieldFrame } from "./TextField";
 
 const LARGE_PASTE = 20_000;
@@ -37,10 +38,12 @@ export function TextArea({ testID, label, placeholder, value, hasProblem, minHei
 
     let [pause, reportedAt] = [null, 0];
     function reportAtNextPause({ timeStamp }) {
-      const isOverdue = timeStamp - reportedAt > LONGEST_WAIT_MS;
-      if (isOverdue) reportedAt = timeStamp;
-      else clearTimeout(pause);
+      clearTimeout(pause);
       pause = setTimeout(() => report(), PAUSE_MS);
+      if (timeStamp - reportedAt < LONGEST_WAIT_MS) return;
+      // In steady typing, this is when the next key is furthest off.
+      afterPaint(() => report());
+      reportedAt = timeStamp;
     }
 
     // A browser pastes line by line, which takes seconds for thousands of them.

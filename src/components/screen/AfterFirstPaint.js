@@ -1,15 +1,9 @@
 import { useEffect, useState } from "react";
+import { afterPaint } from "@/services/afterPaint";
 
 // Holds its children back until the screen's first frame is up.
 export function AfterFirstPaint({ children }) {
   const [isPainted, setIsPainted] = useState(false);
-  useEffect(() => {
-    let timer;
-    const frame = requestAnimationFrame(() => (timer = setTimeout(setIsPainted, 0, true)));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, []);
+  useEffect(() => afterPaint(() => setIsPainted(true)), []);
   return isPainted && children;
 }
