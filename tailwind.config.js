@@ -16,6 +16,8 @@ module.exports = {
         ".skipped-off-screen": { "content-visibility": "auto", "contain-intrinsic-height": "auto 400px" },
       }),
   ],
+  // Without this, a browser works out fifty unused variables for every element.
+  experimental: { optimizeUniversalDefaults: !["ios", "android"].includes(process.env.NATIVEWIND_OS) },
   darkMode: "class",
   theme: {
     colors: { transparent: "transparent", ...inEach(Object.keys(themes.light), (role) => `var(--${role})`) },
