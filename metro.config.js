@@ -12,6 +12,10 @@ config.maxWorkers = Math.min(8, availableParallelism());
 // SQLite on web is a WebAssembly file.
 config.resolver.assetExts.push("wasm");
 
+// markdown-it uses only the decoder of `entities`, and the encoder's tables would add 58 KB of bytecode.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, name === "entities" ? "entities/lib/decode.js" : name, platform);
+
 // These load whole, because navigation/afterLaunch.js asks for them before anybody is waiting.
 const PRELOADED = [
   "src/scenes/sos",
