@@ -239,3 +239,13 @@ for (const [name, viewport, fontSize] of [
     await app.expectRows("SELECT techniqueId FROM sessions", [{ techniqueId: "grounding54321" }]);
   });
 }
+
+test("Done draws its plant only where there is room for it", async ({ app, page }) => {
+  await app.launch();
+  await app.startExercise("countdown10");
+  await app.press("End");
+  const drawing = app.id("done").getByTestId("plant").locator("svg");
+  await expect(drawing).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(drawing).toHaveCount(0);
+});

@@ -1,7 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 import { Pressable, ScrollView, Text, View } from "react-native";
 import { loadClasses } from "./support/classes";
-import { faultsIn } from "./support/faults";
+import { faultsIn, isClearAtRest } from "./support/faults";
 import { moveTo, PHONES } from "./support/phones";
 import { settleOn } from "./support/settle";
 import { OTHER_LEGS, SOS_LEGS } from "./support/tour";
@@ -12,6 +12,13 @@ beforeAll(async () => {
   await startYoga();
 });
 
+// By stop, at the normal text size.
+const NEEDS_NO_SCROLLING = {
+  notice: "If you or someone else is in danger",
+  "home-empty": "Log an episode",
+  "history-empty": "Log an episode",
+};
+
 async function faultsAlong(walk, leastTarget) {
   const faults = [];
   const phones = [...PHONES];
@@ -20,7 +27,10 @@ async function faultsAlong(walk, leastTarget) {
     // A screen that threw would otherwise pass, as the error screen.
     expect([stop, screen.queryByText("Something went wrong") !== null]).toEqual([stop, stop === "broken-screen"]);
     for (const phone of phones) {
-      const found = faultsIn(await settleOn(phone), phone, leastTarget);
+      const boxes = await settleOn(phone);
+      const found = faultsIn(boxes, phone, leastTarget);
+      const essential = phone.fontScale === 1 && NEEDS_NO_SCROLLING[stop];
+      if (essential && !isClearAtRest(boxes, essential)) found.push(`hidden at rest: "${essential}"`);
       faults.push(...found.map((fault) => `${stop}, ${phone.name}: ${fault}`));
     }
     // The next stop begins on the phone where this one ended, which saves a render.

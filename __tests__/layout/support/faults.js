@@ -75,3 +75,12 @@ export function faultsIn(boxes, phone, leastTarget = 44) {
   ];
   return [...new Set(faults.flatMap((some) => [...some]))];
 }
+
+const overlap = (a, b) => a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+// Whether the control or text that starts with `words` is wholly in view with nothing scrolled, and nothing over it.
+export function isClearAtRest(boxes, words) {
+  const box = boxes.find((other) => (other.type === "Text" ? wordsOf(other) : nameOf(other))?.startsWith(words));
+  const floating = boxes.filter((other) => isControl(other) && !other.scroller);
+  return fitsDown(box, box.scroller) && !floating.some((other) => overlap(box, other));
+}

@@ -1,7 +1,9 @@
 // Each leg starts at launch and calls `visit(name)` on every screen and state that it reaches.
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { create } from "zustand";
 import { fixture } from "../../support/fixtures";
-import { failWrites, launch, NOW, settle, start, tap, tapAtOnce, type, wait } from "../../support/phone";
+import { failWrites, launch, NOW, settle, stallDisk, start, tap, tapAtOnce, type, wait } from "../../support/phone";
 import { insertDraft, insertEpisode, insertTrigger } from "../../support/rows";
 import { fillHistory } from "../../support/sampleHistory";
 import { disk } from "../../support/sqliteNative";
@@ -36,6 +38,11 @@ async function press(...names) {
   for (const name of names) await tapElement(screen.getAllByLabelText(name).at(-1));
 }
 
+// The keyboard's own height is not modelled, only what a screen does about it.
+const useKeyboard = create(() => ({ isVisible: false }));
+useKeyboardState.mockImplementation(useKeyboard);
+const setIsTyping = (isVisible) => act(async () => useKeyboard.setState({ isVisible }));
+
 const switchTo = async (techniqueId) => {
   await press("End", "Try another exercise");
   await tap(`technique-${techniqueId}`);
@@ -67,12 +74,27 @@ export const SOS_LEGS = {
     await visit("muscles-start");
     await tap("skip-intro");
     await visit("muscles-ready");
+    await wait(10_000);
+    expect(screen.getByTestId("phase-label")).toHaveTextContent(/^Tense/);
+    await visit("muscles-tense");
+    await wait(5000);
+    expect(screen.getByTestId("phase-label")).toHaveTextContent(/^Release/);
+    await visit("muscles-release");
     await press("Pause");
     await visit("muscles-paused");
     await press("Eyes closed");
     await visit("eyes-closed-no-cue");
     await press("Turn on haptics");
     await visit("eyes-closed");
+  },
+
+  async eyesClosedToTheEnd(visit) {
+    await launch();
+    await tap("sos", "technique-calmBreath");
+    await press("Eyes closed");
+    await wait(30_000);
+    expect(screen.getByTestId("phase-label")).toHaveTextContent("Finished");
+    await visit("eyes-closed-finished");
   },
 
   async untimed(visit) {
@@ -83,6 +105,9 @@ export const SOS_LEGS = {
     await type("answer", "Too long. ".repeat(31));
     await visit("reframing");
     await type("answer", "He closed the laptop.");
+    await setIsTyping(true);
+    await visit("reframing-typing");
+    await setIsTyping(false);
     await press("Pause");
     await visit("reframing-paused");
     await press("End");
@@ -104,6 +129,14 @@ export const OTHER_LEGS = {
     await visit("history-empty");
     await tap("tab-insights");
     await visit("insights-empty");
+  },
+
+  async opening(visit) {
+    const release = stallDisk();
+    await start();
+    await visit("opening");
+    release();
+    await settle();
   },
 
   async failure(visit) {
@@ -159,6 +192,12 @@ export const OTHER_LEGS = {
     await visit("draft-dialog");
   },
 
+  async manyTriggers(visit) {
+    await launch(() => [..."ABCDEFG"].forEach((letter) => insertTrigger(disk.db, `Meeting ${letter}`)));
+    await press("Log an episode", "Search all 13");
+    await visit("editor-all-triggers");
+  },
+
   async drafts(visit) {
     await launch(() => [3, null, 10].forEach((intensity) => insertDraft(disk.db, { at: NOW, intensity })));
     await visit("home-drafts");
@@ -208,6 +247,10 @@ export const OTHER_LEGS = {
     await launch(richHistory);
     await tap("open-settings");
     await visit("settings");
+    await press(`Rename ${LONGEST_NAME}`);
+    await type("new-name", `${LONGEST_NAME}W`);
+    await press("Save");
+    await visit("settings-rename");
     await tap("save-copy");
     await visit("copy-dialog");
     await tap("cancel");

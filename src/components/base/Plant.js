@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 import { useTheme } from "@/hooks/useTheme";
@@ -60,24 +61,46 @@ const PLANTS = {
   },
 };
 
-// A line drawing that fits whatever room it is given. It is decoration, and never changes with use.
-export function Plant({ name, className = "h-32 w-full" }) {
+// Any smaller, and the lines run together.
+const LEAST_HEIGHT = 80;
+
+function Drawing({ name }) {
   const { colors } = useTheme();
   const { leaf, stems, leaves } = PLANTS[name];
   return (
-    <View aria-hidden className={className}>
-      <Svg style={{ position: "absolute" }} width="100%" height="100%" viewBox="0 0 120 120">
-        <Circle cx={60} cy={64} r={50} fill={colors.tint} />
-        <G fill="none" stroke={colors.action} strokeLinecap="round" strokeLinejoin="round">
-          <Path d={stems} strokeWidth={1.3} />
-          {leaves.map(([x, y, degrees, scale]) => (
-            <G key={`${x} ${y}`} transform={`translate(${x} ${y}) rotate(${degrees}) scale(${scale})`}>
-              <Path d={LEAVES[leaf].outline} fill={colors.card} strokeWidth={1.2 / scale} />
-              <Path d={LEAVES[leaf].vein} strokeWidth={0.8 / scale} />
-            </G>
-          ))}
-        </G>
-      </Svg>
+    <Svg style={{ position: "absolute" }} width="100%" height="100%" viewBox="0 0 120 120">
+      <Circle cx={60} cy={64} r={50} fill={colors.tint} />
+      <G fill="none" stroke={colors.action} strokeLinecap="round" strokeLinejoin="round">
+        <Path d={stems} strokeWidth={1.3} />
+        {leaves.map(([x, y, degrees, scale]) => (
+          <G key={`${x} ${y}`} transform={`translate(${x} ${y}) rotate(${degrees}) scale(${scale})`}>
+            <Path d={LEAVES[leaf].outline} fill={colors.card} strokeWidth={1.2 / scale} />
+            <Path d={LEAVES[leaf].vein} strokeWidth={0.8 / scale} />
+          </G>
+        ))}
+      </G>
+    </Svg>
+  );
+}
+
+// A line drawing. It is decoration, and never changes with use.
+export const Plant = ({ name }) => (
+  <View aria-hidden className="h-32 w-full">
+    <Drawing name={name} />
+  </View>
+);
+
+// Takes only the height that its screen has to spare, so it pushes nothing out of sight.
+export function PlantInSpareRoom({ name }) {
+  const [hasRoom, setHasRoom] = useState(false);
+  return (
+    <View
+      aria-hidden
+      testID="plant"
+      className="max-h-60 w-full grow"
+      onLayout={({ nativeEvent: { layout } }) => setHasRoom(layout.height >= LEAST_HEIGHT)}
+    >
+      {hasRoom && <Drawing name={name} />}
     </View>
   );
 }

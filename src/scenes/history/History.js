@@ -23,9 +23,9 @@ import { useEpisodePages } from "./useEpisodePages";
 const Entry = memo(function Entry({ episode, isFirstOfDay }) {
   const { today, formatTime } = useTimeWords();
   return (
-    <View className={`${COLUMN} gap-2 pt-2`}>
+    <View className={`${COLUMN} gap-3 pt-3`}>
       {isFirstOfDay && (
-        <Heading testID="day-heading" size="body" tone="muted" className="pt-3">
+        <Heading testID="day-heading" size="body" tone="muted" className="pt-2">
           {nameDay(dayOf(episode.moment), today)}
         </Heading>
       )}
@@ -34,19 +34,21 @@ const Entry = memo(function Entry({ episode, isFirstOfDay }) {
   );
 });
 
-function Empty({ isFiltered }) {
-  return (
-    <View className={`${COLUMN} pt-3`}>
-      {isFiltered ? (
-        <EmptyCard message="No episodes match these filters." />
-      ) : (
-        <EmptyCard plant="eucalyptus" message="Nothing here yet. Episodes that you log are listed by day.">
-          <LogButton />
-        </EmptyCard>
-      )}
-    </View>
-  );
-}
+// The button comes first, as on Home. Under the card, SOS would cover it on a short phone.
+const Empty = ({ isFiltered }) => (
+  <View className={`${COLUMN} gap-3 pt-2`}>
+    {isFiltered ? (
+      <EmptyCard message="No episodes match these filters." />
+    ) : (
+      <>
+        <LogButton />
+        <EmptyCard plant="eucalyptus" message="Nothing here yet. Episodes that you log are listed by day." />
+      </>
+    )}
+  </View>
+);
+
+const scrollToTop = (list) => list.current?.scrollToOffset({ offset: 0, animated: false });
 
 // Insights opens it with `params.filter`.
 export function History({ navigation, route }) {
@@ -65,7 +67,7 @@ export function History({ navigation, route }) {
   useEffect(() => {
     if (!given) return;
     navigation.setParams({ filter: undefined });
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    scrollToTop(list);
   }, [given, navigation]);
   useScrollToTop(list);
 
@@ -78,16 +80,14 @@ export function History({ navigation, route }) {
   const isFiltered = summary !== "" || filter.search.trim() !== "";
   const { episodes, count, loadMore } = useEpisodePages(filter, isFiltered);
 
-  const scrollToTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
-
   function show(next) {
     setChosen(next);
-    if (!areFiltersOpen) scrollToTop();
+    if (!areFiltersOpen) scrollToTop(list);
   }
 
   function toggleFilters() {
     setAreFiltersOpen(!areFiltersOpen);
-    scrollToTop();
+    scrollToTop(list);
   }
 
   return (
@@ -105,7 +105,7 @@ export function History({ navigation, route }) {
         />
       }
     >
-      <View className={`${COLUMN} pb-1 pt-3`}>
+      <View className={`${COLUMN} pb-1 pt-5`}>
         <TextField
           testID="search"
           label="Search notes and names"

@@ -1,12 +1,14 @@
 import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/base/Button";
 import { Section } from "@/components/base/Card";
-import { Plant } from "@/components/base/Plant";
+import { PlantInSpareRoom } from "@/components/base/Plant";
 import { Problem } from "@/components/base/Problem";
 import { Text } from "@/components/base/Text";
 import { Disclaimer } from "@/components/records/Disclaimer";
 import { HeaderBand } from "@/components/screen/HeaderBand";
-import { ScrollBody } from "@/components/screen/ScrollBody";
+import { COLUMN } from "@/components/screen/ScrollBody";
+import { ScrollWithMoreBelow } from "@/components/screen/ScrollWithMoreBelow";
 import { useAttempt } from "@/hooks/useAttempt";
 import { getRepository } from "@/stores/database";
 import { saveSettings } from "@/stores/settings";
@@ -18,25 +20,24 @@ export function Notice() {
   return (
     <View className="flex-1 bg-page">
       <HeaderBand title="Before you start" />
-      <ScrollBody
-        className="gap-5 pt-4"
-        footerClassName="border-t border-line bg-page"
-        footer={
-          <>
-            <Problem message={failure} />
-            <Button label="Continue" isLarge shouldGuardNextTap onPress={acknowledge} />
-          </>
-        }
-      >
-        <View className="gap-1">
-          <Plant name="olive" className="h-24 w-full" />
-          <Text className="text-center">Sage helps you calm down, log an episode of anger, and see your patterns.</Text>
-          <Text className="text-center">Its SOS button opens calming exercises, and calls nobody.</Text>
+      <ScrollWithMoreBelow contentContainerClassName="grow">
+        <View className={`${COLUMN} grow gap-4 py-4`}>
+          <View className="grow justify-center">
+            <PlantInSpareRoom name="olive" />
+            <Text className="text-center">Sage helps you calm down when angry.</Text>
+            <Text className="text-center">SOS opens exercises. It calls nobody.</Text>
+          </View>
+          <Section>
+            <Disclaimer />
+          </Section>
         </View>
-        <Section>
-          <Disclaimer />
-        </Section>
-      </ScrollBody>
+      </ScrollWithMoreBelow>
+      <View className="border-t border-line" style={{ paddingBottom: useSafeAreaInsets().bottom }}>
+        <View className={`${COLUMN} gap-2 py-3`}>
+          <Problem message={failure} />
+          <Button label="Continue" isLarge shouldGuardNextTap onPress={acknowledge} />
+        </View>
+      </View>
     </View>
   );
 }

@@ -1,18 +1,17 @@
-import { StatusBar } from "expo-status-bar";
 import { useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/base/Button";
-import { Plant } from "@/components/base/Plant";
+import { PlantInSpareRoom } from "@/components/base/Plant";
 import { Problem } from "@/components/base/Problem";
 import { Heading, Text } from "@/components/base/Text";
 import { ChipRow } from "@/components/inputs/Chip";
+import { PageStatusBar } from "@/components/screen/PageStatusBar";
 import { ScrollBody } from "@/components/screen/ScrollBody";
 import { describeSession } from "@/entities/session";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLastPresent } from "@/hooks/useLastPresent";
 import { useStartExercise } from "@/hooks/useStartExercise";
-import { useTheme } from "@/hooks/useTheme";
 import { Routes } from "@/routes";
 import { useDatabase } from "@/stores/database";
 import { clearVisit, latestExercise, recordSession, useVisit } from "@/stores/visit";
@@ -24,7 +23,6 @@ export function Done({ navigation }) {
   const status = useDatabase((state) => state.status);
   const { attempt, failure } = useAttempt();
   const start = useStartExercise();
-  const { scheme } = useTheme();
   const body = useRef(null);
   useVisitExit();
 
@@ -56,10 +54,10 @@ export function Done({ navigation }) {
 
   return (
     <View testID="done" className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <PageStatusBar />
       <ScrollBody ref={body} className="gap-1 pt-3" paddingBottom={0} footer={footer}>
         <View className="grow items-center justify-center">
-          <Plant name="sage" className="max-h-60 w-full grow" />
+          <PlantInSpareRoom name="sage" />
           <Heading level={1} size="cue">
             Done
           </Heading>

@@ -1,13 +1,12 @@
-import { StatusBar } from "expo-status-bar";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Heading, Text } from "@/components/base/Text";
 import { SoundChoice } from "@/components/inputs/SoundChoice";
+import { PageStatusBar } from "@/components/screen/PageStatusBar";
 import { COLUMN, ScrollBody } from "@/components/screen/ScrollBody";
 import { formatClock } from "@/entities/duration";
 import { isTimed } from "@/entities/technique";
-import { useTheme } from "@/hooks/useTheme";
 import { remember } from "@/stores/choices";
 import { useExercise, useReading } from "@/stores/exercise";
 import { Controls } from "./Controls";
@@ -47,7 +46,6 @@ export function Stage({ run, onCloseEyes }) {
   const { technique, timeline } = run;
   const Guide = GUIDES[technique.guide];
   const position = usePosition(run);
-  const { scheme } = useTheme();
   const isPaused = run.status === "paused";
   const isQuiet = useExercise((state) => state.reading.step.start >= timeline.openingEnd) && !isPaused;
   const untimedPosition = isTimed(technique) ? null : run.position;
@@ -60,7 +58,7 @@ export function Stage({ run, onCloseEyes }) {
 
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <PageStatusBar />
       {technique.guide === "countdown" && <CountdownFade total={timeline.total} position={position} />}
       <View className={`${COLUMN} flex-row items-center gap-3 pt-3`}>
         <Heading level={1} size="pinned" className="flex-1">

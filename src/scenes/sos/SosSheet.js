@@ -5,9 +5,9 @@ import { Button } from "@/components/base/Button";
 import { TapGuard } from "@/components/base/TapGuard";
 import { Heading, Hint } from "@/components/base/Text";
 import { ChipRow } from "@/components/inputs/Chip";
+import { ScrollWithMoreBelow } from "@/components/screen/ScrollWithMoreBelow";
 import { techniques } from "@/entities/technique";
 import { useStartExercise } from "@/hooks/useStartExercise";
-import { ScrollWithMoreBelow } from "./ScrollWithMoreBelow";
 import { TechniqueTile } from "./TechniqueTile";
 import { useMostHelpful } from "./useMostHelpful";
 
