@@ -6,7 +6,6 @@ const VARIANTS = {
   filled: { frame: "border-action bg-action", tone: "onAction" },
   outline: { frame: "border-outline bg-card", tone: "action" },
   text: { frame: "border-transparent bg-transparent", tone: "action" },
-  dashed: { frame: "border-dashed border-outline bg-transparent", tone: "action" },
   caution: { frame: "border-caution bg-transparent", tone: "caution" },
   onBand: { frame: "border-pill bg-transparent", tone: "onBand" },
   onNight: { frame: "border-onNight bg-transparent", tone: "onNight" },

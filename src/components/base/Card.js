@@ -3,7 +3,7 @@ import { Icon } from "./Icon";
 import { Heading, Hint } from "./Text";
 import { Touchable } from "./Touchable";
 
-const CARD = "rounded-card border border-line bg-card";
+export const CARD = "rounded-card border border-line bg-card";
 
 export function Section({ title, hint, children, className = "", ...props }) {
   return (

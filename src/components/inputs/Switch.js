@@ -1,14 +1,15 @@
 import { View } from "react-native";
+import { CARD } from "@/components/base/Card";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 
 // A switch whose whole row is its target, for a hand that shakes.
-export const Switch = ({ label, isOn, onChange, className = "", ...props }) => (
+export const Switch = ({ label, isOn, onChange, className = "px-4", ...props }) => (
   <Touchable
     role="switch"
     aria-label={label}
     aria-checked={isOn}
-    className={`min-h-14 max-w-full flex-row items-center justify-between gap-1.5 rounded-card border border-line bg-card px-3 ${className}`}
+    className={`min-h-14 max-w-full flex-row items-center justify-between gap-1.5 ${CARD} ${className}`}
     onPress={() => onChange(!isOn)}
     {...props}
   >

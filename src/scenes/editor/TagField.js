@@ -1,37 +1,23 @@
 import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
-import { Heading } from "@/components/base/Text";
 import { TagChips } from "@/components/inputs/TagChips";
 import { toggleId } from "@/entities/list";
 import { TAG_KINDS } from "@/entities/tag";
-import { FieldRow } from "./FieldRow";
+import { TagHeading } from "./TagHeading";
 import { useField, useForm } from "./useField";
 import { useNameField } from "./useNameField";
 import { useOfferedTags } from "./useOfferedTags";
 
 // Triggers or signs, of which any number can be ticked.
 export function TagField({ kind, entry }) {
-  const { noun, title, field } = TAG_KINDS[kind];
   const tags = useOfferedTags(kind);
-  const [selectedIds, setSelectedIds] = useField(field);
+  const [selectedIds, setSelectedIds] = useField(TAG_KINDS[kind].field);
   const toggle = useCallback((id) => setSelectedIds((ids) => toggleId(ids, id)), [setSelectedIds]);
   const name = useNameField(kind, entry);
-  const addButton = (
-    <Button
-      testID={`add-${noun}`}
-      label="+ Custom"
-      accessibilityHint={`Adds a ${noun}`}
-      variant="text"
-      isSmall
-      onPress={name.open}
-    />
-  );
   return (
     <View>
-      <FieldRow button={addButton}>
-        <Heading size="body">{title}</Heading>
-      </FieldRow>
+      <TagHeading kind={kind} onAdd={name.open} />
       <View className="gap-2">
         <TagChips kind={kind} tags={tags} selectedIds={selectedIds} onToggle={toggle} />
         {name.field}

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { Button } from "@/components/base/Button";
-import { Heading, Hint } from "@/components/base/Text";
+import { Hint } from "@/components/base/Text";
 import { ChipRow } from "@/components/inputs/Chip";
 import { FewTags } from "@/components/inputs/TagChips";
 import { techniques } from "@/entities/technique";
 import { useCellStyle } from "@/hooks/useCellStyle";
+import { TagHeading } from "./TagHeading";
 import { UseChip } from "./UseChip";
 import { useField } from "./useField";
 import { useNameField } from "./useNameField";
@@ -22,24 +22,16 @@ export function TechniqueField({ entry, featuredId }) {
     };
 
   return (
-    <View className="gap-3 pt-4">
+    <View className="gap-3 pt-2">
       <View>
-        <Heading size="body">Techniques</Heading>
-        <Hint>Tap once if you used it, and again if it helped.</Hint>
+        <TagHeading kind="strategies" title="Techniques" addLabel="+ Your own" onAdd={name.open} />
+        <Hint className="-mt-2">Tap once if you used it, and again if it helped.</Hint>
       </View>
       <FewTags kind="strategies" tags={strategies} selectedIds={Object.keys(uses)}>
         {(shown) => (
           <ChipRow>
             {techniques.map(chip("techniques"))}
             {shown.map(chip("strategies"))}
-            <Button
-              testID="add-strategy"
-              label="+ Your own"
-              variant="dashed"
-              isSmall
-              style={cell}
-              onPress={name.open}
-            />
             {/* Keeps a last chip that is alone on its line as wide as the others. */}
             <View className="-mb-2 px-2" style={cell} />
           </ChipRow>

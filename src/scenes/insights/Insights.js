@@ -37,7 +37,7 @@ function Findings({ insights, onOpen }) {
   const { weekCount, range, episodeCount, weeks, comparison, topTriggers, signs, effects, when } = insights;
   const days = range.isOpen ? {} : { from: range.from, to: range.to };
   return (
-    <View className="gap-4">
+    <View className="gap-3">
       {comparison && <Text testID="comparison">{describeComparison(comparison, weekCount)}</Text>}
       <FrequencyChart weeks={weeks} onOpen={onOpen} />
       <AverageChart weeks={weeks} onOpen={onOpen} />

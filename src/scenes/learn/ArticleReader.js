@@ -57,8 +57,10 @@ export function ArticleReader({ route }) {
     >
       <View className="gap-1">
         <Plant name={article.plant} />
-        <Heading size="title">{article.title}</Heading>
-        <Hint>{readTimeOf(article)}</Hint>
+        <Heading size="title" className="pt-2 text-center">
+          {article.title}
+        </Heading>
+        <Hint className="text-center">{readTimeOf(article)}</Hint>
       </View>
       <Markdown rules={RULES}>{article.body}</Markdown>
       {technique && (

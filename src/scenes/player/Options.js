@@ -40,6 +40,7 @@ export function Options({ run: { technique, plan, timeline } }) {
             testID="no-holds"
             label="No holds"
             isOn={!plan.hasHolds}
+            className="px-3"
             style={cell}
             onChange={(noHolds) => remember({ noHolds })}
           />

@@ -15,9 +15,9 @@ export function PhaseWords({ step, size = "cue", tone, isCentered = true, hasLon
   // What was measured at one text size or width says nothing about another.
   const { width, fontScale } = useWindowDimensions();
   const setting = `${width} ${fontScale}`;
-  const [heights, setHeights] = useState({});
-  const tallest = heights[setting] ?? 0;
-  const remember = (height) => height > tallest && setHeights({ [setting]: height });
+  const [measured, setMeasured] = useState(null);
+  const tallest = measured?.setting === setting ? measured.height : 0;
+  const remember = (height) => height > tallest && setMeasured({ setting, height });
   return (
     <PhaseRegion
       step={step}

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
-import { Section } from "@/components/base/Card";
+import { CARD, Section } from "@/components/base/Card";
 import { TAG_KINDS } from "@/entities/tag";
 import { TagRow } from "./TagRow";
 
@@ -19,7 +19,7 @@ export function TagList({ kind, tags }) {
   return (
     <Section title={TAG_KINDS[kind].title} hint={HINTS[kind]}>
       {shown.length > 0 && (
-        <View className="rounded-card border border-line bg-card px-4">
+        <View className={`${CARD} px-4`}>
           {shown.map((tag, index) => (
             <TagRow key={tag.id} kind={kind} tag={tag} isFirst={index === 0} />
           ))}
