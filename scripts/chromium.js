@@ -15,6 +15,8 @@ const DISABLED_FEATURES = [
   // Each window would load these parts of the address bar as web pages, at a large share of a test's cost.
   "WebUIOmniboxPopup",
   "WebUIOmniboxAimPopup",
+  // Each context would also start a second renderer, and never use it.
+  "SpareRendererForSitePerProcess",
   // This list replaces Playwright's, so it repeats those that bear on input, storage and the network.
   "AimEnabled",
   "AvoidUnnecessaryBeforeUnloadCheckSync",

@@ -1,12 +1,21 @@
 const axe = require("axe-core");
+const { themes } = require("../../src/styles/palette");
 const { expect, test } = require("./support/test");
 const { LEGS } = require("./support/tour");
 
 const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
+async function switchTheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.locator('#root [style*="--page:"]')).toHaveCSS("--page", themes[colorScheme].page);
+}
+
 async function axeViolations(page) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate((runOnly) => window.axe.run({ runOnly }), WCAG_22_AA);
+  const { violations } = await page.evaluate(
+    (runOnly) => window.axe.run({ runOnly, resultTypes: ["violations"] }),
+    WCAG_22_AA,
+  );
   return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
 }
 
@@ -58,12 +67,17 @@ function layoutFaults() {
 test.use({ viewport: { width: 320, height: 568 } });
 
 for (const [leg, walk] of Object.entries(LEGS)) {
-  for (const colorScheme of ["light", "dark"]) {
-    test(`axe finds no violation in ${leg}, ${colorScheme}`, async ({ app, page }) => {
-      await page.emulateMedia({ colorScheme });
-      await walk(app, async (screen) => expect.soft(await axeViolations(page), screen).toEqual([]));
+  test(`axe finds no violation in ${leg}, light or dark`, async ({ app, page }) => {
+    const schemes = ["light", "dark"];
+    await walk(app, async (screen) => {
+      for (const scheme of schemes) {
+        await switchTheme(page, scheme);
+        expect.soft(await axeViolations(page), `${screen}, ${scheme}`).toEqual([]);
+      }
+      // The next screen begins in the theme where this one ended, which saves a render.
+      schemes.reverse();
     });
-  }
+  });
 
   test(`nothing is clipped or covered in ${leg} at 200% text`, async ({ app, page }) => {
     await page.addInitScript(() =>

@@ -17,9 +17,11 @@ const toDay = (at) => new Date(at).toISOString().slice(0, 10);
 async function insightsFor({ episodes, sessions = [], weekCount = 4, today = WEDNESDAY }) {
   disk.wipe();
   const repository = await openMemoryRepository();
+  disk.db.run("BEGIN");
   STRATEGY_IDS.forEach((name) => insertTag(disk.db, "strategies", { id: name, name }));
   episodes.forEach((episode) => insertEpisode(disk.db, { at: today, ...episode }));
   sessions.forEach((session) => insertSession(disk.db, session));
+  disk.db.run("COMMIT");
   const range = rangeOf(weekCount, toDay(today));
   return buildInsights(await repository.tally(range), range, toDay(today));
 }
