@@ -14,6 +14,9 @@ import { disk } from "./sqliteNative";
 
 export const NOW = Date.parse("2027-01-06T18:40:00+01:00");
 
+// Tests run whole exercises, and most of their time would go on drawing sixty frames a second.
+const FRAME_MS = 100;
+
 let listeners = [];
 
 function addListener(type, listener) {
@@ -102,6 +105,8 @@ export async function killAndRestart() {
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW, doNotFake: ["queueMicrotask", "nextTick", "setImmediate"] });
+  globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(performance.now()), FRAME_MS);
+  globalThis.cancelAnimationFrame = clearTimeout;
   jest.clearAllMocks();
   // Tests cause faults on purpose, and the app logs each one.
   jest.spyOn(console, "warn").mockImplementation(() => {});

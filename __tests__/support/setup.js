@@ -1,4 +1,4 @@
-require("./noOwnerStacks");
+require("./lessOverhead");
 require("react-native-gesture-handler/jestSetup");
 require("react-native-reanimated").setUpTests();
 require("fast-check").configureGlobal({ seed: 20270106 });
@@ -27,6 +27,9 @@ jest.mock("../../node_modules/expo-keep-awake/src/ExpoKeepAwake", () => ({
 }));
 jest.mock("../../node_modules/expo-sqlite/build/ExpoSQLite", () => require("./sqliteNative").nativeModule);
 jest.mock("../../node_modules/expo-sqlite/build/SQLiteDevToolsClient");
+
+// SQLite loads in real time, which fake timers would not wait for.
+beforeAll(() => require("./sqliteNative").sqlite);
 
 afterEach(() => {
   require("./sqliteNative").disk.wipe();

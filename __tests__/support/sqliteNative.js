@@ -141,4 +141,4 @@ const nativeModule = {
   },
 };
 
-module.exports = { disk, nativeModule };
+module.exports = { disk, nativeModule, sqlite };
