@@ -8,6 +8,8 @@ const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 async function switchTheme(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await expect(page.locator('#root [style*="--page:"]')).toHaveCSS("--page", themes[colorScheme].page);
+  // An animated colour follows in the next frames.
+  await page.evaluate(() => new Promise(requestAnimationFrame).then(() => new Promise(requestAnimationFrame)));
 }
 
 async function axeViolations(page) {
