@@ -2,6 +2,7 @@
 const { spawn } = require("node:child_process");
 const { once } = require("node:events");
 const fs = require("node:fs");
+const { availableParallelism } = require("node:os");
 const { findChromium } = require("./chromium");
 
 const RESULTS = "test-results";
@@ -56,9 +57,9 @@ const lint = () => Promise.all([check("eslint --max-warnings 0 ."), check("prett
 const warmJest = () =>
   run('jest screens/editor --silent --selectProjects ios --testNamePattern "a log takes two taps"');
 
-function jest(...projects) {
+function jest(projects, workers = availableParallelism()) {
   const report = `${RESULTS}/jest-${projects.join("-")}.json`;
-  const command = `jest --json --outputFile=${report} --selectProjects ${projects.join(" ")}`;
+  const command = `jest --maxWorkers=${workers} --json --outputFile=${report} --selectProjects ${projects.join(" ")}`;
   return runSuite(command, report, ({ numPassedTests, numFailedTests }) => [numPassedTests, numFailedTests]);
 }
 

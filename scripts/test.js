@@ -1,17 +1,21 @@
 // Runs one plan of checks, even after one has failed, and ends with one line of totals.
 const fs = require("node:fs");
+const { availableParallelism } = require("node:os");
 const { jest, lint, playwright, prepareBrowser, RESULTS, totals, warmJest } = require("./stages");
+
+// Beside the browser tests, more workers would only repeat each other's warming up.
+const HALF_THE_CORES = Math.max(2, Math.floor(availableParallelism() / 2));
 
 const PLANS = {
   full: () =>
     Promise.all([
       prepareBrowser().then((isReady) => isReady && playwright("--grep-invert @soak")),
-      warmJest().then(() => jest("ios", "android")),
-      lint().then(() => jest("release")),
+      warmJest().then(() => jest(["ios", "android"], HALF_THE_CORES)),
+      lint().then(() => jest(["release"], 1)),
     ]),
-  quick: () => Promise.all([jest("ios"), lint()]),
+  quick: () => Promise.all([jest(["ios"]), lint()]),
   // The phone exports wait for the web's, since NativeWind writes each one's styles into the same folder.
-  soak: async () => (await prepareBrowser()) && Promise.all([playwright("--grep @soak"), jest("bundles")]),
+  soak: async () => (await prepareBrowser()) && Promise.all([playwright("--grep @soak"), jest(["bundles"])]),
 };
 
 fs.rmSync(RESULTS, { recursive: true, force: true });
