@@ -3,6 +3,9 @@ import { format } from "date-fns/format";
 import { lightFormat } from "date-fns/lightFormat";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 
+// As a range of days.
+export const ALL_TIME = { from: "0000-01-01", to: "9999-12-31", isOpen: true };
+
 // A day is "YYYY-MM-DD". Noon keeps date-fns clear of clock changes.
 function noonOf(day) {
   const [year, month, date] = day.split("-").map(Number);

@@ -1,4 +1,4 @@
-import { mondayOf, shiftDay } from "./calendar";
+import { ALL_TIME, mondayOf, shiftDay } from "./calendar";
 import { effectsOf } from "./effects";
 import { averageOf, formatAverage, percentOf } from "./figures";
 import { compareNames } from "./tag";
@@ -21,7 +21,7 @@ export const DAY_PARTS = ["Night", "Morning", "Afternoon", "Evening"];
 // The first and last day of the present week and those before it. `before` is the same stretch, one range earlier:
 // it stops on today's weekday, because the present week is unfinished.
 export function rangeOf(weekCount, today) {
-  if (!weekCount) return { from: "0000-01-01", to: "9999-12-31", isOpen: true };
+  if (!weekCount) return ALL_TIME;
   const from = shiftDay(mondayOf(today), -7 * (weekCount - 1));
   const before = { from: shiftDay(from, -7 * weekCount), to: shiftDay(today, -7 * weekCount) };
   return { from, to: shiftDay(mondayOf(today), 6), isOpen: false, before };

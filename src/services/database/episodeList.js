@@ -1,3 +1,4 @@
+import { ALL_TIME } from "@/entities/calendar";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
 import { matchingWords, searchKey } from "@/entities/search";
 import { KINDS } from "@/entities/tag";
@@ -33,7 +34,13 @@ const ROW = `id, occurredAt, utcOffsetMinutes, intensity, notes NOT NULL AS hasN
 
 // A filter is any of `{ from, to, minIntensity, maxIntensity, triggerIds, search }`. Any one of its triggers will do.
 async function parametersOf(db, filter) {
-  const { from = "0000", to = "9999", minIntensity = MIN_LEVEL, maxIntensity = MAX_LEVEL, triggerIds = [] } = filter;
+  const {
+    from = ALL_TIME.from,
+    to = ALL_TIME.to,
+    minIntensity = MIN_LEVEL,
+    maxIntensity = MAX_LEVEL,
+    triggerIds = [],
+  } = filter;
   const key = searchKey(filter.search ?? "");
   const tags = key === "" ? [] : [...Object.values(await listAllTags(db)).flat(), ...techniques];
   const foundIds = tags.filter(({ name }) => searchKey(name).includes(key)).map(({ id }) => id);

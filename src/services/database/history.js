@@ -1,4 +1,5 @@
 // Reads and writes the whole history, for the files that the user takes away and brings back.
+import { ALL_TIME } from "@/entities/calendar";
 import { storedNotes } from "@/entities/episode";
 import { inChunks } from "@/entities/list";
 import { detailOf, planMerge } from "@/entities/merge";
@@ -43,8 +44,6 @@ async function readInBatches(db, table, columns, { from, to }, onProgress) {
   }
   return rows;
 }
-
-const ALL_TIME = { from: "0000", to: "9999" };
 
 async function readEpisodes(db, range, onProgress) {
   const rows = await readInBatches(db, "episodes", `${EPISODE_COLUMNS}, ${LINKED_FIELDS}`, range, onProgress);

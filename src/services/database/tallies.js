@@ -1,3 +1,4 @@
+import { ALL_TIME } from "@/entities/calendar";
 import { MIN_EPISODES } from "@/entities/insights";
 import { TAG_LINKS } from "./tags";
 
@@ -49,4 +50,4 @@ export async function tallyRange(db, range) {
 }
 
 // All time, without the rest of Insights.
-export const tallyTechniques = (db) => db.getAllAsync(techniqueTally({ isOpen: true }), ["0000", "9999"]);
+export const tallyTechniques = (db) => db.getAllAsync(techniqueTally(ALL_TIME), [ALL_TIME.from, ALL_TIME.to]);
