@@ -157,6 +157,17 @@ test("a slow Save shows that it is working", async () => {
   expect(screen.getByTestId("episode-row")).toBeOnTheScreen();
 });
 
+test("a slow Delete in the editor does not say that it is saving", async () => {
+  await openStoredEpisode();
+  await press("Edit", "Delete");
+  const release = stallDisk();
+  await tap("confirm");
+  expect(button("Deleting…")).toBeBusy();
+  release();
+  await settle();
+  expect(rows("SELECT id FROM episodes")).toEqual([]);
+});
+
 test("a failed Delete is logged for developers, and its message goes once a later save has succeeded", async () => {
   await openStoredEpisode();
   failWrites(true);

@@ -79,9 +79,9 @@ export function createForm(source) {
   }
 
   // Runs a write that ends the form, with edits and autosaves held. If it fails, the form stays as it was and says why.
-  async function finish(write) {
+  async function finish(write, { isDeleting = false } = {}) {
     if (getState().status !== "editing") return false;
-    setState({ status: "writing", failure: null });
+    setState({ status: "writing", isDeleting, failure: null });
     try {
       await write(await getRepository(), getState());
       setState({ status: "closed" });

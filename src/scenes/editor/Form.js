@@ -22,7 +22,8 @@ const isWriting = (form) => form.status === "writing";
 
 function SaveButton({ isAdding, onPress }) {
   const isBusy = useFormValue(isWriting) || isAdding;
-  return <Button label="Save" busyLabel="Saving…" isBusy={isBusy} isLarge onPress={onPress} />;
+  const busyLabel = useFormValue((form) => (isWriting(form) && form.isDeleting ? "Deleting…" : "Saving…"));
+  return <Button label="Save" busyLabel={busyLabel} isBusy={isBusy} isLarge onPress={onPress} />;
 }
 
 // While a write is under way the fields take no touches, and look it.
@@ -96,7 +97,9 @@ export const Form = memo(function Form() {
         ))}
       </Fields>
       {!isNew && (
-        <DeleteEpisodeButton onConfirm={() => finish(({ episodes }, { draft }) => episodes.remove(draft.id))} />
+        <DeleteEpisodeButton
+          onConfirm={() => finish(({ episodes }, { draft }) => episodes.remove(draft.id), { isDeleting: true })}
+        />
       )}
     </Screen>
   );
