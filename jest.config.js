@@ -1,9 +1,7 @@
 const SOURCES = "\\.[jt]sx?$";
 
 // Reading a global is slow in Jest's sandbox, so each module is handed these as arguments.
-const BUSY_GLOBALS = "Array Boolean JSON Map Math Number Object Reflect Set String Symbol Uint8Array WeakMap".split(
-  " ",
-);
+const BUSY_GLOBALS = "Array Boolean JSON Map Math Number Object Reflect Set String Symbol Uint8Array WeakMap";
 
 const babelOptionsOf = (platform) => require(`jest-expo/${platform}/jest-preset`).transform[SOURCES][1];
 
@@ -11,7 +9,7 @@ const phone = (platform, folders) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch: folders.map((folder) => `<rootDir>/__tests__/${folder}/*.test.js`),
-  sandboxInjectedGlobals: BUSY_GLOBALS,
+  sandboxInjectedGlobals: BUSY_GLOBALS.split(" "),
   resolver: "react-native-worklets/jest/resolver.js",
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   setupFilesAfterEnv: ["./__tests__/support/setup.js"],

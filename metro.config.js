@@ -26,8 +26,8 @@ const PRELOADED = [
   .map((folder) => path.join(__dirname, folder))
   .flatMap((folder) => fs.readdirSync(folder, { recursive: true }).map((file) => [path.join(folder, file), true]));
 
-// On web any other module runs when it is first used, so launch pays only for what SOS needs. In Hermes bytecode the same
-// would add 70 KB, so phones put off whole scenes instead, through getComponent.
+// On web any other module runs when it is first used, so launch pays only for what SOS needs. In Hermes bytecode the
+// same would add 70 KB, so phones put off whole scenes instead, through getComponent.
 config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: {
     experimentalImportSupport: true,
