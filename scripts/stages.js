@@ -64,8 +64,10 @@ function jest(projects, workers = availableParallelism()) {
 }
 
 // Resolves to whether there is a site to test and a browser to test it in.
-const prepareBrowser = async () =>
-  (await Promise.all([check("node scripts/expo.js export --platform web"), ensureChromium()])).every(Boolean);
+async function prepareBrowser(workers = availableParallelism()) {
+  const building = check(`node scripts/expo.js export --platform web --max-workers ${workers}`);
+  return (await Promise.all([building, ensureChromium()])).every(Boolean);
+}
 
 const playwright = (filter) =>
   runSuite(`playwright test ${filter}`, `${RESULTS}/browser.json`, ({ stats }) => [stats.expected, stats.unexpected]);

@@ -3,13 +3,13 @@ const fs = require("node:fs");
 const { availableParallelism } = require("node:os");
 const { jest, lint, playwright, prepareBrowser, RESULTS, totals, warmJest } = require("./stages");
 
-// Beside the browser tests, more workers would only repeat each other's warming up.
+// With other stages running, more workers would only repeat each other's warming up.
 const HALF_THE_CORES = Math.max(2, Math.floor(availableParallelism() / 2));
 
 const PLANS = {
   full: () =>
     Promise.all([
-      prepareBrowser().then((isReady) => isReady && playwright("--grep-invert @soak")),
+      prepareBrowser(HALF_THE_CORES).then((isReady) => isReady && playwright("--grep-invert @soak")),
       warmJest().then(() => jest(["ios", "android"], HALF_THE_CORES)),
       lint().then(() => jest(["release"], 1)),
     ]),
