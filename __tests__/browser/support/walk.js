@@ -15,6 +15,9 @@ function tame(seed) {
     scroll.call(this, { ...options, behavior: "instant" });
   };
 
+  // Nobody can close a headless browser's print dialog, and it can stop the page's frames for good.
+  window.print = () => {};
+
   let unanswered = 0;
   let activity = 0;
   window.Worker = class extends Worker {
