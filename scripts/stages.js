@@ -2,7 +2,6 @@
 const { spawn } = require("node:child_process");
 const { once } = require("node:events");
 const fs = require("node:fs");
-const { availableParallelism } = require("node:os");
 const { findChromium } = require("./chromium");
 
 const RESULTS = "test-results";
@@ -57,15 +56,18 @@ const lint = () => Promise.all([check("eslint --max-warnings 0 ."), check("prett
 const warmJest = () =>
   run('jest screens/editor --silent --selectProjects ios --testNamePattern "a log takes two taps"');
 
-function jest(projects, workers = availableParallelism()) {
+// Jest and Expo take the same flag. Without it, each has the number in its own configuration.
+const workersFlag = (workers) => (workers ? ` --max-workers=${workers}` : "");
+
+function jest(projects, workers) {
   const report = `${RESULTS}/jest-${projects.join("-")}.json`;
-  const command = `jest --maxWorkers=${workers} --json --outputFile=${report} --selectProjects ${projects.join(" ")}`;
+  const command = `jest${workersFlag(workers)} --json --outputFile=${report} --selectProjects ${projects.join(" ")}`;
   return runSuite(command, report, ({ numPassedTests, numFailedTests }) => [numPassedTests, numFailedTests]);
 }
 
 // Resolves to whether there is a site to test and a browser to test it in.
-async function prepareBrowser(workers = availableParallelism()) {
-  const building = check(`node scripts/expo.js export --platform web --max-workers ${workers}`);
+async function prepareBrowser(workers) {
+  const building = check(`node scripts/expo.js export --platform web${workersFlag(workers)}`);
   return (await Promise.all([building, ensureChromium()])).every(Boolean);
 }
 
