@@ -201,6 +201,11 @@ test("a technique goes round its three states, and the notes' hint follows the t
   }
   await app.tap("timing-before");
   await expect(app.id("notes")).toHaveAttribute("placeholder", /building/);
+
+  await app.id("notes").fill("A word");
+  await app.tap("timing-after");
+  await app.id("notes").clear();
+  await expect(app.id("notes")).toHaveAttribute("placeholder", /What happened/);
 });
 
 test("a long note never pushes its last line or Save out of a short window", async ({ app, page }) => {

@@ -9,6 +9,8 @@ const LONGEST_WAIT_MS = 1000;
 
 // Anything that could act on the text comes after one of these.
 const BEFORE_ACTING = ["click", "focusout", "visibilitychange"];
+// Each keystroke fires these too. Nothing handles them, but React would ask every ancestor before the paint.
+const OF_NO_USE = ["keypress", "textInput", "selectionchange"];
 
 // Grows with its text, unless it is given a `height` to scroll within.
 // The browser paints a keystroke first, and React hears of it at the next pause in the typing.
@@ -33,8 +35,13 @@ export function TextArea({ testID, label, placeholder, value, hasProblem, minHei
     const options = { capture: true, signal: listening.signal };
     const node = field.current;
     for (const type of BEFORE_ACTING) window.addEventListener(type, () => report(), options);
+    for (const type of OF_NO_USE) window.addEventListener(type, stopIfOwn, options);
     node.addEventListener("input", reportAtNextPause, options);
     node.addEventListener("paste", takeLargePaste, options);
+
+    function stopIfOwn(event) {
+      if (event.target === node) event.stopPropagation();
+    }
 
     let [pause, reportedAt] = [null, 0];
     function reportAtNextPause({ timeStamp }) {
@@ -64,7 +71,8 @@ export function TextArea({ testID, label, placeholder, value, hasProblem, minHei
       aria-label={label}
       aria-invalid={hasProblem}
       autoComplete="off"
-      placeholder={placeholder}
+      // Even while hidden, it is restyled at each keystroke.
+      placeholder={value ? undefined : placeholder}
       // Working out each line's direction would freeze the page for many seconds on a huge text.
       dir={height ? "ltr" : "auto"}
       spellCheck={!height}

@@ -1,5 +1,16 @@
 // A browser makes room for the keyboard by itself. The library would do nothing here, and be slow to start.
-export { ScrollView as KeyboardAwareScrollView, View as KeyboardAvoidingView } from "react-native";
+import { ScrollView, View } from "react-native";
+
+export { View as KeyboardAvoidingView };
+
+// With these, a keystroke lays out what scrolls and nothing around it.
+const SELF_CONTAINED = { position: "absolute", inset: 0, contain: "strict" };
+
+export const KeyboardAwareScrollView = ({ style, ...props }) => (
+  <View style={style}>
+    <ScrollView style={SELF_CONTAINED} {...props} />
+  </View>
+);
 
 const Through = ({ children }) => children;
 
