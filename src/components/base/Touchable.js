@@ -7,13 +7,16 @@ import { keyboardProps } from "./keyboardProps";
 // `shouldGuardNextTap` is for a control that puts something else under the finger.
 export function Touchable({ role = "button", className = "", shouldGuardNextTap = false, onPress, ...props }) {
   const navigation = useScene();
+  const hasLeft = () => navigation?.isFocused() === false;
 
   function pressIfOnScreen(event) {
     // A second tap can already be queued when the first one leaves the screen.
-    if (navigation?.isFocused() === false) return;
+    if (hasLeft()) return;
     if (shouldGuardNextTap) guardNextTap();
     hideToast();
     onPress(event);
+    // The next screen is then guarded from its first render, and a browser need not style all of it twice.
+    if (hasLeft()) guardNextTap();
   }
 
   return (
