@@ -73,6 +73,26 @@ test("a kill during a restore leaves all of it or none", async ({ app, startBrow
   expect(await next.inspect(inconsistenciesIn)).toEqual([]);
 });
 
+// Runs in the page: the timers that the launch sets fire only once a frame has been added, and before it has loaded.
+function holdLaunchTimers() {
+  const { setTimeout } = window;
+  const held = [];
+  window.setTimeout = (task, ms) => (ms >= 300 && ms < 1000 ? -held.push(task) : setTimeout(task, ms));
+  addEventListener("pointerdown", () => (window.setTimeout = setTimeout), { capture: true });
+  new MutationObserver(() => document.querySelector("iframe") && held.splice(0).forEach((task) => task())).observe(
+    document,
+    { childList: true, subtree: true },
+  );
+}
+
+test("a summary asked for before the launch has tidied up is still printed", async ({ app, page, context }) => {
+  await context.addInitScript(() => (window.print = () => (window.top.isPrinted = true)));
+  await page.addInitScript(holdLaunchTimers);
+  await app.launch({ file: () => fixture("format-2.db") });
+  await app.tap("open-settings", "summary-all", "share-summary");
+  await expect.poll(() => page.evaluate(() => window.isPrinted)).toBe(true);
+});
+
 test("the summary goes to the print dialog as a page of its own, and the spreadsheet is a download", async ({
   app,
   page,

@@ -1,7 +1,9 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-// The frame that was last printed, in a browser that never said it had finished.
-export const removeTemporaryFiles = () => document.querySelector("iframe")?.remove();
+// It stays in a browser that never says it has finished. A frame that is still loading is in use, and is not this one.
+let lastPrintedFrame;
+
+export const removeTemporaryFiles = () => lastPrintedFrame?.remove();
 
 export async function handOverText(name, type, text) {
   const href = URL.createObjectURL(new Blob([text], { type }));
@@ -19,11 +21,12 @@ export function handOverPage(_name, srcdoc) {
   frame.style = "position: fixed; width: 50rem; visibility: hidden";
   return new Promise((resolve) => {
     frame.onload = () => {
+      removeTemporaryFiles();
+      lastPrintedFrame = frame;
       frame.contentWindow.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
       frame.contentWindow.print();
       resolve();
     };
-    removeTemporaryFiles();
     document.body.append(frame);
   });
 }
