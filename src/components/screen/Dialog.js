@@ -6,9 +6,9 @@ import { TapGuard } from "@/components/base/TapGuard";
 import { Heading, Text } from "@/components/base/Text";
 import { TextField } from "@/components/inputs/TextField";
 import { useDialog } from "@/stores/dialog";
+import { COLUMN } from "./column";
 import { KeyboardAvoidingView } from "./keyboard";
 import { PrivacyCover } from "./PrivacyCover";
-import { COLUMN } from "./ScrollBody";
 import { ThemeScope } from "./ThemeProvider";
 
 function Question({

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/base/Button";
 import { Heading, Text } from "@/components/base/Text";
 import { useScene } from "@/hooks/useScene";
-import { COLUMN } from "./ScrollBody";
+import { COLUMN } from "./column";
 
 export function HeaderBand({ title, subtitle, hasBack, headerButton }) {
   const navigation = useScene();

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scrollerProps } from "@/components/base/keyboardProps";
 import { useIsMotionReduced } from "@/stores/device";
+import { COLUMN } from "./column";
+import { Footer } from "./Footer";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
-
-export const COLUMN = "w-full max-w-page self-center px-4";
 
 // Room for a counter or a message under the line being typed.
 const CURSOR_CLEARANCE = 56;
@@ -61,13 +61,13 @@ export function ScrollBody({
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: inset }}>
-          <View
+          <Footer
             className={footerClassName}
-            style={{ paddingBottom: inset }}
+            inset={inset}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            <View className={`${COLUMN} gap-2 py-3`}>{footer}</View>
-          </View>
+            {footer}
+          </Footer>
         </KeyboardStickyView>
       )}
     </>

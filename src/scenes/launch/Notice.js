@@ -6,8 +6,9 @@ import { PlantInSpareRoom } from "@/components/base/Plant";
 import { Problem } from "@/components/base/Problem";
 import { Text } from "@/components/base/Text";
 import { Disclaimer } from "@/components/records/Disclaimer";
+import { COLUMN } from "@/components/screen/column";
+import { Footer } from "@/components/screen/Footer";
 import { HeaderBand } from "@/components/screen/HeaderBand";
-import { COLUMN } from "@/components/screen/ScrollBody";
 import { ScrollWithMoreBelow } from "@/components/screen/ScrollWithMoreBelow";
 import { useAttempt } from "@/hooks/useAttempt";
 import { getRepository } from "@/stores/database";
@@ -32,12 +33,10 @@ export function Notice() {
           </Section>
         </View>
       </ScrollWithMoreBelow>
-      <View className="border-t border-line" style={{ paddingBottom: useSafeAreaInsets().bottom }}>
-        <View className={`${COLUMN} gap-2 py-3`}>
-          <Problem message={failure} />
-          <Button label="Continue" isLarge shouldGuardNextTap onPress={acknowledge} />
-        </View>
-      </View>
+      <Footer className="border-t border-line" inset={useSafeAreaInsets().bottom}>
+        <Problem message={failure} />
+        <Button label="Continue" isLarge shouldGuardNextTap onPress={acknowledge} />
+      </Footer>
     </View>
   );
 }

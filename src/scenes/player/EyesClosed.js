@@ -5,7 +5,7 @@ import { Button } from "@/components/base/Button";
 import { scrollerProps } from "@/components/base/keyboardProps";
 import { Text } from "@/components/base/Text";
 import { useSoundChoice } from "@/components/inputs/SoundChoice";
-import { COLUMN } from "@/components/screen/ScrollBody";
+import { COLUMN } from "@/components/screen/column";
 import { SystemNavigationBar } from "@/components/screen/SystemNavigationBar";
 import { rhythmsIn } from "@/entities/rhythm";
 import { muscleGroupsIn } from "@/entities/timeline";
