@@ -4,8 +4,10 @@ import { Dial } from "./Dial";
 import { Petals } from "./Petals";
 import { StepSeconds } from "./StepSeconds";
 
+// Only the words follow the step: rendering the ring and the petals again would cost frames as each breath turns.
+const StepWords = () => <PhaseWords step={useReading("step")} />;
+
 export function BreathGuide({ timeline, position, isPaused }) {
-  const step = useReading("step");
   return (
     <>
       <Dial timeline={timeline} position={position} isPaused={isPaused}>
@@ -16,7 +18,7 @@ export function BreathGuide({ timeline, position, isPaused }) {
           </>
         )}
       </Dial>
-      {!isPaused && <PhaseWords step={step} />}
+      {!isPaused && <StepWords />}
     </>
   );
 }
