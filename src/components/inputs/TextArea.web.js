@@ -9,8 +9,9 @@ const LONGEST_WAIT_MS = 1000;
 
 // Anything that could act on the text comes after one of these.
 const BEFORE_ACTING = ["click", "focusout", "visibilitychange"];
-// Each keystroke fires these too. Nothing handles them, but React would ask every ancestor before the paint.
-const OF_NO_USE = ["keypress", "textInput", "selectionchange"];
+// A keystroke fires these before its paint. No ancestor handles them, but React would ask each one.
+// "keyup" still passes, since buttons and dialogs wait for it on the document.
+const KEPT_FROM_REACT = ["keydown", "keypress", "textInput", "input", "selectionchange"];
 
 // Grows with its text, unless it is given a `height` to scroll within.
 // The browser paints a keystroke first, and React hears of it at the next pause in the typing.
@@ -35,12 +36,13 @@ export function TextArea({ testID, label, placeholder, value, hasProblem, minHei
     const options = { capture: true, signal: listening.signal };
     const node = field.current;
     for (const type of BEFORE_ACTING) window.addEventListener(type, () => report(), options);
-    for (const type of OF_NO_USE) window.addEventListener(type, stopIfOwn, options);
-    node.addEventListener("input", reportAtNextPause, options);
+    for (const type of KEPT_FROM_REACT) window.addEventListener(type, takeIfOwn, options);
     node.addEventListener("paste", takeLargePaste, options);
 
-    function stopIfOwn(event) {
-      if (event.target === node) event.stopPropagation();
+    function takeIfOwn(event) {
+      if (event.target !== node) return;
+      event.stopPropagation();
+      if (event.type === "input") reportAtNextPause(event);
     }
 
     let [pause, reportedAt] = [null, 0];
