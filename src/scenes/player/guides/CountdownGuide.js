@@ -16,20 +16,22 @@ export function CountdownFade({ total, position }) {
   return <Animated.View testID="countdown-fade" style={[StyleSheet.absoluteFill, fade]} />;
 }
 
-export function CountdownGuide({ timeline, position, isPaused }) {
+function Numeral({ fontSize }) {
   const step = useReading("step");
+  return (
+    <PhaseRegion step={step}>
+      <FixedText testID="phase-label" fontSize={fontSize}>
+        {step.label}
+      </FixedText>
+    </PhaseRegion>
+  );
+}
+
+export function CountdownGuide({ timeline, position, isPaused }) {
   return (
     <>
       <Dial timeline={timeline} position={position} isPaused={isPaused}>
-        {(size) =>
-          !isPaused && (
-            <PhaseRegion step={step}>
-              <FixedText testID="phase-label" fontSize={size * 0.45}>
-                {step.label}
-              </FixedText>
-            </PhaseRegion>
-          )
-        }
+        {(size) => !isPaused && <Numeral fontSize={size * 0.45} />}
       </Dial>
       {!isPaused && (
         <Text size="lead" className="pb-4 text-center">
