@@ -4,7 +4,7 @@ import { Dial } from "./Dial";
 import { Petals } from "./Petals";
 import { StepSeconds } from "./StepSeconds";
 
-// Only the words follow the step: rendering the ring and the petals again would cost frames as each breath turns.
+// Only the words follow the step: rendering the petals again would cost frames as each breath turns.
 const StepWords = () => <PhaseWords step={useReading("step")} />;
 
 export function BreathGuide({ timeline, position, isPaused }) {

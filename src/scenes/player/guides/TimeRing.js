@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
@@ -27,7 +28,8 @@ function Half({ size, stroke, radius, degrees, isLeft }) {
 
 // What is left of the exercise: its time, or its steps if it is untimed.
 // It moves by transforms alone, because Android draws a new bitmap whenever an SVG shape changes.
-export function TimeRing({ size, timeline: { total }, position }) {
+// A guide may render at each step, which the ring need not follow.
+export const TimeRing = memo(function TimeRing({ size, timeline: { total }, position }) {
   const { colors } = useTheme();
   const degrees = useDerivedValue(
     () => Math.round((1 - position.get() / total) * 360 * STEPS_PER_DEGREE) / STEPS_PER_DEGREE,
@@ -43,4 +45,4 @@ export function TimeRing({ size, timeline: { total }, position }) {
       <Half {...half} isLeft />
     </View>
   );
-}
+});
