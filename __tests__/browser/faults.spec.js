@@ -12,7 +12,7 @@ for (const [name, file, cause] of [
   ["no database", () => Buffer.from("Dear diary ".repeat(900)), "is damaged"],
   ["truncated", (bytes) => bytes.subarray(0, bytes.length / 2), "is damaged"],
   ["from a newer version", edited("UPDATE settings SET schemaVersion = 99"), "newer version"],
-  ["impossible to migrate", edited("UPDATE settings SET schemaVersion = 0"), "could not be prepared"],
+  ["impossible to migrate", edited("UPDATE settings SET schemaVersion = 0"), "The update couldn't open"],
 ]) {
   test(`a file that is ${name} gets the error screen, stays as it was, and SOS still works`, async ({ app }) => {
     let original;
@@ -46,7 +46,7 @@ const COUNTS = "SELECT count(*) AS episodes, (SELECT count(*) FROM episodeTrigge
 test("Repair brings back all 101 logs behind a damaged index, without a question", async ({ app }) => {
   await app.launch({ file: () => fixture("101-logs-damaged-index.db") });
   await app.tap("repair");
-  await expect(app.role("status")).toHaveText("Repaired, with 101 logs.");
+  await expect(app.role("status")).toHaveText("Repaired, with 101 episodes.");
   await app.relaunch();
   await expect(app.id("episode-row")).toHaveCount(3);
   await app.expectRows(COUNTS, [{ episodes: 101, links: 200 }]);
@@ -57,7 +57,7 @@ test("Repair of a file that was cut short asks first, and Cancel leaves it as it
   const cut = fixture("101-logs-damaged-index.db").subarray(0, 34 * 4096);
   await app.launch({ file: () => cut });
   await app.tap("repair");
-  await expect(app.role("dialog")).toContainText(/\d+ logs can be kept/);
+  await expect(app.role("dialog")).toContainText(/Repair keeps \d+ episodes/);
   const kept = Number((await app.role("dialog").textContent()).match(/\d+/)[0]);
   await app.tap("cancel");
   await expect(app.id("repair")).toBeEnabled();
@@ -69,10 +69,10 @@ test("Repair of a file that was cut short asks first, and Cancel leaves it as it
   expect(await app.inspect(inconsistenciesIn)).toEqual([]);
 });
 
-test("a file beyond repair says so, and Start again, behind ERASE, makes logging work", async ({ app }) => {
+test("a file beyond repair says so, and Start fresh, behind ERASE, makes logging work", async ({ app }) => {
   await app.launch({ file: () => Buffer.from("Dear diary ".repeat(900)) });
   await app.tap("repair");
-  await expect(app.alert().last()).toContainText("Nothing in the file could be recovered");
+  await expect(app.alert().last()).toContainText("Repair can't help");
   await app.tap("start-again");
   await expect(app.id("confirm")).toBeDisabled();
   await app.id("erase-word").fill("erase");
@@ -83,3 +83,19 @@ test("a file beyond repair says so, and Start again, behind ERASE, makes logging
   await expect(app.id("episode-row")).toHaveCount(1);
   expect(await app.storedText()).not.toContain("Dear diary");
 });
+
+const READ_ONLY_HEADER = Buffer.from(fixture("101-logs-damaged-index.db")).fill(9, 18, 19);
+
+for (const [name, bytes] of [
+  ["cut short", fixture("101-logs-damaged-index.db").subarray(0, 34 * 4096 + 100)],
+  ["no database", Buffer.from("Dear diary ".repeat(900))],
+  ["marked as not writable", READ_ONLY_HEADER],
+]) {
+  test(`a backup replaces a file that is ${name}, and no second file stays`, async ({ app }) => {
+    await app.launch({ file: () => bytes });
+    await app.restoreOverFile(fixture("copy-1.json"));
+    await expect(app.role("status")).toHaveText("Your backup has been restored.");
+    await app.expectRows(COUNTS, [{ episodes: 4, links: 4 }]);
+    await expect.poll(app.storedText).not.toMatch(/Dear diary|replacement\.db/);
+  });
+}

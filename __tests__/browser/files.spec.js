@@ -41,11 +41,11 @@ test("a history made through the screens moves whole to another browser in anoth
   const { app: next } = await startBrowser("new", { timezoneId: "America/Los_Angeles" });
   await next.launch();
   await next.tap("open-settings");
-  await next.pickCopy(text.slice(0, -40));
+  await next.pickBackup(text.slice(0, -40));
   await expect(next.alert()).toContainText("cut off");
-  await next.pickCopy(`\uFEFF${text.replaceAll("\n", "\r\n")}`, "renamed (1).txt");
+  await next.pickBackup(`\uFEFF${text.replaceAll("\n", "\r\n")}`, "renamed (1).txt");
   await next.tap("confirm");
-  await expect(next.role("status")).toHaveText("The copy has been restored.");
+  await expect(next.role("status")).toHaveText("Your backup has been restored.");
   await next.tap("back");
   expect(await detailText(next)).toBe(before);
 });
@@ -59,7 +59,7 @@ test("a kill during a restore leaves all of it or none", async ({ app, startBrow
   const killed = await startBrowser();
   await killed.app.launch();
   await killed.app.tap("open-settings");
-  await killed.app.pickCopy(text);
+  await killed.app.pickBackup(text);
   await killed.app.tap("confirm");
   await killed.app.page.waitForFunction(() =>
     /Restoring… ([5-9]\d|100)%|been restored/.test(document.body.textContent),
@@ -108,5 +108,5 @@ test("the summary goes to the print dialog as a page of its own, and the spreads
     .toMatch(/4 episodes[^]*Week by week[^]*Top triggers[^]*<b>markup<\/b>/);
 
   const { name, text } = await app.download("export-csv");
-  expect([name, text.match(/^\d{4}-\d\d-\d\d,/gm).length]).toEqual(["sage-table-2027-01-06.csv", 4]);
+  expect([name, text.match(/^"\d{4}-\d\d-\d\d",/gm).length]).toEqual(["sage-table-2027-01-06.csv", 4]);
 });

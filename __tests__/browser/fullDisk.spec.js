@@ -79,6 +79,25 @@ test("Delete and Erase say that the disk is full, and work as soon as there is r
   await expect(app.role("status")).toHaveText("All data has been erased.");
 });
 
+for (const [name, bytes] of [
+  ["can be repaired", fixture("101-logs-damaged-index.db")],
+  ["is no database", Buffer.from("Dear diary ".repeat(900))],
+]) {
+  test(`with no room, a restore keeps a file that ${name}, says why, and works once there is room`, async ({
+    startBrowser,
+  }) => {
+    const { app } = await startBrowser();
+    await app.launch({ file: () => bytes });
+    const lift = await leaveRoom(app, 0);
+    await app.restoreOverFile(fixture("copy-1.json"));
+    await expect(app.alert().last()).toContainText("no free space");
+    expect((await app.file()).equals(bytes)).toBe(true);
+    await lift();
+    await app.restoreOverFile(fixture("copy-1.json"));
+    await expect(app.id("episode-row")).toHaveCount(3);
+  });
+}
+
 test("Erase needs only a small part of the room that the file takes", async ({ startBrowser }) => {
   const { app } = await startBrowser();
   await app.launch(historyOf(10_000));

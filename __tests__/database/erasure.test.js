@@ -1,7 +1,7 @@
-import { openRepository } from "@/services/database/repository";
 import { anEpisode } from "../support/episodes";
 import { seededRandom } from "../support/sampleHistory";
 import { disk } from "../support/sqliteNative";
+import { openRepository } from "../support/storage";
 
 const secretsInFile = () =>
   new Set(

@@ -1,9 +1,9 @@
 import { explainFailure } from "@/entities/fault";
 import { newSession } from "@/entities/session";
-import { openRepository } from "@/services/database/repository";
 import { anEpisode, triggerIdsByName } from "../support/episodes";
 import { dumpTables, inconsistenciesIn, select } from "../support/rows";
 import { disk } from "../support/sqliteNative";
+import { openRepository } from "../support/storage";
 
 const fullEpisode = (id, ids) =>
   anEpisode({
@@ -11,7 +11,7 @@ const fullEpisode = (id, ids) =>
     triggerIds: [ids.Work, ids.Queues],
     techniques: { box: "helped" },
     notes: `Notes of ${id}`,
-    session: newSession(`session of ${id}`, "box", Date.now()),
+    sessions: [newSession(`session of ${id}`, "box", Date.now())],
   });
 
 async function openWithRows() {

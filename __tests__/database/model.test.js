@@ -30,7 +30,7 @@ function plan(operation, index, model, triggers) {
   if (kind === "remove") return null;
   if (kind === "editNotes" && model.has(id)) return { ...model.get(id), episode: { ...model.get(id).episode, notes } };
   const triggerIds = triggerIndexes.map((position) => triggers[position].id).sort();
-  const session = sessionTechnique && newSession(`session-${index}`, sessionTechnique, at);
+  const sessions = sessionTechnique ? [newSession(`session-${index}`, sessionTechnique, at)] : [];
   const episode = {
     id,
     moment: momentAt(at),
@@ -41,7 +41,7 @@ function plan(operation, index, model, triggers) {
     techniques: uses,
     strategies: {},
     notes,
-    session,
+    sessions,
   };
   return { episode, day: wallClockIn(zone, at).slice(0, 10), loggedAt: model.get(id)?.loggedAt ?? Date.now() };
 }

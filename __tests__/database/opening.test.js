@@ -2,21 +2,23 @@ import { draftOf, isChanged } from "@/entities/draft";
 import { openDatabaseAsync } from "expo-sqlite";
 import { reasonFor } from "@/entities/fault";
 import { migrations } from "@/services/database/migrations";
-import { openRepository } from "@/services/database/repository";
 import { bringUpToDate } from "@/services/database/upgrade";
 import expected from "../fixtures/format-1.json";
+import { PAGE_SIZE } from "../support/damage";
 import { fixture } from "../support/fixtures";
 import { dumpTables, inconsistenciesIn, select } from "../support/rows";
 import { disk } from "../support/sqliteNative";
+import { historyOf, openRepository } from "../support/storage";
 
 const FORMAT_1 = fixture("format-1.db");
-const PAGE_SIZE = 4096;
 
 async function editedFixture(sql) {
   disk.putFile(FORMAT_1);
   await (await openDatabaseAsync("journal.db")).execAsync(sql);
   return disk.shutDown();
 }
+
+const withSessionList = ({ session, ...episode }) => ({ ...episode, sessions: session ? [session] : [] });
 
 // Every later release must pass this with both fixture files unchanged.
 test("a format 1 database opens whole", async () => {
@@ -26,8 +28,8 @@ test("a format 1 database opens whole", async () => {
 
   expect(await settings.get()).toMatchObject(expected.settings);
   expect(await triggers.list()).toMatchObject(expected.triggers);
-  expect(await findAll(episodes, { limit: 100 })).toMatchObject(expected.episodes);
-  expect(await findAll(drafts)).toMatchObject(expected.drafts);
+  expect(await findAll(episodes, { limit: 100 })).toMatchObject(expected.episodes.map(withSessionList));
+  expect(await findAll(drafts)).toMatchObject(expected.drafts.map(withSessionList));
   expect(await episodes.list({ limit: 9, search: "OUTSIDE" })).toMatchObject([{ match: "outside" }]);
   expect(select(disk.db, "SELECT * FROM sessions ORDER BY startedAt")).toMatchObject(expected.sessions);
   expect(inconsistenciesIn(disk.db)).toEqual([]);
@@ -35,10 +37,13 @@ test("a format 1 database opens whole", async () => {
 
 test("a format 2 database opens whole", async () => {
   disk.putFile(fixture("format-2.db"));
-  const { history, drafts } = await openRepository();
+  const repository = await openRepository();
   const { app: _app, format: _format, madeAt: _madeAt, ...held } = JSON.parse(fixture("copy-1.json"));
-  expect(await history.read(() => {})).toMatchObject(held);
-  expect(await drafts.find("format-2-draft")).toMatchObject({ notes: "Half a thought", strategyName: "Time-o" });
+  expect(await historyOf(repository)).toMatchObject(held);
+  expect(await repository.drafts.find("format-2-draft")).toMatchObject({
+    notes: "Half a thought",
+    strategyName: "Time-o",
+  });
   expect(inconsistenciesIn(disk.db)).toEqual([]);
 });
 
@@ -64,6 +69,17 @@ test("a format 1 file keeps two names that are now the same, and its drafts can 
   ).toBe(false);
   await episodes.save(draft);
   expect((await episodes.find(draft.id)).notes).toBe(expected.drafts[1].notes);
+});
+
+test("an upgrade gives each note its episode's edit time, and marks a draft that a restore has overtaken", async () => {
+  disk.putFile(await editedFixture("UPDATE episodes SET updatedAt = '2099-01-01T00:00:00.000Z'"));
+  const { drafts } = await openRepository();
+  expect(select(disk.db, "SELECT DISTINCT notes NOT NULL AS hasNote, notesEditedAt FROM episodes ORDER BY 1")).toEqual([
+    { hasNote: 0, notesEditedAt: null },
+    { hasNote: 1, notesEditedAt: "2099-01-01T00:00:00.000Z" },
+  ]);
+  const found = await Promise.all(expected.drafts.map(({ id }) => drafts.find(id)));
+  expect(found.map(({ isOutdated }) => isOutdated)).toEqual([undefined, true]);
 });
 
 test("a new database and an upgraded one have the same schema", async () => {

@@ -50,7 +50,7 @@ describe("episodes", () => {
     [{ moment: { at: NaN, offset: 0 } }, "complete date and time"],
     [{ techniques: { yelling: "used" } }, "technique does not exist"],
     [{ notes: "x".repeat(2001) }, "1 character over the limit of 2,000"],
-    [{ session: { ...newSession("s", "box", 0), feelingAfter: 11 } }, "feeling must be from 1 to 10"],
+    [{ sessions: [{ ...newSession("s", "box", 0), feelingAfter: 11 }] }, "feeling must be from 1 to 10"],
   ])("refusal %# names its cause", async (fields, cause) => {
     expect(await repository.episodes.save(anEpisode(fields)).catch(explainFailure)).toContain(cause);
     expect(await listedIds()).toEqual([]);
@@ -89,9 +89,11 @@ describe("episodes", () => {
     expect(await listedIds()).toEqual(["a", "c", "b"]);
   });
 
-  test("deleting an episode deletes its linked session, and no other", async () => {
+  test("deleting an episode deletes its exercises, and no other", async () => {
     await repository.sessions.save(newSession("other", "box", 0));
-    await repository.episodes.save(anEpisode({ session: newSession("linked", "box", 0) }));
+    await repository.episodes.save(
+      anEpisode({ sessions: [newSession("earlier", "pmr", 0), newSession("last", "box", 9)] }),
+    );
     await repository.episodes.remove("episode");
     expect(select(disk.db, "SELECT id FROM sessions")).toEqual([{ id: "other" }]);
   });
@@ -112,8 +114,8 @@ describe("episodes", () => {
     const gone = await repository.triggers.add("Gone");
     await repository.triggers.remove(gone);
     const session = newSession("session", "box", Date.now());
-    await repository.episodes.save(anEpisode({ session, triggerIds: [gone, ids.Work] }));
-    expect(await repository.episodes.find("episode")).toMatchObject({ session, triggerIds: [ids.Work] });
+    await repository.episodes.save(anEpisode({ sessions: [session], triggerIds: [gone, ids.Work] }));
+    expect(await repository.episodes.find("episode")).toMatchObject({ sessions: [session], triggerIds: [ids.Work] });
   });
 
   test("an edit keeps when it was logged, and works with the clock set back", async () => {
@@ -174,6 +176,16 @@ describe("triggers", () => {
     await expect(repository.triggers.rename(id, name)).rejects.toThrow(message);
   });
 
+  test.each(["malformed mail", "file is not a database", "disk is full"])(
+    "a duplicate of %j is no storage fault",
+    async (name) => {
+      await repository.triggers.add(name);
+      const id = await repository.triggers.add("Mine");
+      expect(await repository.triggers.rename(id, name).catch(explainFailure)).toBe(`“${name}” already exists.`);
+      await repository.triggers.rename(id, "Still writable");
+    },
+  );
+
   test("a trigger can be renamed to another spelling of its own name", async () => {
     await repository.triggers.rename(await repository.triggers.add("queues"), " Queues ");
     expect((await repository.triggers.list()).at(-1).name).toBe("Queues");
@@ -216,7 +228,7 @@ test("erasing restores the presets and keeps the settings", async () => {
   await repository.triggers.setArchived(ids.Work, true);
   const triggerIds = [await repository.triggers.add("Queues")];
   await repository.episodes.save(
-    anEpisode({ triggerIds, session: newSession("s", "box", 0), techniques: { box: "used" } }),
+    anEpisode({ triggerIds, sessions: [newSession("s", "box", 0)], techniques: { box: "used" } }),
   );
   await repository.drafts.save(anEpisode({ id: "draft" }));
   for (const kind of ["strategies", "signs"]) await repository[kind].add("Mine");

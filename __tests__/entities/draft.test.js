@@ -7,13 +7,13 @@ import { findTechnique } from "@/entities/technique";
 const blank = blankDraft("id", { at: 0, offset: 0 });
 const exercise = (techniqueId, answers = {}) => ({ session: newSession(techniqueId, techniqueId, 0), answers });
 
-test("a chain of exercises ticks each as used, keeps a helped one, and links the last", () => {
+test("a chain of exercises ticks each as used, keeps a helped one, and links them all", () => {
   const draft = withExercises(
     { ...blank, techniques: { box: "helped" } },
     ["box", "pmr", "countdown10"].map((id) => exercise(id)),
   );
   expect(draft.techniques).toEqual({ box: "helped", pmr: "used", countdown10: "used" });
-  expect([draft.session.techniqueId, draft.intensity]).toEqual(["countdown10", null]);
+  expect([draft.sessions.map(({ id }) => id), draft.intensity]).toEqual([["box", "pmr", "countdown10"], null]);
 });
 
 test("answers go under their prompts, after what the notes already hold", () => {

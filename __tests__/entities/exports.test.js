@@ -33,6 +33,11 @@ test("a spreadsheet is marked as UTF-8, and has one episode a row on its own wal
   ]);
 });
 
+test("every cell is quoted, so that no program splits one at a mark of its own choosing", () => {
+  const [, row] = formatSpreadsheet([episodeWith("Missed the bus; walked home")], tagsWith("Work"), ".").split("\r\n");
+  expect(row).toMatch(/^("[^"]*",)+"Missed the bus; walked home"$/);
+});
+
 test("any text comes back as it was, and no cell can run as a formula", () => {
   const texts = fc.string({ unit: fc.constantFrom(..."=+-@ \t\n,;\"'aé😤") });
   fc.assert(

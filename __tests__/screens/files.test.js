@@ -7,7 +7,19 @@ import printer from "../../node_modules/expo-print/build/ExponentPrint";
 import sharer from "../../node_modules/expo-sharing/build/SharingNativeModule";
 import { anEpisode } from "../support/episodes";
 import { fixture } from "../support/fixtures";
-import { button, launch, press, rows, settle, stallDisk, start, tap, type, wait } from "../support/phone";
+import {
+  button,
+  killAndRestart,
+  launch,
+  press,
+  rows,
+  settle,
+  stallDisk,
+  start,
+  tap,
+  type,
+  wait,
+} from "../support/phone";
 import { disk } from "../support/sqliteNative";
 import { travelTo } from "../support/timeZone";
 
@@ -15,7 +27,7 @@ jest.mock("../../node_modules/expo-document-picker/build/ExpoDocumentPicker", ()
 jest.mock("../../node_modules/expo-print/build/ExponentPrint", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("../../node_modules/expo-sharing/build/SharingNativeModule", () => ({ shareAsync: jest.fn() }));
 
-const COPY_1 = fixture("copy-1.json").toString();
+const BACKUP_1 = fixture("copy-1.json").toString();
 let shared;
 
 function put(folder, name, text) {
@@ -47,7 +59,7 @@ beforeEach(() => {
   printer.printToFileAsync.mockImplementation(async ({ html }) => ({ uri: put("Print", "random.pdf", html).uri }));
 });
 
-test("a copy warns first, goes to the share sheet under a neutral name, and leaves nothing behind", async () => {
+test("a backup warns first, goes to the share sheet under a neutral name, and leaves nothing behind", async () => {
   await openSettings();
   await tap("save-copy");
   expect([screen.getByText(/Whoever has it can read/) !== null, shared]).toEqual([true, []]);
@@ -74,7 +86,7 @@ test("the summary and the spreadsheet are shared as what they are", async () => 
   expect(leftBehind()).toEqual([]);
 });
 
-test("a share that fails says so, leaves nothing, and is not counted as a copy", async () => {
+test("a share that fails says so, leaves nothing, and is not counted as a backup", async () => {
   await openSettings();
   sharer.shareAsync.mockRejectedValue(new Error("No space left on device"));
   await tap("save-copy", "confirm");
@@ -90,12 +102,12 @@ test("what a killed app left is removed after the next launch", async () => {
   expect(leftBehind()).toEqual([]);
 });
 
-test("a slow copy shows its progress, and its share sheet waits for an exercise to end", async () => {
+test("a slow backup shows its progress, and its share sheet waits for an exercise to end", async () => {
   await openSettings();
   await tap("save-copy");
   const release = stallDisk();
   await tap("confirm");
-  expect(button("Copying… 0%")).toBeBusy();
+  expect(button("Backing up… 0%")).toBeBusy();
   await tap("sos", "technique-box");
   release();
   await settle();
@@ -106,10 +118,10 @@ test("a slow copy shows its progress, and its share sheet waits for an exercise 
 
 test("a restore says what it adds, asks, and removes only the copy that iOS made", async () => {
   await openSettings();
-  const file = offer(COPY_1);
+  const file = offer(BACKUP_1);
   await tap("restore-copy");
   expect(
-    screen.getByText("It adds 4 episodes, 3 exercise records, 4 names of your own. Nothing is deleted."),
+    screen.getByText("Adds 4 episodes, 3 exercises and 4 custom tags. “Skip breath holds” will be turned on."),
   ).toBeOnTheScreen();
   expect([rows("SELECT id FROM episodes").length, file.exists]).toEqual([1, Platform.OS === "android"]);
   await settle();
@@ -119,14 +131,14 @@ test("a restore says what it adds, asks, and removes only the copy that iOS made
     expect.objectContaining({ type: ["*/*"], copyToCacheDirectory: false }),
   );
 
-  offer(COPY_1);
+  offer(BACKUP_1);
   await tap("restore-copy");
-  expect(screen.getByText("Everything in this copy is already here.")).toBeOnTheScreen();
+  expect(screen.getByText("Everything in this backup is already here.")).toBeOnTheScreen();
 });
 
 test("a file that is too large is refused unread, and a cancelled picker says nothing", async () => {
   await openSettings();
-  offer(COPY_1, 3e9);
+  offer(BACKUP_1, 3e9);
   await tap("restore-copy");
   expect(screen.getByRole("alert")).toHaveTextContent(/over the limit of 200 MB/);
   picker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
@@ -134,10 +146,10 @@ test("a file that is too large is refused unread, and a cancelled picker says no
   expect(screen.queryByRole("alert")).toBeNull();
 });
 
-test("from the error screen a copy replaces the file, once ERASE is typed", async () => {
+test("from the error screen a backup replaces the file, once ERASE is typed", async () => {
   disk.putFile(Buffer.from("Dear diary ".repeat(900)));
   await start();
-  offer(COPY_1);
+  offer(BACKUP_1);
   await tap("restore-copy");
   await settle();
   expect(screen.getByTestId("confirm")).toBeDisabled();
@@ -148,6 +160,59 @@ test("from the error screen a copy replaces the file, once ERASE is typed", asyn
   release();
   await settle();
   await settle();
-  await press("Continue");
-  expect(screen.getAllByTestId("episode-row")).toHaveLength(3);
+  expect([screen.getAllByTestId("episode-row").length, disk.fileNames()]).toEqual([3, ["journal.db"]]);
+});
+
+async function restoreOverFileWhile(bytes, isDiskFullAt) {
+  disk.putFile(bytes);
+  await start();
+  offer(BACKUP_1);
+  await tap("restore-copy");
+  await settle();
+  await type("erase-word", "ERASE");
+  disk.intercept((step) => {
+    if (isDiskFullAt(step)) throw new Error("database or disk is full");
+  });
+  await tap("confirm");
+  disk.intercept(null);
+}
+
+test("a restore over a damaged file that finds no room keeps that file, and says why", async () => {
+  const damaged = fixture("101-logs-damaged-index.db");
+  await restoreOverFileWhile(damaged, (step) => step.startsWith("FILE: copy"));
+  expect(screen.getByText(/nothing was changed.*no free space/)).toBeOnTheScreen();
+  expect(disk.shutDown().equals(damaged)).toBe(true);
+  await tap("repair");
+  expect(screen.getByText("Repaired, with 101 episodes.")).toBeOnTheScreen();
+});
+
+test("a swap that runs out of room halfway says so, and the next launch completes it", async () => {
+  await restoreOverFileWhile(
+    Buffer.from("Dear diary ".repeat(900)),
+    (step) => step.includes("copy over /db/journal") && disk.fileNames().includes("replacement.db"),
+  );
+  expect(screen.getByRole("alert")).toHaveTextContent(/Couldn't finish the last step/);
+  expect(screen.queryByText(/Nothing has been changed/)).toBeNull();
+  await killAndRestart();
+  expect([screen.getAllByTestId("episode-row").length, disk.fileNames()]).toEqual([3, ["journal.db"]]);
+});
+
+test("saving a draft over an edit that was restored since asks first", async () => {
+  const { id, intensity } = JSON.parse(BACKUP_1).episodes[1];
+  await launch(async ({ episodes, drafts }) => {
+    await episodes.save(anEpisode({ id }));
+    disk.db.run("UPDATE episodes SET updatedAt = '2026-01-01T00:00:00.000Z'");
+    await drafts.save(anEpisode({ id, intensity: 2 }));
+  });
+  offer(BACKUP_1);
+  await tap("open-settings", "restore-copy");
+  await settle();
+  await tap("confirm", "back", "draft-row");
+  const stored = () => rows(`SELECT intensity FROM episodes WHERE id = '${id}'`);
+  await press("Save");
+  expect(screen.getByText("This episode has changed")).toBeOnTheScreen();
+  await tap("cancel");
+  expect(stored()).toEqual([{ intensity }]);
+  await press("Save", "Save anyway");
+  expect(stored()).toEqual([{ intensity: 2 }]);
 });

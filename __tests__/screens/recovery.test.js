@@ -16,6 +16,7 @@ import {
   tap,
   tapAtOnce,
   type,
+  wait,
 } from "../support/phone";
 import { fillHistory } from "../support/sampleHistory";
 import { disk } from "../support/sqliteNative";
@@ -33,7 +34,7 @@ test("Repair opens a damaged file with every log", async () => {
   await start();
   expect(screen.getByRole("alert")).toHaveTextContent(/is damaged/);
   await tap("repair");
-  expect(screen.getByText("Repaired, with 101 logs.")).toBeOnTheScreen();
+  expect(screen.getByText("Repaired, with 101 episodes.")).toBeOnTheScreen();
   expect(screen.getAllByTestId("episode-row")).toHaveLength(3);
 });
 
@@ -44,7 +45,7 @@ test("Repair says how many logs would be lost before it replaces anything", asyn
   await tap("repair");
   await settle();
   const [kept, lost] = screen
-    .getByText(/can be kept/)
+    .getByText(/Repair keeps/)
     .props.children.match(/\d+/g)
     .map(Number);
   expect([kept + lost, lost > 0]).toEqual([101, true]);
@@ -52,7 +53,49 @@ test("Repair says how many logs would be lost before it replaces anything", asyn
   expect(rows("SELECT id FROM episodes")).toHaveLength(kept);
 });
 
-test("Start again waits for ERASE, and then the app is as new", async () => {
+test("Repair's question waits for an exercise to end, and nothing else can replace the file meanwhile", async () => {
+  disk.putFile(DAMAGED.subarray(0, 34 * 4096));
+  await start();
+  const release = stallDisk();
+  await tap("repair");
+  expect(screen.getByTestId("start-again")).toBeDisabled();
+  await tap("sos", "technique-box");
+  release();
+  await settle();
+  expect(screen.queryByTestId("confirm")).toBeNull();
+  await press("End", "Close");
+  expect(screen.getByText("Part of the file can't be read")).toBeOnTheScreen();
+});
+
+test("damage that is found under an open form stops every write, and the form can be saved after a repair", async () => {
+  await launch();
+  await press("Log an episode");
+  disk.intercept((sql) => {
+    if (sql.includes("INTO drafts")) throw new Error("database disk image is malformed");
+  });
+  await tap("intensity-8");
+  const statements = [];
+  disk.intercept((sql) => statements.push(sql));
+  await type("notes", "Not stored anywhere");
+  await wait(5000);
+  await press("Save");
+  expect([statements, screen.getByTestId("notes").props.value]).toEqual([[], "Not stored anywhere"]);
+  expect(screen.getByRole("alert")).toHaveTextContent(/is damaged/);
+  await tap("repair");
+  await press("Save");
+  expect(rows("SELECT intensity, notes FROM episodes")).toEqual([{ intensity: 8, notes: "Not stored anywhere" }]);
+});
+
+test("skipping the holds while the file is broken outlasts the repair", async () => {
+  disk.putFile(DAMAGED);
+  await start();
+  await tap("sos", "technique-box", "no-holds");
+  await press("End", "Close");
+  await tap("repair");
+  expect(rows("SELECT noHolds FROM settings")).toEqual([{ noHolds: 1 }]);
+});
+
+test("Start fresh waits for ERASE, and then the app is as new", async () => {
   disk.putFile(DAMAGED);
   await start();
   await tap("start-again");
@@ -66,7 +109,7 @@ test("a read that fails once at launch is not called damage, and Retry opens the
   disk.putFile(fixture("50-logs.db"));
   disk.failStatement(1);
   await start();
-  expect(screen.getByRole("alert")).toHaveTextContent(/could not be read just now/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/Couldn't open your episodes/);
   expect(screen.queryByTestId("repair")).toBeNull();
   await press("Retry");
   expect(screen.getAllByTestId("episode-row")).toHaveLength(3);

@@ -73,7 +73,7 @@ test("after a failed migration SOS works, Done offers no log, and Retry opens th
     if (sql.startsWith("CREATE INDEX")) throw new Error("CHECK constraint failed");
   });
   await start();
-  expect(screen.getByRole("alert")).toHaveTextContent(/could not be prepared/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/The update couldn't open/);
   await tap("sos", "technique-countdown10");
   await press("End");
   expect(screen.queryByRole("button", { name: "Log this episode" })).toBeNull();

@@ -2,8 +2,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, AppState, BackHandler } from "react-native";
 import { DOUBLE_TAP_MS, useTapGuard } from "@/stores/tapGuard";
-import { openRepository } from "@/services/database/repository";
-import { retryOpening, useDatabase } from "@/stores/database";
+import { openDatabase, useDatabase } from "@/stores/database";
 import { useDialog } from "@/stores/dialog";
 import { useSettings } from "@/stores/settings";
 import { useToast } from "@/stores/toast";
@@ -11,6 +10,7 @@ import { clearVisit } from "@/stores/visit";
 import { App } from "../../App";
 import { select } from "./rows";
 import { disk } from "./sqliteNative";
+import { openRepository } from "./storage";
 
 export const NOW = Date.parse("2027-01-06T18:40:00+01:00");
 
@@ -77,7 +77,7 @@ export function stallDisk() {
 export async function start() {
   useDatabase.setState(useDatabase.getInitialState());
   useSettings.setState({}, true);
-  retryOpening();
+  openDatabase();
   useTapGuard.setState({ isClosed: false });
   useDialog.setState({ question: null });
   useToast.setState({ message: null });

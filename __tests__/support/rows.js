@@ -34,7 +34,15 @@ function insertEpisode(
 ) {
   const occurredAt = new Date(at).toISOString();
   const stamps = { occurredAt, loggedAt: occurredAt, createdAt: occurredAt, updatedAt: occurredAt };
-  insert(db, "episodes", { id, ...stamps, utcOffsetMinutes: offset, timing: "after", intensity, notes });
+  insert(db, "episodes", {
+    id,
+    ...stamps,
+    utcOffsetMinutes: offset,
+    timing: "after",
+    intensity,
+    notes,
+    notesEditedAt: notes && occurredAt,
+  });
   if (notes) insert(db, "noteKeys", { episodeId: id, key: notes.toLowerCase().trim() });
   for (const name of triggers)
     db.run("INSERT INTO episodeTriggers SELECT ?, id FROM triggers WHERE name = ?", [id, name]);
@@ -53,7 +61,7 @@ function insertSession(db, { at, techniqueId, feelingAfter = null, completed = 1
 }
 
 function insertDraft(db, { at, id = randomUUID(), ...fields }) {
-  const choices = { intensity: null, triggerIds: [], signIds: [], techniques: {}, strategies: {}, session: null };
+  const choices = { intensity: null, triggerIds: [], signIds: [], techniques: {}, strategies: {}, sessions: [] };
   const texts = { notes: "Half a thought", triggerName: "", strategyName: "", signName: "" };
   const body = JSON.stringify({ id, moment: { at, offset: 60 }, timing: "after", ...choices, ...texts, ...fields });
   insert(db, "drafts", { id, updatedAt: new Date(at).toISOString(), body });

@@ -99,7 +99,9 @@ const disk = {
 
   putFile: (bytes) => files.set(JOURNAL_PATH, bytes),
 
-  // `hook(sql)` runs before every statement, and may throw or wait.
+  fileNames: () => [...files.keys()].map((path) => path.split("/").at(-1)),
+
+  // `hook(sql)` runs before every statement, and as "FILE: …" before a file is copied over or deleted. It may throw or wait.
   intercept(hook) {
     beforeStatement = hook;
   },
@@ -129,11 +131,15 @@ const nativeModule = {
     ensureDatabasePathExistsAsync: async () => {},
     async deleteDatabaseAsync(path) {
       if ([...connections].some((connection) => connection.path === path)) throw new Error("The database is open");
+      if (!files.has(path)) throw new Error(`Database ${path} not found`);
+      await beforeStatement?.(`FILE: delete ${path}`);
       files.delete(path);
     },
     // sql.js has no backup call. The browser tests run the real one.
     async backupDatabaseAsync(destination, _name, source) {
-      await beforeStatement?.("BACKUP");
+      await beforeStatement?.(`FILE: copy over ${destination.path}`);
+      // Like the real call, this throws for a file that is no database.
+      destination.db.exec("PRAGMA page_count");
       files.set(destination.path, Buffer.from(source.db.export()));
       destination.db.close();
       await destination.initAsync();

@@ -3,6 +3,13 @@ import { format } from "date-fns/format";
 import { lightFormat } from "date-fns/lightFormat";
 import { startOfISOWeek } from "date-fns/startOfISOWeek";
 
+// A time outside the years 1900 to 2199 can only come from damage or a changed backup.
+export const CENTURIES = [19, 20, 21];
+
+// A wall clock can be a day to either side of UTC.
+export const isPlausibleDay = (day) =>
+  /^\d{4}-\d\d-\d\d$/.test(day) && day >= `${CENTURIES[0] - 1}99-12-31` && day <= `${CENTURIES.at(-1) + 1}00-01-01`;
+
 // As a range of days.
 export const ALL_TIME = { from: "0000-01-01", to: "9999-12-31", isOpen: true };
 

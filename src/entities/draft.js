@@ -1,8 +1,9 @@
 import { answersAsNotes } from "./answers";
 import { isSameMoment } from "./moment";
-import { TAG_KINDS } from "./tag";
+import { KINDS, TAG_KINDS, tagIdsIn } from "./tag";
 
 // A draft is an episode as the form holds it, with the names that are typed but not yet added.
+// It has `isOutdated` once a restore has changed the episode that it is an edit of.
 
 const NAME_FIELDS = Object.values(TAG_KINDS).map(({ nameField }) => nameField);
 
@@ -19,16 +20,16 @@ export const blankDraft = (id, moment, timing = "after") =>
     techniques: {},
     strategies: {},
     notes: "",
-    session: null,
+    sessions: [],
   });
 
-// Done's hand-over: each exercise counts as used, never as helped, and the last one is linked.
+// Done's hand-over: each exercise counts as used, never as helped, and belongs to the episode.
 export function withExercises(draft, exercises) {
   const used = Object.fromEntries(exercises.map(({ session }) => [session.techniqueId, "used"]));
   return {
     ...draft,
     techniques: { ...used, ...draft.techniques },
-    session: exercises.at(-1).session,
+    sessions: [...draft.sessions, ...exercises.map(({ session }) => session)],
     notes: [draft.notes, answersAsNotes(exercises)].filter(Boolean).join("\n\n"),
   };
 }
@@ -42,15 +43,24 @@ export function cycleUse(uses, id) {
 // `field` is "techniques" or "strategies". An exercise whose technique was not used cannot stay linked.
 export function withNextUse(draft, field, id) {
   const uses = cycleUse(draft[field], id);
-  const isUnlinked = draft.session?.techniqueId === id && !uses[id];
-  return { [field]: uses, session: isUnlinked ? null : draft.session };
+  return { [field]: uses, sessions: draft.sessions.filter(({ techniqueId }) => techniqueId !== id || uses[id]) };
 }
 
-const choicesIn = ({ triggerIds, signIds, techniques, strategies }) =>
-  String([...triggerIds, ...signIds, ...Object.entries({ ...techniques, ...strategies })].sort());
+const choicesIn = (episode) =>
+  String(
+    [
+      ...KINDS.flatMap((kind) => tagIdsIn(episode, kind)),
+      ...Object.entries({ ...episode.techniques, ...episode.strategies }),
+      ...episode.sessions.map(({ id }) => id),
+    ].sort(),
+  );
+
+// Everything but the note.
+export const hasSameDetails = (a, b) =>
+  a.timing === b.timing &&
+  a.intensity === b.intensity &&
+  isSameMoment(a.moment, b.moment) &&
+  choicesIn(a) === choicesIn(b);
 
 export const isChanged = (draft, baseline) =>
-  ["timing", "intensity", "notes", ...NAME_FIELDS].some((field) => draft[field] !== baseline[field]) ||
-  !isSameMoment(draft.moment, baseline.moment) ||
-  draft.session?.id !== baseline.session?.id ||
-  choicesIn(draft) !== choicesIn(baseline);
+  ["notes", ...NAME_FIELDS].some((field) => draft[field] !== baseline[field]) || !hasSameDetails(draft, baseline);

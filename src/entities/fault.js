@@ -5,14 +5,14 @@ const SAVE_FAILED = "Couldn't save. Please try again.";
 // SQLite's own words are the one part of an error that all three platforms pass on alike.
 const SIGNS = {
   full: /disk is full|QuotaExceeded|No space left|isn.t enough space/,
-  damaged: /malformed|not a database|unsupported file format/,
+  damaged: /image is malformed|malformed database schema|not a database|unsupported file format/,
   inUse: /NoModificationAllowed/,
   unreadable: /I\/O error|unable to open/,
 };
 
 const ADVICE = {
   full: "There is no free space left on this device.",
-  damaged: "The file that holds your logs is damaged.",
+  damaged: "The file that holds your episodes is damaged.",
 };
 
 // A fault whose cause the app has worked out for itself.
@@ -25,9 +25,12 @@ export class StorageFault extends Error {
   }
 }
 
-// "full", "damaged", "inUse", "unreadable", "newer" or "migration", and null when the error does not say.
-export const reasonFor = (error) =>
-  error.reason ?? Object.keys(SIGNS).find((reason) => SIGNS[reason].test(error.message)) ?? null;
+// One of SIGNS, or "newer", "migration" or "unfinished". Null when the error does not say.
+export function reasonFor(error) {
+  // A refusal quotes what the user typed, which could be anything.
+  if (error instanceof Refusal) return null;
+  return error.reason ?? Object.keys(SIGNS).find((reason) => SIGNS[reason].test(error.message)) ?? null;
+}
 
 export const withCause = (message, error) => [message, ADVICE[reasonFor(error)]].filter(Boolean).join(" ");
 

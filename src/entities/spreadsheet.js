@@ -27,14 +27,19 @@ const COLUMNS = {
   "Early signs": (episode, tags) => namesOf(chosenTags(episode, tags, "signs")),
   Used: (episode, tags) => namesOf(usesIn(episode, tags)),
   Helped: (episode, tags) => namesOf(usesIn(episode, tags).filter(({ use }) => use === "helped")),
-  "Linked exercise": ({ session }) => session && findTechnique(session.techniqueId).name,
-  "Feeling after": ({ session }) => session?.feelingAfter,
+  "Linked exercise": ({ sessions }) => findTechnique(sessions.at(-1)?.techniqueId)?.name,
+  "Feeling after": ({ sessions }) => sessions.at(-1)?.feelingAfter,
   Notes: ({ notes }) => notes,
 };
 
 // One episode a row. Where the decimal mark is a comma, Excel expects semicolons between the cells.
+// Every cell is quoted, because LibreOffice splits at commas, semicolons and tabs alike.
 export function formatSpreadsheet(episodes, tags, decimalSeparator) {
-  const data = episodes.map((episode) => Object.values(COLUMNS).map((cellOf) => cellOf(episode, tags)));
-  const options = { delimiter: decimalSeparator === "," ? ";" : ",", escapeFormulae: STARTS_LIKE_A_FORMULA };
+  const data = episodes.map((episode) => Object.values(COLUMNS).map((cellOf) => cellOf(episode, tags) ?? ""));
+  const options = {
+    delimiter: decimalSeparator === "," ? ";" : ",",
+    quotes: true,
+    escapeFormulae: STARTS_LIKE_A_FORMULA,
+  };
   return BYTE_ORDER_MARK + unparse({ fields: Object.keys(COLUMNS), data }, options);
 }

@@ -6,6 +6,7 @@ import { excessMessage, fold, lengthOf, tidy, withoutAccents } from "./text";
 export const TAG_KINDS = {
   triggers: {
     noun: "trigger",
+    spokenNoun: "trigger",
     title: "Triggers",
     field: "triggerIds",
     nameField: "triggerName",
@@ -13,6 +14,7 @@ export const TAG_KINDS = {
   },
   strategies: {
     noun: "strategy",
+    spokenNoun: "custom technique",
     title: "Own strategies",
     field: "strategies",
     nameField: "strategyName",
@@ -21,6 +23,7 @@ export const TAG_KINDS = {
   },
   signs: {
     noun: "sign",
+    spokenNoun: "early sign",
     title: "Early signs",
     field: "signIds",
     nameField: "signName",
@@ -60,10 +63,12 @@ export function withTag(episode, kind, id) {
   return { [field]: hasUses ? { [id]: "used", ...episode[field] } : [...new Set([...episode[field], id])] };
 }
 
-const NAME_LIMIT = { subject: "That name is", most: 30 };
+export const NAME_LIMIT = { subject: "That name is", most: 30 };
 
 // Two names are the same tag when their keys are equal. SQLite's NOCASE knows only ASCII.
 export const nameKey = fold;
+
+export const isValidName = (name) => nameKey(name) !== "" && lengthOf(tidy(name)) <= NAME_LIMIT.most;
 
 // What is wrong with a name, as `{ message, duplicate }`, where `duplicate` is the tag that has it.
 export function nameProblem(name, otherTags, kind) {

@@ -53,3 +53,8 @@ export function excessMessage({ subject, most }, length) {
   const excess = length - most;
   return excess > 0 ? `${subject} ${countOf(excess, "character")} over the limit of ${formatCount(most)}.` : null;
 }
+
+// "a, b and c"
+export const listInWords = (items) => [items.slice(0, -1).join(", "), items.at(-1)].filter(Boolean).join(" and ");
+
+export const withCapital = (text) => text[0].toUpperCase() + text.slice(1);

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 import { explainFailure } from "@/entities/fault";
 import { logFault } from "@/services/logFault";
-import { useDatabase } from "@/stores/database";
 import { useScene } from "./useScene";
 
 const AT_REST = { isWorking: false, failure: null };
@@ -18,7 +17,7 @@ export function useAttempt() {
   async function attempt(write) {
     setState({ isWorking: true, failure: null });
     try {
-      await write(useDatabase.getState().repository);
+      await write();
       setState(AT_REST);
       return true;
     } catch (error) {

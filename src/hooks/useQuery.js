@@ -1,19 +1,20 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
+import { repository } from "@/services/database/repository";
 import { useDatabase } from "@/stores/database";
 
 // Reads from the repository while the screen is focused, and again when one of the topics changes.
 // `topics` and `load` must keep their identity between renders. `data` is undefined until it is read.
 export function useQuery(topics, load) {
-  const repository = useDatabase((state) => state.status === "ready" && state.repository);
+  const isReady = useDatabase((state) => state.status === "ready");
   const [result, setResult] = useState({});
 
   useFocusEffect(
     useCallback(() => {
-      if (!repository) return undefined;
+      if (!isReady) return undefined;
       let isWanted = true;
       const refresh = () =>
-        load(repository).then(
+        load().then(
           (data) => isWanted && setResult({ data }),
           (error) => isWanted && setResult({ error }),
         );
@@ -23,7 +24,7 @@ export function useQuery(topics, load) {
         isWanted = false;
         unsubscribe();
       };
-    }, [repository, topics, load]),
+    }, [isReady, topics, load]),
   );
 
   // The screen's error boundary shows it, with a way to try again.

@@ -4,9 +4,8 @@ import { beginRun, catchUp, dueCue, endRun, isAdvancing, isOver, prepareRun, rea
 import { closeSession, newSession } from "@/entities/session";
 import { findTechnique, planFor } from "@/entities/technique";
 import { logFault } from "@/services/logFault";
-import { remember } from "./choices";
 import { openSound, playCue, stopCues } from "./cues";
-import { useSettings } from "./settings";
+import { remember, useSettings } from "./settings";
 import { addExercise, latestExercise, recordSession } from "./visit";
 
 export const useExercise = create(() => ({ run: null, reading: null }));

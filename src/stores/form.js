@@ -4,9 +4,9 @@ import { withExercises } from "@/entities/draft";
 import { explainFailure, withCause } from "@/entities/fault";
 import { draftToKeep, LOADING, needsAutosave, newForm, storedForm, withoutDraft } from "@/entities/form";
 import { momentAt } from "@/entities/moment";
+import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
 import { watchLeaving } from "@/services/presence";
-import { getRepository } from "./database";
 
 const AUTOSAVE_DELAY_MS = 250;
 const RETRY_DELAY_MS = 2000;
@@ -29,8 +29,7 @@ export function createForm(source) {
     const storedDraft = draftToKeep(form);
     setState({ storedDraft });
     try {
-      const { drafts } = await getRepository();
-      await (storedDraft ? drafts.save(storedDraft) : drafts.remove(form.draft.id));
+      await (storedDraft ? repository.drafts.save(storedDraft) : repository.drafts.remove(form.draft.id));
       setState({ autosaveFailure: null });
     } catch (error) {
       setState({ storedDraft: undefined, autosaveFailure: withCause(AUTOSAVE_FAILED, error) });
@@ -51,7 +50,7 @@ export function createForm(source) {
   }
 
   async function load() {
-    const { episodes, drafts } = await getRepository();
+    const { episodes, drafts } = repository;
     const found = { episode: await episodes.find(source.id), draft: await drafts.find(source.id) };
     setState(storedForm({ ...found, isDraftWanted: source.isDraftWanted }, momentAt(Date.now())));
   }
@@ -83,7 +82,7 @@ export function createForm(source) {
     if (getState().status !== "editing") return false;
     setState({ status: "writing", isDeleting, failure: null });
     try {
-      await write(await getRepository(), getState());
+      await write(getState());
       setState({ status: "closed" });
       return true;
     } catch (error) {
@@ -97,7 +96,7 @@ export function createForm(source) {
   async function discard() {
     const { draft } = getState();
     setState({ status: "closed" });
-    await (await getRepository()).drafts.remove(draft.id);
+    await repository.drafts.remove(draft.id);
   }
 
   return {

@@ -1,5 +1,6 @@
 import { create } from "zustand";
 import { KINDS } from "@/entities/tag";
+import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
 
 const RETRY_DELAY_MS = 2000;
@@ -11,17 +12,16 @@ export const useTags = (kind) => useAllTags((tags) => tags[kind]);
 
 let retry;
 
-// Reads them, and again after each change.
-export async function followTags(repository) {
-  const read = async () => useAllTags.setState(await repository.listTags());
-  function refresh() {
-    clearTimeout(retry);
-    read().catch((error) => {
-      logFault(error);
-      retry = setTimeout(refresh, RETRY_DELAY_MS);
-    });
-  }
+export async function loadTags() {
   clearTimeout(retry);
-  await read();
-  repository.subscribe(KINDS, refresh);
+  useAllTags.setState(await repository.listTags());
 }
+
+function reloadTags() {
+  loadTags().catch((error) => {
+    logFault(error);
+    retry = setTimeout(reloadTags, RETRY_DELAY_MS);
+  });
+}
+
+repository.subscribe(KINDS, reloadTags);

@@ -1,6 +1,6 @@
 import { create } from "zustand";
+import { repository } from "@/services/database/repository";
 import { setIsMuted } from "./cues";
-import { getSoundRepository } from "./database";
 
 // The exercises done since SOS was pressed, each as `{ session, answers }`. A session and its answers live only here
 // until they are logged.
@@ -29,7 +29,7 @@ export const setAnswer = (stepIndex, answer) =>
 export async function recordSession(change) {
   const session = { ...latestExercise().session, ...change };
   changeLatest({ session });
-  await (await getSoundRepository()).sessions.save(session);
+  await repository.sessions.save(session);
 }
 
 export const useAnswer = (stepIndex) => useVisit((state) => latestExercise(state)?.answers[stepIndex] ?? "");

@@ -72,9 +72,15 @@ class App {
     return { name: file.suggestedFilename(), text: await readFile(await file.path(), "utf8") };
   }
 
-  async pickCopy(text, name = "copy.json") {
+  async pickBackup(text, name = "copy.json") {
     const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), this.tap("restore-copy")]);
     await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(text) });
+  }
+
+  async restoreOverFile(text) {
+    await this.pickBackup(text);
+    await this.id("erase-word").fill("ERASE");
+    await this.tap("confirm");
   }
 
   setVisibility = (state) =>

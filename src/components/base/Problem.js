@@ -1,11 +1,13 @@
 import { View } from "react-native";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { Hint, Text } from "./Text";
 
+// Whatever follows the message's first line is detail, and is set smaller.
 export function Problem({ message, className = "" }) {
   useAnnouncement(message);
   if (!message) return null;
+  const [headline, ...detail] = message.split("\n");
   return (
     <View
       accessible
@@ -14,9 +16,10 @@ export function Problem({ message, className = "" }) {
       className={`flex-row items-center gap-2 rounded-control bg-cautionTint px-3 py-2 ${className}`}
     >
       <Icon name="info" tone="caution" size={20} />
-      <Text tone="caution" className="flex-1">
-        {message}
-      </Text>
+      <View className="flex-1">
+        <Text tone="caution">{headline}</Text>
+        {detail.length > 0 && <Hint tone="caution">{detail.join(" ")}</Hint>}
+      </View>
     </View>
   );
 }

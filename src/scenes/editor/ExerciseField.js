@@ -8,7 +8,8 @@ import { useField } from "./useField";
 
 // The exercise that led to this log, where saying that it helped is one tap.
 export function ExerciseField({ techniqueId }) {
-  const [session, setSession] = useField("session");
+  const [sessions, setSessions] = useField("sessions");
+  const session = sessions.at(-1);
   const { name } = findTechnique(techniqueId);
   return (
     <View className="gap-0.5 pb-2 pt-1">
@@ -21,7 +22,7 @@ export function ExerciseField({ techniqueId }) {
           isSmall
           className="-mr-3"
           disabled={!session}
-          onPress={() => setSession(null)}
+          onPress={() => setSessions([])}
         />
       </View>
       <Hint>

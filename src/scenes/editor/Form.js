@@ -5,9 +5,11 @@ import { DeleteEpisodeButton } from "@/components/records/DeleteEpisodeButton";
 import { AfterFirstPaint } from "@/components/screen/AfterFirstPaint";
 import { Screen } from "@/components/screen/Screen";
 import { useLastPresent } from "@/hooks/useLastPresent";
+import { repository } from "@/services/database/repository";
 import { ExerciseField } from "./ExerciseField";
 import { IntensityField } from "./IntensityField";
 import { NotesCounter, NotesField } from "./NotesField";
+import { RepairOffer } from "./RepairOffer";
 import { SignField, TagField } from "./TagField";
 import { TechniqueField } from "./TechniqueField";
 import { TimeField } from "./TimeField";
@@ -46,7 +48,7 @@ export const Form = memo(function Form() {
   const isFromDraft = useFormValue((form) => form.isFromDraft);
   const failure = useFormValue((form) => form.failure ?? form.autosaveFailure);
   // Its technique stays at the top once the exercise is unlinked, or it would move from under the thumb.
-  const session = useLastPresent(useFormValue((form) => form.draft.session));
+  const session = useLastPresent(useFormValue((form) => form.draft.sessions.at(-1)));
   const body = useRef(null);
   const anchors = useRef({});
   const entry = useTagEntry();
@@ -81,7 +83,12 @@ export const Form = memo(function Form() {
       isDense
       bodyRef={body}
       failure={entry.failure ?? failure}
-      footnote={<NotesCounter />}
+      footnote={
+        <>
+          <NotesCounter />
+          <RepairOffer />
+        </>
+      }
       footer={<SaveButton isAdding={entry.isWorking} onPress={save} />}
     >
       <Fields>
@@ -98,7 +105,7 @@ export const Form = memo(function Form() {
       </Fields>
       {!isNew && (
         <DeleteEpisodeButton
-          onConfirm={() => finish(({ episodes }, { draft }) => episodes.remove(draft.id), { isDeleting: true })}
+          onConfirm={() => finish(({ draft }) => repository.episodes.remove(draft.id), { isDeleting: true })}
         />
       )}
     </Screen>

@@ -4,7 +4,9 @@ import { firstProblemIn } from "@/entities/episode";
 import { isDirty, storedMomentOf } from "@/entities/form";
 import { dayOf, isSameMoment, MINUTE_MS, momentAt } from "@/entities/moment";
 import { KINDS } from "@/entities/tag";
+import { repository } from "@/services/database/repository";
 import { readClock, readTimeWords } from "@/stores/device";
+import { confirm } from "@/stores/dialog";
 import { showToast } from "@/stores/toast";
 import { useForm } from "./useField";
 
@@ -19,8 +21,16 @@ function savedMessage(state) {
   return hasMoved ? `Saved in History under ${readTimeWords().nameMoment(moment)}.` : "Saved.";
 }
 
-const write = ({ episodes, drafts }, state) =>
-  isDirty(state) ? episodes.save(state.draft) : drafts.remove(state.draft.id);
+const OUTDATED = {
+  title: "This episode has changed",
+  message:
+    "A backup was restored since you started this edit. Saving replaces the restored version with the one you see here.",
+  confirmLabel: "Save anyway",
+  cancelLabel: "Go back",
+};
+
+const write = (state) =>
+  isDirty(state) ? repository.episodes.save(state.draft) : repository.drafts.remove(state.draft.id);
 
 // `refusal` names the field that stopped the last Save, and is a new object each time.
 export function useSave(addIfTyped) {
@@ -38,6 +48,7 @@ export function useSave(addIfTyped) {
     const state = form.getState();
     const problem = firstProblemIn(state.draft, storedMomentOf(state), Date.now());
     if (problem) return refuse(problem.field);
+    if (state.draft.isOutdated && !state.isNew && !(await confirm(OUTDATED))) return;
     for (const kind of KINDS) if (!(await addIfTyped(kind))) return refuse(kind);
     if (await form.finish(write)) showToast(savedMessage(state));
   }

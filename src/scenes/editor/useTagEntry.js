@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { nameProblem, TAG_KINDS, withTag } from "@/entities/tag";
 import { useAttempt } from "@/hooks/useAttempt";
+import { repository } from "@/services/database/repository";
 import { useForm } from "./useField";
 
 // Adding a name that has been typed, which both its own button and Save do.
@@ -23,10 +24,10 @@ export function useTagEntry() {
   async function addTypedName(kind) {
     const name = typedName(kind);
     let problem;
-    const didWrite = await attempt(async ({ [kind]: tags }) => {
-      problem = nameProblem(name, await tags.list(), kind);
+    const didWrite = await attempt(async () => {
+      problem = nameProblem(name, await repository[kind].list(), kind);
       setProblems((others) => ({ ...others, [kind]: problem && { ...problem, name } }));
-      if (!problem) select(kind, await tags.add(name), name);
+      if (!problem) select(kind, await repository[kind].add(name), name);
     });
     return didWrite && !problem;
   }
@@ -35,9 +36,9 @@ export function useTagEntry() {
   const add = (kind) => (adding.current[kind] ??= addTypedName(kind).finally(() => delete adding.current[kind]));
 
   const adoptDuplicate = (kind) =>
-    attempt(async ({ [kind]: tags }) => {
+    attempt(async () => {
       const { duplicate, name } = problems[kind];
-      if (duplicate.archived) await tags.setArchived(duplicate.id, false);
+      if (duplicate.archived) await repository[kind].setArchived(duplicate.id, false);
       select(kind, duplicate.id, name);
       setProblems((others) => ({ ...others, [kind]: null }));
     });

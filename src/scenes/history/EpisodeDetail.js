@@ -15,6 +15,7 @@ import { useAttempt } from "@/hooks/useAttempt";
 import { useClose } from "@/hooks/useClose";
 import { useQuery } from "@/hooks/useQuery";
 import { Routes } from "@/routes";
+import { repository } from "@/services/database/repository";
 import { useTimeWords } from "@/stores/device";
 import { useAllTags } from "@/stores/tags";
 import { NoteText } from "./NoteText";
@@ -38,7 +39,8 @@ function TagCard({ kind, episode, tags }) {
 }
 
 function Facts({ episode, tags }) {
-  const { moment, intensity, timing, notes, session } = episode;
+  const { moment, intensity, timing, notes } = episode;
+  const session = episode.sessions.at(-1);
   const uses = usesIn(episode, tags);
   return (
     <View className="gap-3">
@@ -74,14 +76,17 @@ function Facts({ episode, tags }) {
 export function EpisodeDetail({ navigation, route }) {
   const { id } = route.params;
   const load = useCallback(
-    async ({ episodes, drafts }) => ({ episode: await episodes.find(id), hasDraft: (await drafts.find(id)) !== null }),
+    async () => ({
+      episode: await repository.episodes.find(id),
+      hasDraft: (await repository.drafts.find(id)) !== null,
+    }),
     [id],
   );
   const { episode, hasDraft } = useQuery(TOPICS, load) ?? {};
   const tags = useAllTags();
   const { attempt, failure } = useAttempt();
 
-  const remove = () => attempt(({ episodes }) => episodes.remove(id));
+  const remove = () => attempt(() => repository.episodes.remove(id));
 
   useClose(episode === null);
 

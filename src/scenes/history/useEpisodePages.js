@@ -1,6 +1,7 @@
 import { useCallback, useState } from "react";
 import { KINDS } from "@/entities/tag";
 import { useQuery } from "@/hooks/useQuery";
+import { repository } from "@/services/database/repository";
 
 const PAGE_SIZE = 30;
 const TOPICS = ["episodes", ...KINDS];
@@ -12,13 +13,13 @@ export function useEpisodePages(filter, shouldCount) {
   const limit = reach.key === key ? reach.limit : PAGE_SIZE;
   const episodes = useQuery(
     TOPICS,
-    useCallback((repository) => repository.episodes.list({ ...JSON.parse(key), limit }), [key, limit]),
+    useCallback(() => repository.episodes.list({ ...JSON.parse(key), limit }), [key, limit]),
   );
   // A query of its own, so that the first page does not wait for it.
   const counted = useQuery(
     TOPICS,
     useCallback(
-      async (repository) => shouldCount && { key, count: await repository.episodes.count(JSON.parse(key)) },
+      async () => shouldCount && { key, count: await repository.episodes.count(JSON.parse(key)) },
       [key, shouldCount],
     ),
   );

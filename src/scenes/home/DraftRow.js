@@ -8,6 +8,7 @@ import { Touchable } from "@/components/base/Touchable";
 import { IntensityChip } from "@/components/records/IntensityChip";
 import { useAttempt } from "@/hooks/useAttempt";
 import { Routes } from "@/routes";
+import { repository } from "@/services/database/repository";
 import { useTimeWords } from "@/stores/device";
 import { confirm } from "@/stores/dialog";
 
@@ -22,7 +23,7 @@ export function DraftRow({ draft: { id, isEdit, intensity, moment } }) {
   async function discard() {
     const message = `${name}. ${isEdit ? "The saved episode stays as it is." : "This cannot be undone."}`;
     if (await confirm({ title: "Discard this draft?", message, confirmLabel: "Discard" })) {
-      attempt(({ drafts }) => drafts.remove(id));
+      attempt(() => repository.drafts.remove(id));
     }
   }
 

@@ -3,13 +3,13 @@ import { LogButton } from "@/components/records/LogButton";
 import { Screen } from "@/components/screen/Screen";
 import { useClose } from "@/hooks/useClose";
 import { useQuery } from "@/hooks/useQuery";
+import { repository } from "@/services/database/repository";
 import { DraftRow } from "./DraftRow";
 
 const TOPICS = ["drafts"];
-const listDrafts = ({ drafts }) => drafts.list();
 
 export function Drafts() {
-  const drafts = useQuery(TOPICS, listDrafts);
+  const drafts = useQuery(TOPICS, repository.drafts.list);
   useClose(drafts?.length === 0);
   return (
     // A pinned action docks SOS beside it, clear of each row's Discard.

@@ -9,15 +9,16 @@ import { Screen } from "@/components/screen/Screen";
 import { randomTip } from "@/entities/article";
 import { useQuery } from "@/hooks/useQuery";
 import { Routes } from "@/routes";
+import { repository } from "@/services/database/repository";
 import { useHour, useTimeWords } from "@/stores/device";
 import { DraftRow } from "./DraftRow";
 
 const DRAFTS_SHOWN = 2;
 const TOPICS = ["episodes", "triggers", "drafts"];
 
-const loadHome = async ({ episodes, drafts }) => ({
-  episodes: await episodes.list({ limit: 3 }),
-  drafts: await drafts.list(),
+const loadHome = async () => ({
+  episodes: await repository.episodes.list({ limit: 3 }),
+  drafts: await repository.drafts.list(),
 });
 
 function greetingAt(hour) {

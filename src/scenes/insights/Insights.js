@@ -9,6 +9,7 @@ import { buildInsights, describeComparison, MIN_EPISODES, rangeOf, RANGES } from
 import { KINDS } from "@/entities/tag";
 import { useQuery } from "@/hooks/useQuery";
 import { Routes } from "@/routes";
+import { repository } from "@/services/database/repository";
 import { useToday } from "@/stores/device";
 import { AverageChart } from "./AverageChart";
 import { FrequencyChart } from "./FrequencyChart";
@@ -56,13 +57,10 @@ function Findings({ insights, onOpen }) {
 export function Insights({ navigation }) {
   const [weekCount, setWeekCount] = useState(RANGES[0].value);
   const today = useToday();
-  const loadInsights = useCallback(
-    async (repository) => {
-      const range = rangeOf(weekCount, today);
-      return { weekCount, range, ...buildInsights(await repository.tally(range), range, today) };
-    },
-    [weekCount, today],
-  );
+  const loadInsights = useCallback(async () => {
+    const range = rangeOf(weekCount, today);
+    return { weekCount, range, ...buildInsights(await repository.tally(range), range, today) };
+  }, [weekCount, today]);
   const insights = useQuery(TOPICS, loadInsights);
   // One range's figures never stand under another's name.
   const isCurrent = insights?.weekCount === weekCount;

@@ -4,78 +4,58 @@ import { Problem } from "@/components/base/Problem";
 import { TaskButton } from "@/components/base/TaskButton";
 import { Text } from "@/components/base/Text";
 import { Screen } from "@/components/screen/Screen";
-import { useAttempt } from "@/hooks/useAttempt";
+import { useIsAnyTaskRunning } from "@/hooks/useFileTask";
 import { useDatabase } from "@/stores/database";
-import { replaceWithCopy } from "@/stores/restore";
-import { confirmStartAgain, repair } from "./recovery";
+import { repair, replaceWithBackup, startAgain } from "@/stores/recovery";
 import { retry } from "./retry";
 
 const CASES = {
-  damaged: { message: "The file that holds your logs is damaged.", canRepair: true, canStartAgain: true },
-  migration: {
-    message: "Your logs could not be prepared for this version of the app.",
-    canRepair: true,
-    canStartAgain: true,
-  },
+  damaged: { message: "The file that holds your episodes is damaged.", canRepair: true, canStartAgain: true },
+  migration: { message: "The update couldn't open your episodes.", canRepair: true, canStartAgain: true },
   newer: {
-    message: "Your logs were saved by a newer version of this app. Update the app to open them.",
+    message: "Your episodes were saved by a newer version of Sage. Update the app to open them.",
     canStartAgain: true,
   },
-  unreadable: {
-    message: "The file that holds your logs could not be read just now. This often passes, so try again.",
-    canStartAgain: true,
-  },
+  unreadable: { message: "Couldn't open your episodes. Please try again.", canStartAgain: true },
   full: { message: "There is no free space left on this device. Free a little, then try again." },
-  inUse: { message: "The app is open in another tab. Close that tab, then try again." },
+  inUse: { message: "Sage is open in another tab. Close that tab, then try again." },
+  unfinished: {
+    message: "Couldn't finish the last step. Check that this device has free space, then try again.",
+    reassurance: "The episodes that you recovered are safe.",
+  },
 };
 
 export function DatabaseFailure({ reason }) {
-  const { message, canRepair, canStartAgain } = CASES[reason];
+  const { message, reassurance = "Nothing has been changed or deleted.", canRepair, canStartAgain } = CASES[reason];
   const isOpening = useDatabase((state) => state.status === "opening");
-  const repairing = useAttempt();
-  const erasing = useAttempt();
-  const button = (props) => <Button isLarge shouldGuardNextTap disabled={isOpening} {...props} />;
+  const button = { isLarge: true, disabled: useIsAnyTaskRunning() || isOpening };
 
   return (
     <Screen
-      title="Your logs did not open"
-      footer={button({ label: "Retry", variant: canRepair ? "outline" : "filled", onPress: retry })}
+      title="Your episodes didn't open"
+      footer={
+        <Button
+          label="Retry"
+          variant={canRepair ? "outline" : "filled"}
+          shouldGuardNextTap
+          onPress={() => retry()}
+          {...button}
+        />
+      }
     >
       <Section>
         <Problem message={isOpening ? null : message} />
-        <Text>This has not changed or deleted anything. SOS and all the exercises still work.</Text>
+        <Text>{`${reassurance} SOS and all the exercises still work.`}</Text>
       </Section>
       {canRepair && (
-        <Section title="Get your logs back" hint="Repair works on a copy, and asks first if anything would be lost.">
-          <Problem message={repairing.failure} />
-          {button({
-            testID: "repair",
-            label: "Repair",
-            busyLabel: "Repairing…",
-            isBusy: repairing.isWorking,
-            onPress: () => repairing.attempt(repair),
-          })}
+        <Section title="Get your episodes back" hint="We'll ask before anything is removed.">
+          <TaskButton testID="repair" label="Repair" variant="filled" job={repair} {...button} />
         </Section>
       )}
       {canStartAgain && (
-        <Section
-          title="If nothing else works"
-          hint="Erase the file, and begin with a copy that you saved, or with no logs."
-        >
-          <TaskButton
-            testID="restore-copy"
-            label="Restore from a copy"
-            isLarge
-            disabled={isOpening}
-            job={replaceWithCopy}
-          />
-          <Problem message={erasing.failure} />
-          {button({
-            testID: "start-again",
-            label: "Start again",
-            variant: "caution",
-            onPress: () => erasing.attempt(confirmStartAgain),
-          })}
+        <Section title="If nothing else works" hint="Restore a backup, or start fresh.">
+          <TaskButton testID="restore-copy" label="Restore a backup" job={replaceWithBackup} {...button} />
+          <TaskButton testID="start-again" label="Start fresh" variant="caution" job={startAgain} {...button} />
         </Section>
       )}
     </Screen>

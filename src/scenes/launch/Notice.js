@@ -11,13 +11,11 @@ import { Footer } from "@/components/screen/Footer";
 import { HeaderBand } from "@/components/screen/HeaderBand";
 import { ScrollWithMoreBelow } from "@/components/screen/ScrollWithMoreBelow";
 import { useAttempt } from "@/hooks/useAttempt";
-import { getRepository } from "@/stores/database";
 import { saveSettings } from "@/stores/settings";
 
 export function Notice() {
   const { attempt, failure } = useAttempt();
-  // A new file may still be being set up.
-  const acknowledge = () => attempt(async () => saveSettings(await getRepository(), { disclaimerAcknowledged: true }));
+  const acknowledge = () => attempt(() => saveSettings({ disclaimerAcknowledged: true }));
   return (
     <View className="flex-1 bg-page">
       <HeaderBand title="Before you start" />

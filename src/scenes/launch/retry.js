@@ -1,1 +1,1 @@
-export { retryOpening as retry } from "@/stores/database";
+export { openDatabase as retry } from "@/stores/database";

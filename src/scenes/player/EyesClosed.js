@@ -9,10 +9,9 @@ import { COLUMN } from "@/components/screen/column";
 import { SystemNavigationBar } from "@/components/screen/SystemNavigationBar";
 import { rhythmsIn } from "@/entities/rhythm";
 import { muscleGroupsIn } from "@/entities/timeline";
-import { remember } from "@/stores/choices";
 import { useCues } from "@/stores/cues";
 import { useReading } from "@/stores/exercise";
-import { useSettings } from "@/stores/settings";
+import { remember, useSettings } from "@/stores/settings";
 import { HoldToLeave } from "./HoldToLeave";
 import { PhaseWords } from "./PhaseWords";
 

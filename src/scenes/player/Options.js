@@ -9,8 +9,8 @@ import { skipIntro, skipPart } from "@/entities/run";
 import { hasPhase, lengthsOf } from "@/entities/technique";
 import { buildTimeline } from "@/entities/timeline";
 import { useCellStyle } from "@/hooks/useCellStyle";
-import { remember } from "@/stores/choices";
 import { steer, useExercise } from "@/stores/exercise";
+import { remember } from "@/stores/settings";
 
 function LengthChoice({ technique, plan }) {
   const options = lengthsOf(technique).map((length) => {

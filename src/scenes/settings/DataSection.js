@@ -6,23 +6,21 @@ import { Segments } from "@/components/inputs/Segments";
 import { RANGES } from "@/entities/insights";
 import { momentAt } from "@/entities/moment";
 import { useTimeWords } from "@/stores/device";
-import { restoreCopy } from "@/stores/restore";
+import { restoreBackup } from "@/stores/restore";
 import { useSettings } from "@/stores/settings";
 import { EraseButton } from "./EraseButton";
-import { exportSpreadsheet, saveCopy, shareSummary } from "./exports";
+import { exportSpreadsheet, saveBackup, shareSummary } from "./exports";
 
 const SUMMARY_RANGES = RANGES.map((range) => ({ ...range, testID: `summary-${range.value ?? "all"}` }));
 
-function CopyCard() {
+function BackupCard() {
   const lastCopyAt = useSettings((settings) => settings.lastCopyAt);
   const { nameMoment } = useTimeWords();
-  const last = lastCopyAt
-    ? `Last made: ${nameMoment(momentAt(Date.parse(lastCopyAt)))}.`
-    : "None has been made on this device.";
+  const last = lastCopyAt ? `Last made: ${nameMoment(momentAt(Date.parse(lastCopyAt)))}.` : "No backup yet.";
   return (
-    <Card title="A copy" hint={`Everything but drafts, to keep or to move to a new phone. ${last}`}>
-      <TaskButton testID="save-copy" label="Save a copy" job={saveCopy} />
-      <TaskButton testID="restore-copy" label="Restore from a copy" job={restoreCopy} />
+    <Card title="Backup" hint={`Keep your episodes safe or move them to a new phone. Drafts aren't included. ${last}`}>
+      <TaskButton testID="save-copy" label="Save a backup" job={saveBackup} />
+      <TaskButton testID="restore-copy" label="Restore a backup" job={restoreBackup} />
     </Card>
   );
 }
@@ -44,7 +42,7 @@ function SummaryCard() {
       <TaskButton
         testID="share-summary"
         label="Share a summary"
-        job={(...tools) => shareSummary({ weekCount, hasNotes }, ...tools)}
+        job={(task) => shareSummary({ weekCount, hasNotes }, task)}
       />
     </Card>
   );
@@ -55,7 +53,7 @@ export const DataSection = () => (
     title="Your data"
     hint="Logs leave this device only in a file that you hand over. Whoever has that file can read it."
   >
-    <CopyCard />
+    <BackupCard />
     <SummaryCard />
     <TaskButton testID="export-csv" label="Export a spreadsheet" job={exportSpreadsheet} />
     <EraseButton />

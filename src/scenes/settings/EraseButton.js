@@ -4,6 +4,7 @@ import { withCause } from "@/entities/fault";
 import { refuseIf } from "@/entities/refusal";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { repository } from "@/services/database/repository";
 import { removeTemporaryFiles } from "@/services/files";
 import { forgetData } from "@/stores/database";
 import { confirm } from "@/stores/dialog";
@@ -19,7 +20,7 @@ const QUESTION = {
 
 const TRACES_REMAIN = "Your data is erased, but its text is still in the app's file. Please erase again.";
 
-async function eraseAll(repository) {
+async function eraseAll() {
   const scrubError = await repository.eraseAll();
   forgetData();
   removeTemporaryFiles();

@@ -21,15 +21,12 @@ export function Preferences() {
           testID="haptics"
           label="Haptics"
           isOn={hapticsEnabled}
-          onChange={(isOn) => attemptHaptics((repository) => saveSettings(repository, { hapticsEnabled: isOn }))}
+          onChange={(isOn) => attemptHaptics(() => saveSettings({ hapticsEnabled: isOn }))}
         />
         <Problem message={hapticsFailure} />
       </Section>
       <Section>
-        <SoundChoice
-          title="Sound"
-          onChoose={(change) => attemptSound((repository) => saveSettings(repository, change))}
-        />
+        <SoundChoice title="Sound" onChoose={(change) => attemptSound(() => saveSettings(change))} />
         <Problem message={soundFailure} />
       </Section>
       <Section title="Theme">
@@ -37,7 +34,7 @@ export function Preferences() {
           label="Theme"
           options={THEMES}
           value={theme}
-          onChange={(chosen) => attemptTheme((repository) => saveSettings(repository, { theme: chosen }))}
+          onChange={(chosen) => attemptTheme(() => saveSettings({ theme: chosen }))}
         />
         <Problem message={themeFailure} />
       </Section>

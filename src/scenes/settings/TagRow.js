@@ -8,12 +8,14 @@ import { TextField } from "@/components/inputs/TextField";
 import { TAG_KINDS } from "@/entities/tag";
 import { countOf } from "@/entities/text";
 import { useAttempt } from "@/hooks/useAttempt";
+import { useUntilInView } from "@/hooks/useUntilInView";
+import { repository } from "@/services/database/repository";
 import { confirm } from "@/stores/dialog";
 
 function RenameForm({ kind, tag, onClose }) {
   const [name, setName] = useState(tag.name);
   const { attempt, failure, dismiss } = useAttempt();
-  const save = async () => (await attempt(({ [kind]: tags }) => tags.rename(tag.id, name))) && onClose();
+  const save = async () => (await attempt(() => repository[kind].rename(tag.id, name))) && onClose();
   return (
     <View className="gap-2 py-2">
       <TextField
@@ -52,11 +54,14 @@ export function TagRow({ kind, tag, isFirst }) {
   const { id, name, isPreset, archived } = tag;
   const [isRenaming, setIsRenaming] = useState(false);
   const { attempt, failure } = useAttempt();
+  const untilInView = useUntilInView();
 
-  const toggleArchived = () => attempt(({ [kind]: tags }) => tags.setArchived(id, !archived));
+  const toggleArchived = () => attempt(() => repository[kind].setArchived(id, !archived));
   const remove = () =>
-    attempt(async ({ [kind]: tags }) => {
-      if (await confirm(deletionWarning(name, await tags.countUses(id)))) await tags.remove(id);
+    attempt(async () => {
+      const uses = await repository[kind].countUses(id);
+      await untilInView();
+      if (await confirm(deletionWarning(name, uses))) await repository[kind].remove(id);
     });
   const action = (label, onPress) => (
     <Button label={label} aria-label={`${label} ${name}`} variant="text" isSmall shouldGuardNextTap onPress={onPress} />

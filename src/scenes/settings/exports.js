@@ -1,19 +1,23 @@
 // The files that the user takes away, each as a job of hooks/useFileTask.
 import { getLocales } from "expo-localization";
-import { formatCopy } from "@/entities/copy";
+import { formatBackup } from "@/entities/backup/backupFile";
+import { describeLosses } from "@/entities/backup/losses";
 import { buildInsights, rangeOf } from "@/entities/insights";
 import { refuseIf } from "@/entities/refusal";
 import { formatSpreadsheet } from "@/entities/spreadsheet";
 import { formatSummary } from "@/entities/summary";
+import { listInWords } from "@/entities/text";
+import { repository } from "@/services/database/repository";
 import { handOverPage, handOverText } from "@/services/files";
-import { remember } from "@/stores/choices";
 import { readTimeWords } from "@/stores/device";
 import { confirm } from "@/stores/dialog";
+import { remember } from "@/stores/settings";
 
 const mayWrite = (title) =>
   confirm({
     title,
-    message: "The file has no password. Whoever has it can read all your logs and notes, so keep it somewhere private.",
+    message:
+      "The file has no password. Whoever has it can read all your episodes and notes, so keep it somewhere private.",
     confirmLabel: "Continue",
     isSafe: true,
   });
@@ -21,30 +25,40 @@ const mayWrite = (title) =>
 // It says nothing of what is inside.
 const fileName = (kind) => `sage-${kind}-${readTimeWords().today}`;
 
-export async function saveCopy({ history }, { step, untilInView }) {
-  if (!(await mayWrite("Save a copy?"))) return;
+// It is thrown so that it stays on the screen, where a passing message could be missed behind the share sheet.
+function reportLeftOut(losses) {
+  const lost = describeLosses(losses);
+  refuseIf(lost.length > 0 && `The file was made, but some damaged data had to be left out: ${listInWords(lost)}.`);
+}
+
+export async function saveBackup({ step, untilInView }) {
+  if (!(await mayWrite("Save a backup?"))) return;
   const madeAt = new Date().toISOString();
-  const text = await formatCopy(await history.read(step("Copying…", 0, 70)), madeAt, step("Copying…", 70, 100));
+  const { history, losses } = await repository.backups.read(step("Backing up…", 0, 85));
+  const text = await formatBackup(history, madeAt, step("Backing up…", 85, 100));
   await untilInView();
   await handOverText(`${fileName("copy")}.json`, "application/json", text);
   remember({ lastCopyAt: madeAt });
+  reportLeftOut(losses);
 }
 
-export async function exportSpreadsheet({ history, listTags }, { step, untilInView }) {
+export async function exportSpreadsheet({ step, untilInView }) {
   if (!(await mayWrite("Export a spreadsheet?"))) return;
-  const episodes = await history.episodesIn(rangeOf(null), step("Exporting…", 0, 100));
-  const text = formatSpreadsheet(episodes, await listTags(), getLocales()[0].decimalSeparator);
+  const { episodes, tags, losses } = await repository.backups.episodesIn(rangeOf(null), step("Exporting…", 0, 100));
+  const text = formatSpreadsheet(episodes, tags, getLocales()[0].decimalSeparator);
   await untilInView();
   await handOverText(`${fileName("table")}.csv`, "text/csv", text);
+  reportLeftOut(losses);
 }
 
-export async function shareSummary({ weekCount, hasNotes }, { history, listTags, tally }, { step, untilInView }) {
+export async function shareSummary({ weekCount, hasNotes }, { step, untilInView }) {
   const { today, formatTime } = readTimeWords();
   const range = rangeOf(weekCount, today);
-  const episodes = await history.episodesIn(range, step("Preparing…", 0, 90));
+  const { episodes, tags, losses } = await repository.backups.episodesIn(range, step("Preparing…", 0, 90));
   refuseIf(episodes.length === 0 && "There are no episodes in this range.");
-  const insights = buildInsights(await tally(range), range, today);
-  const html = formatSummary({ insights, episodes, today, hasNotes, formatTime, tags: await listTags() });
+  const insights = buildInsights(await repository.tally(range), range, today);
+  const html = formatSummary({ insights, episodes, today, hasNotes, formatTime, tags });
   await untilInView();
   await handOverPage(fileName("summary"), html);
+  reportLeftOut(losses);
 }

@@ -1,7 +1,14 @@
-import { toIso } from "./columns";
+import { isAmong, toIso } from "./columns";
 import { noteDeletedText } from "./scrub";
 
 export const deleteDraft = (db, id) => db.runAsync("DELETE FROM drafts WHERE id = ?", id);
+
+// Saving one of these would undo what has just been written to its episode, so the editor asks first.
+export const markDraftsOutdated = (db, ids) =>
+  db.runAsync(
+    `UPDATE drafts SET body = json_set(body, '$.isOutdated', json('true')) WHERE id ${isAmong("?")}`,
+    JSON.stringify(ids),
+  );
 
 export const createDrafts = ({ read, write }) => ({
   // The one last changed comes first.

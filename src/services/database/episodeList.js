@@ -4,12 +4,13 @@ import { matchingWords, searchKey } from "@/entities/search";
 import { KINDS } from "@/entities/tag";
 import { findTechnique, techniques } from "@/entities/technique";
 import { isAmong, momentFrom } from "./columns";
-import { listAllTags, TAG_LINKS } from "./tags";
+import { LINK_TABLES } from "./links";
+import { listAllTags } from "./tags";
 
 const NEWEST_FIRST = "localDate DESC, occurredAt DESC, loggedAt DESC, id DESC";
 
 const linkedTo = (kind, parameter) =>
-  `SELECT episodeId FROM ${TAG_LINKS[kind].links} WHERE ${TAG_LINKS[kind].column} ${isAmong(parameter)}`;
+  `SELECT episodeId FROM ${LINK_TABLES[kind].links} WHERE ${LINK_TABLES[kind].column} ${isAmong(parameter)}`;
 
 // instr has no wildcards. The plus keeps SQLite walking the index that is already in order.
 const MATCHES = `FROM episodes WHERE localDate BETWEEN ?1 AND ?2 AND intensity BETWEEN ?3 AND ?4
@@ -19,7 +20,7 @@ const MATCHES = `FROM episodes WHERE localDate BETWEEN ?1 AND ?2 AND intensity B
     UNION ALL SELECT episodeId FROM episodeTechniques WHERE techniqueId ${isAmong("?7")}))`;
 
 const FOUND_NAME = `coalesce(${KINDS.map((kind) => {
-  const { links, column } = TAG_LINKS[kind];
+  const { links, column } = LINK_TABLES[kind];
   return `(SELECT name FROM ${links} CROSS JOIN ${kind} ON ${kind}.id = ${column}
     WHERE episodeId = episodes.id AND ${column} ${isAmong("?7")} ORDER BY sortOrder)`;
 })})`;

@@ -1,55 +1,66 @@
+import { hasSameDetails } from "@/entities/draft";
 import { firstProblemIn, storedNotes } from "@/entities/episode";
 import { refuseIf } from "@/entities/refusal";
-import { momentFrom, toIso } from "./columns";
+import { editTimeAfter, toIso } from "./columns";
 import { deleteDraft } from "./drafts";
 import { countEpisodes, listEpisodes } from "./episodeList";
-import { LINKED_FIELDS, readLinks, writeLinks } from "./links";
-import { writeNoteKeys } from "./noteKeys";
+import { EPISODE_FIELDS, episodeFrom, episodeRecordFrom, sessionIdsIn, writeEpisodeRecords } from "./episodeRecords";
 import { noteDeletedText } from "./scrub";
-import { findSession, upsertSession } from "./sessions";
+import { findSessions, saveSessions } from "./sessions";
 
-const momentOf = (row) => momentFrom(row.occurredAt, row.utcOffsetMinutes);
-
-async function findEpisode(db, id) {
-  const row = await db.getFirstAsync(`SELECT *, ${LINKED_FIELDS} FROM episodes WHERE id = ?`, id);
+// Resolves to `{ record, episode }`, or to null.
+async function findStored(db, id) {
+  const row = await db.getFirstAsync(`SELECT ${EPISODE_FIELDS} FROM episodes WHERE id = ?`, id);
   if (!row) return null;
+  const record = episodeRecordFrom(row);
+  return { record, episode: episodeFrom(record, await findSessions(db, sessionIdsIn(record))) };
+}
+
+// The note and the rest each have an edit time, which moves only when that part changes. A restore goes by them.
+function timesFor(episode, stored, now) {
+  const {
+    loggedAt = toIso(now),
+    createdAt = toIso(now),
+    updatedAt,
+    notesEditedAt = null,
+    notes = null,
+  } = stored?.record ?? {};
   return {
-    id,
-    moment: momentOf(row),
-    timing: row.timing,
-    intensity: row.intensity,
-    ...readLinks(row),
-    notes: row.notes ?? "",
-    session: row.exerciseSessionId && (await findSession(db, row.exerciseSessionId)),
+    loggedAt,
+    createdAt,
+    updatedAt: stored && hasSameDetails(episode, stored.episode) ? updatedAt : editTimeAfter(updatedAt, now),
+    notesEditedAt: storedNotes(episode.notes) === notes ? notesEditedAt : editTimeAfter(notesEditedAt, now),
   };
 }
 
 // An upsert under the id that the editor chose, so saving twice gives one episode.
-// An edit is always stamped later than the last, even by a clock that was set back, or an older copy could undo it.
 async function saveEpisode(db, episode) {
-  const { id, moment, timing, intensity, notes, session } = episode;
+  const { id, moment, notes, sessions } = episode;
   const now = Date.now();
-  const stored = await db.getFirstAsync("SELECT occurredAt, utcOffsetMinutes, notes FROM episodes WHERE id = ?", id);
-  refuseIf(firstProblemIn(episode, stored && momentOf(stored), now)?.message);
+  const stored = await findStored(db, id);
+  refuseIf(firstProblemIn(episode, stored?.episode.moment, now)?.message);
 
-  if (stored?.notes && !notes.includes(stored.notes)) await noteDeletedText(db);
-  if (session) await upsertSession(db, session);
-  await db.runAsync(
-    `INSERT INTO episodes
-       (id, occurredAt, utcOffsetMinutes, timing, intensity, notes, exerciseSessionId, loggedAt, createdAt, updatedAt)
-     VALUES (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?8, ?8)
-     ON CONFLICT (id) DO UPDATE SET
-       occurredAt = ?2, utcOffsetMinutes = ?3, timing = ?4, intensity = ?5, notes = ?6, exerciseSessionId = ?7,
-       updatedAt = max(?8, strftime('%Y-%m-%dT%H:%M:%fZ', updatedAt, '+0.001 seconds'))`,
-    [id, toIso(moment.at), moment.offset, timing, intensity, storedNotes(notes), session?.id ?? null, toIso(now)],
-  );
-  await writeLinks(db, [episode]);
-  await writeNoteKeys(db, [{ id, notes: storedNotes(notes) }]);
+  if (stored && !notes.includes(stored.episode.notes)) await noteDeletedText(db);
+  await saveSessions(db, sessions);
+  const record = {
+    ...episode,
+    ...timesFor(episode, stored, now),
+    occurredAt: toIso(moment.at),
+    utcOffsetMinutes: moment.offset,
+    notes: storedNotes(notes),
+    exerciseSessionId: sessions.at(-1)?.id ?? null,
+    earlierSessionIds: sessions.slice(0, -1).map((session) => session.id),
+  };
+  await writeEpisodeRecords(db, [record]);
   await deleteDraft(db, id);
 }
 
 async function removeEpisode(db, id) {
-  await db.runAsync("DELETE FROM sessions WHERE id = (SELECT exerciseSessionId FROM episodes WHERE id = ?)", id);
+  await db.runAsync(
+    `DELETE FROM sessions WHERE id IN (SELECT exerciseSessionId FROM episodes WHERE id = ?1
+       UNION SELECT sessionId FROM episodeEarlierSessions WHERE episodeId = ?1)`,
+    id,
+  );
   await db.runAsync("DELETE FROM episodes WHERE id = ?", id);
   await deleteDraft(db, id);
   await noteDeletedText(db);
@@ -58,7 +69,7 @@ async function removeEpisode(db, id) {
 const TOPICS = ["episodes", "sessions", "drafts"];
 
 export const createEpisodes = ({ read, write }) => ({
-  find: (id) => read((db) => findEpisode(db, id)),
+  find: (id) => read(async (db) => (await findStored(db, id))?.episode ?? null),
 
   list: (page) => read((db) => listEpisodes(db, page)),
 

@@ -1,7 +1,5 @@
-import { writeAllNoteKeys } from "./noteKeys";
-
 // Entry N takes a file from schemaVersion N to N + 1. A released entry never changes: add another.
-// A step is SQL, or a function of the database, which runs after its entry's SQL.
+// Entries are SQL alone, so that no later change to the app's code can change what they do.
 export const migrations = [
   [
     `CREATE TABLE settings (
@@ -104,6 +102,21 @@ export const migrations = [
     `UPDATE drafts SET body = json_insert(
       body, '$.strategies', json('{}'), '$.signIds', json('[]'), '$.strategyName', '', '$.signName', ''
     )`,
-    writeAllNoteKeys,
+  ],
+  [
+    `ALTER TABLE episodes ADD COLUMN notesEditedAt TEXT`,
+    `UPDATE episodes SET notesEditedAt = updatedAt WHERE notes NOT NULL`,
+    `CREATE TABLE episodeEarlierSessions (
+      episodeId TEXT NOT NULL REFERENCES episodes (id) ON DELETE CASCADE,
+      sessionId TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+      PRIMARY KEY (episodeId, sessionId)
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE INDEX episodeEarlierSessionsBySession ON episodeEarlierSessions (sessionId)`,
+    `UPDATE drafts SET body = json_insert(
+      json_remove(body, '$.session'),
+      '$.sessions', json(iif(json_type(body, '$.session') = 'object', json_array(body -> 'session'), '[]'))
+    )`,
+    `UPDATE drafts SET body = json_set(body, '$.isOutdated', json('true'))
+      WHERE updatedAt < (SELECT updatedAt FROM episodes WHERE episodes.id = drafts.id)`,
   ],
 ];

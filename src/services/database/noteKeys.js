@@ -9,7 +9,7 @@ export async function writeNoteKeys(db, episodes) {
   const ids = JSON.stringify(episodes.map(({ id }) => id));
   await db.runAsync(`DELETE FROM noteKeys WHERE episodeId ${isAmong("?")}`, ids);
   const rows = episodes.filter(({ notes }) => notes).map(({ id, notes }) => ({ episodeId: id, key: searchKey(notes) }));
-  if (rows.length > 0) await insertRows(db, "noteKeys", rows);
+  await insertRows(db, "noteKeys", rows);
 }
 
 export async function writeAllNoteKeys(db) {

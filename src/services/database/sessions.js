@@ -1,33 +1,51 @@
+import { StorageFault } from "@/entities/fault";
 import { refuseIf } from "@/entities/refusal";
 import { sessionProblem } from "@/entities/session";
-import { fromIso, momentFrom, toIso } from "./columns";
+import { findTechnique } from "@/entities/technique";
+import { fromIso, isAmong, momentFrom, toIso } from "./columns";
+import { upsertRows } from "./insertRows";
 
-export async function findSession(db, id) {
-  const row = await db.getFirstAsync("SELECT * FROM sessions WHERE id = ?", id);
-  return (
-    row && {
-      id,
-      techniqueId: row.techniqueId,
-      started: momentFrom(row.startedAt, row.utcOffsetMinutes),
-      endedAt: fromIso(row.endedAt),
-      completed: row.completed === 1,
-      feelingAfter: row.feelingAfter,
-    }
-  );
+export const SESSION_COLUMNS = [
+  "id",
+  "techniqueId",
+  "startedAt",
+  "utcOffsetMinutes",
+  "endedAt",
+  "completed",
+  "feelingAfter",
+];
+
+export const sessionRecordFrom = (row) => Object.assign(row, { completed: row.completed === 1 });
+
+export const writeSessionRecords = (db, records) => upsertRows(db, "sessions", SESSION_COLUMNS, records);
+
+function sessionFrom({ startedAt, utcOffsetMinutes, endedAt, ...shared }) {
+  if (!findTechnique(shared.techniqueId)) throw new StorageFault("damaged");
+  return { ...shared, started: momentFrom(startedAt, utcOffsetMinutes), endedAt: fromIso(endedAt) };
 }
 
-export async function upsertSession(db, session) {
-  refuseIf(sessionProblem(session));
-  const { id, techniqueId, started, endedAt, completed, feelingAfter } = session;
-  await db.runAsync(
-    `INSERT INTO sessions (id, techniqueId, startedAt, utcOffsetMinutes, endedAt, completed, feelingAfter)
-     VALUES (?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET
-       endedAt = excluded.endedAt, completed = excluded.completed, feelingAfter = excluded.feelingAfter`,
-    [id, techniqueId, toIso(started.at), started.offset, toIso(endedAt), completed, feelingAfter],
+export const sessionsByIdFrom = (records) => new Map(records.map((record) => [record.id, sessionFrom(record)]));
+
+// Resolves to a map by id.
+export async function findSessions(db, ids) {
+  const rows = await db.getAllAsync(
+    `SELECT ${SESSION_COLUMNS} FROM sessions WHERE id ${isAmong("?")}`,
+    JSON.stringify(ids),
   );
+  return sessionsByIdFrom(rows.map(sessionRecordFrom));
+}
+
+export async function saveSessions(db, sessions) {
+  sessions.forEach((session) => refuseIf(sessionProblem(session)));
+  const records = sessions.map(({ started, endedAt, ...shared }) => ({
+    ...shared,
+    startedAt: toIso(started.at),
+    utcOffsetMinutes: started.offset,
+    endedAt: toIso(endedAt),
+  }));
+  await writeSessionRecords(db, records);
 }
 
 export const createSessions = ({ write }) => ({
-  save: (session) => write(["sessions"], (db) => upsertSession(db, session)),
+  save: (session) => write(["sessions"], (db) => saveSessions(db, [session])),
 });

@@ -9,7 +9,8 @@ export async function readSettings(db) {
     sound: row.sound,
     noHolds: row.noHolds === 1,
     routines: JSON.parse(row.routines),
-    lastCopyAt: row.lastCopyAt,
+    // A garbled time here would crash the screen that makes backups.
+    lastCopyAt: Date.parse(row.lastCopyAt) ? row.lastCopyAt : null,
     disclaimerAcknowledged: row.disclaimerAcknowledged === 1,
   };
 }

@@ -1,15 +1,11 @@
-// Triggers, strategies and signs: each has a table of its own name, and a table of links.
+// Each kind of tag has a table of its own name, and a table of links.
 import { v4 as newId } from "react-native-uuid/dist/v4";
 import { refuseIf } from "@/entities/refusal";
 import { KINDS, nameKey, nameProblem, TAG_KINDS } from "@/entities/tag";
 import { tidy } from "@/entities/text";
+import { isAmong } from "./columns";
+import { LINK_TABLES } from "./links";
 import { noteDeletedText } from "./scrub";
-
-export const TAG_LINKS = {
-  triggers: { links: "episodeTriggers", column: "triggerId" },
-  strategies: { links: "episodeStrategies", column: "strategyId" },
-  signs: { links: "episodeSigns", column: "signId" },
-};
 
 const ALL_TAGS = `${KINDS.map((kind) => `SELECT '${kind}' AS kind, id, name, isPreset, archived, sortOrder FROM ${kind}`).join(" UNION ALL ")} ORDER BY sortOrder`;
 
@@ -24,40 +20,44 @@ export async function listAllTags(db) {
 
 const listTags = async (db, kind) => (await listAllTags(db))[kind];
 
-// Adds them in order, after those that are there.
-export async function insertTags(db, kind, tags) {
+// Renames those that are there, and adds the others in order at the end. The caller has made sure that no two tags
+// end up with one name, so a row that still has one of these keys only has it from an earlier or a garbled name.
+export async function writeTags(db, kind, tags, { isPreset = false } = {}) {
   if (tags.length === 0) return;
-  const rows = tags.map(({ id = newId(), name, isPreset = false, archived = false }) => [
-    id,
-    tidy(name),
-    nameKey(name),
-    isPreset,
-    archived,
-  ]);
+  const rows = JSON.stringify(
+    tags.map(({ id = newId(), name, archived = false }) => [id, tidy(name), nameKey(name), archived]),
+  );
+  await db.runAsync(`UPDATE ${kind} SET nameKey = id WHERE nameKey IN (SELECT value ->> 2 FROM json_each(?))`, rows);
   await db.runAsync(
-    `INSERT INTO ${kind} (id, name, nameKey, isPreset, archived, sortOrder)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
-       key + (SELECT coalesce(max(sortOrder) + 1, 0) FROM ${kind}) FROM json_each(?)`,
-    JSON.stringify(rows),
+    `INSERT INTO ${kind} (id, name, nameKey, archived, isPreset, sortOrder)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ?2, key + (SELECT coalesce(max(sortOrder) + 1, 0) FROM ${kind})
+     FROM json_each(?1) WHERE true
+     ON CONFLICT (id) DO UPDATE SET name = excluded.name, nameKey = excluded.nameKey, isPreset = excluded.isPreset`,
+    [rows, isPreset],
   );
 }
 
-// Adds each preset that is not there.
+export const setArchived = (db, kind, ids, archived) =>
+  db.runAsync(`UPDATE ${kind} SET archived = ? WHERE id ${isAmong("?")}`, [archived, JSON.stringify(ids)]);
+
+// Adds each preset that is not there. An own tag that has its name becomes that preset.
 export async function seedPresets(db) {
   const tags = await listAllTags(db);
   for (const kind of KINDS) {
-    const present = new Set(tags[kind].map(({ name }) => nameKey(name)));
-    const missing = TAG_KINDS[kind].presets.filter((name) => !present.has(nameKey(name)));
-    await insertTags(
+    const byKey = new Map(tags[kind].map((tag) => [nameKey(tag.name), tag]));
+    const presetKeys = new Set(tags[kind].filter(({ isPreset }) => isPreset).map(({ name }) => nameKey(name)));
+    const missing = TAG_KINDS[kind].presets.filter((name) => !presetKeys.has(nameKey(name)));
+    await writeTags(
       db,
       kind,
-      missing.map((name) => ({ name, isPreset: true })),
+      missing.map((name) => ({ ...byKey.get(nameKey(name)), name })),
+      { isPreset: true },
     );
   }
 }
 
 export function createTags({ read, write }, kind) {
-  const { links, column } = TAG_LINKS[kind];
+  const { links, column } = LINK_TABLES[kind];
 
   async function refuseBadName(db, name, ownId) {
     const others = (await listTags(db, kind)).filter((tag) => tag.id !== ownId);
@@ -85,7 +85,7 @@ export function createTags({ read, write }, kind) {
       write([kind], async (db) => {
         await refuseBadName(db, name);
         const id = newId();
-        await insertTags(db, kind, [{ id, name }]);
+        await writeTags(db, kind, [{ id, name }]);
         return id;
       }),
 
@@ -93,12 +93,11 @@ export function createTags({ read, write }, kind) {
       write([kind], async (db) => {
         await refusePreset(db, id);
         await refuseBadName(db, name, id);
-        await db.runAsync(`UPDATE ${kind} SET name = ?, nameKey = ? WHERE id = ?`, [tidy(name), nameKey(name), id]);
+        await writeTags(db, kind, [{ id, name }]);
         await noteDeletedText(db);
       }),
 
-    setArchived: (id, archived) =>
-      write([kind], (db) => db.runAsync(`UPDATE ${kind} SET archived = ? WHERE id = ?`, [archived, id])),
+    setArchived: (id, archived) => write([kind], (db) => setArchived(db, kind, [id], archived)),
 
     remove: (id) =>
       write([kind, "episodes"], async (db) => {

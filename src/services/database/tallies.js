@@ -1,6 +1,7 @@
-import { ALL_TIME } from "@/entities/calendar";
+import { ALL_TIME, isPlausibleDay } from "@/entities/calendar";
+import { StorageFault } from "@/entities/fault";
 import { MIN_EPISODES } from "@/entities/insights";
-import { TAG_LINKS } from "./tags";
+import { LINK_TABLES } from "./links";
 
 const DAYS = `SELECT localDate AS day, count(*) AS count, sum(intensity) AS intensitySum
   FROM episodes WHERE localDate BETWEEN ? AND ? GROUP BY localDate ORDER BY localDate`;
@@ -14,7 +15,7 @@ const linksIn = (range, links) =>
 const USE_SUMS = "count(*) AS used, sum(helped) AS helped";
 
 function tagTally(range, kind, sums) {
-  const { links, column } = TAG_LINKS[kind];
+  const { links, column } = LINK_TABLES[kind];
   return `SELECT name, tally.* FROM (SELECT ${column} AS id, ${sums} FROM ${linksIn(range, links)} GROUP BY ${column})
     AS tally CROSS JOIN ${kind} ON ${kind}.id = tally.id`;
 }
@@ -24,9 +25,10 @@ const techniqueTally = (range) =>
 
 const queriesFor = (range) => ({
   days: DAYS,
-  // In quarters of a day since 1970 began, which was a Thursday.
-  times: `SELECT (quarter / 4 + 3) % 7 AS weekday, quarter % 4 AS part, count(*) AS count FROM (
-      SELECT (unixepoch(occurredAt) + utcOffsetMinutes * 60) / 21600 AS quarter FROM episodes WHERE localDate BETWEEN ? AND ?
+  // In quarters of a day since a Monday that is earlier than any episode, because SQL's % is wrong below zero.
+  times: `SELECT quarter / 4 % 7 AS weekday, quarter % 4 AS part, count(*) AS count FROM (
+      SELECT (unixepoch(occurredAt) - unixepoch('0001-01-01') + utcOffsetMinutes * 60) / 21600 AS quarter
+      FROM episodes WHERE localDate BETWEEN ? AND ?
     ) GROUP BY 1, 2`,
   triggers: tagTally(range, "triggers", "count(*) AS count"),
   signs: tagTally(range, "signs", "count(*) AS count"),
@@ -36,11 +38,15 @@ const queriesFor = (range) => ({
     FROM sessions WHERE localDate BETWEEN ? AND ? AND completed GROUP BY techniqueId`,
 });
 
+const hasGarbledTime = ({ days, times }) =>
+  !days.every(({ day }) => isPlausibleDay(day)) || times.some(({ weekday }) => weekday === null);
+
 // `enoughSince` is the latest day from which there are enough episodes for Insights.
 export async function tallyRange(db, range) {
   const tallies = {};
   for (const [name, sql] of Object.entries(queriesFor(range)))
     tallies[name] = await db.getAllAsync(sql, [range.from, range.to]);
+  if (hasGarbledTime(tallies)) throw new StorageFault("damaged");
   const daysBefore = range.before ? await db.getAllAsync(DAYS, [range.before.from, range.before.to]) : [];
   const enough = await db.getFirstAsync(
     "SELECT localDate FROM episodes ORDER BY localDate DESC LIMIT 1 OFFSET ?",

@@ -1,8 +1,9 @@
 import { reasonFor, StorageFault } from "@/entities/fault";
 import { inTransaction } from "./connection";
+import { writeAllNoteKeys } from "./noteKeys";
 import { seedPresets } from "./tags";
 
-const isSound = async (db) => (await db.getFirstAsync("PRAGMA quick_check(1)")).quick_check === "ok";
+const isIntact = async (db) => (await db.getFirstAsync("PRAGMA quick_check(1)")).quick_check === "ok";
 
 // The format of a file, which is 0 while it is empty.
 async function readVersion(db) {
@@ -15,10 +16,15 @@ async function readVersion(db) {
 }
 
 export async function migrate(db, migrations) {
-  for (const steps of migrations) {
-    await db.execAsync(steps.filter((step) => typeof step === "string").join(";\n"));
-    for (const step of steps.filter((other) => typeof other === "function")) await step(db);
-  }
+  for (const steps of migrations) await db.execAsync(steps.join(";\n"));
+}
+
+// The presets and the search keys come from the app's present rules, so they follow the last migration.
+export async function upgradeFrom(db, migrations, version) {
+  await migrate(db, migrations.slice(version));
+  await seedPresets(db);
+  await writeAllNoteKeys(db);
+  await db.runAsync("UPDATE settings SET schemaVersion = ?", migrations.length);
 }
 
 // Checks the file before anything is written to it, then migrates it in one transaction, or not at all.
@@ -27,14 +33,10 @@ export async function bringUpToDate(db, migrations, onEmpty) {
   if (version === 0) onEmpty?.();
   if (version > migrations.length) throw new StorageFault("newer");
   // The check reports a page that it failed to read as damage, so damage has to show twice.
-  if (!(await isSound(db)) && !(await isSound(db))) throw new StorageFault("damaged");
+  if (!(await isIntact(db)) && !(await isIntact(db))) throw new StorageFault("damaged");
   if (version === migrations.length) return;
 
-  await inTransaction(db, async () => {
-    await migrate(db, migrations.slice(version));
-    await seedPresets(db);
-    await db.runAsync("UPDATE settings SET schemaVersion = ?", migrations.length);
-  }).catch((error) => {
+  await inTransaction(db, () => upgradeFrom(db, migrations, version)).catch((error) => {
     throw reasonFor(error) ? error : new StorageFault("migration", error);
   });
 }

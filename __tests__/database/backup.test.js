@@ -1,6 +1,8 @@
 import * as fc from "fast-check";
-import { formatCopy, parseCopy, refuseTooLarge } from "@/entities/copy";
+import { parseBackup, refuseTooLarge } from "@/entities/backup/backupFile";
+import { ALL_TIME } from "@/entities/calendar";
 import { explainFailure } from "@/entities/fault";
+import { buildInsights } from "@/entities/insights";
 import { DAY_MS } from "@/entities/moment";
 import { closeSession, newSession } from "@/entities/session";
 import { KINDS, withTag } from "@/entities/tag";
@@ -10,31 +12,12 @@ import { anEpisode } from "../support/episodes";
 import { fixture } from "../support/fixtures";
 import { dumpTables, inconsistenciesIn, insertEpisode } from "../support/rows";
 import { disk } from "../support/sqliteNative";
+import { backUp, historyOf, restore, unwatched, withNames } from "../support/storage";
 import { travelTo, ZONES } from "../support/timeZone";
 
-const COPY_1 = fixture("copy-1.json").toString();
-const unwatched = () => {};
+const BACKUP_1 = fixture("copy-1.json").toString();
 
-const copyOf = async ({ history }) => formatCopy(await history.read(unwatched), new Date().toISOString(), unwatched);
-const restore = async ({ history }, text) => history.restore(await parseCopy(text, unwatched), unwatched);
-
-// Presets get new ids at each Erase, so tags are compared by name.
-async function contentsOf({ history }) {
-  const contents = await history.read(unwatched);
-  const names = new Map(KINDS.flatMap((kind) => contents[kind].map(({ id, name }) => [id, name])));
-  const named = (ids) => ids.map((id) => names.get(id)).sort();
-  const byId = (rows) => [...rows].sort((a, b) => a.id.localeCompare(b.id));
-  return {
-    settings: contents.settings,
-    tags: KINDS.map((kind) => contents[kind].map(({ id: _id, ...tag }) => tag)),
-    sessions: byId(contents.sessions),
-    episodes: byId(contents.episodes).map((episode) => ({
-      ...episode,
-      triggerIds: named(episode.triggerIds),
-      signIds: named(episode.signIds),
-    })),
-  };
-}
+const contentsOf = async (repository) => withNames(await historyOf(repository));
 
 const techniqueId = fc.constantFrom(...techniques.map(({ id }) => id));
 const histories = fc.record({
@@ -54,7 +37,7 @@ const histories = fc.record({
   zone: fc.constantFrom(...ZONES),
 });
 
-test("copy, erase, restore gives back the same history in any zone, and a second restore adds nothing", () =>
+test("back up, erase, restore gives back the same history in any zone, and a second restore adds nothing", () =>
   fc.assert(
     fc.asyncProperty(histories, async ({ tags, archived, episodes, zone }) => {
       disk.wipe();
@@ -70,12 +53,17 @@ test("copy, erase, restore gives back the same history in any zone, and a second
           ...closeSession(newSession(`s${index}`, "box", at), true, at + 9),
           feelingAfter: rating,
         };
-        const episode = anEpisode({ ...fields, id: `e${index}`, moment: { at, offset }, session });
+        const episode = anEpisode({
+          ...fields,
+          id: `e${index}`,
+          moment: { at, offset },
+          sessions: session ? [session] : [],
+        });
         for (const pick of chosen) Object.assign(episode, withTag(episode, ...all[pick % all.length]));
         await repository.episodes.save(episode);
       }
 
-      const [before, text] = [await contentsOf(repository), await copyOf(repository)];
+      const [before, text] = [await contentsOf(repository), await backUp(repository)];
       await repository.eraseAll();
       travelTo(zone);
       await restore(repository, text);
@@ -89,42 +77,50 @@ test("copy, erase, restore gives back the same history in any zone, and a second
 
 // Every later release must pass this with the fixture unchanged.
 test.each([
-  ["as saved", COPY_1],
-  ["with a byte-order mark and Windows line ends", `\uFEFF${COPY_1.replaceAll("\n", "\r\n")}`],
-  ["laid out afresh", JSON.stringify(JSON.parse(COPY_1), null, 2)],
-])("a format 1 copy is restored whole, %s", async (_, text) => {
+  ["as saved", BACKUP_1],
+  ["with a byte-order mark and Windows line ends", `\uFEFF${BACKUP_1.replaceAll("\n", "\r\n")}`],
+  ["with +00:00 for Z", BACKUP_1.replaceAll('Z"', '+00:00"')],
+  [
+    "with times in another zone and whole seconds",
+    BACKUP_1.replace("2026-10-25T01:30:00.000Z", "2026-10-25T03:30:00+02:00"),
+  ],
+  ["laid out afresh", JSON.stringify(JSON.parse(BACKUP_1), null, 2)],
+])("a format 1 backup is restored whole, %s", async (_, text) => {
   const repository = await openMemoryRepository();
   await restore(repository, text);
-  expect(await contentsOf(repository)).toMatchObject(await contentsOf({ history: { read: () => JSON.parse(COPY_1) } }));
+  const { app: _app, format: _format, madeAt: _madeAt, ...held } = JSON.parse(BACKUP_1);
+  const episodes = held.episodes.map((episode) => ({
+    ...episode,
+    earlierSessionIds: [],
+    notesEditedAt: episode.notes && episode.updatedAt,
+  }));
+  expect(await contentsOf(repository)).toMatchObject(withNames({ ...held, episodes }));
   expect(await repository.episodes.count({ search: "outside" })).toBe(1);
 });
 
 test("a restore merges: the newer edit wins, equal names become one, and nothing is deleted", async () => {
   const repository = await openMemoryRepository();
-  const [first, second] = JSON.parse(COPY_1).episodes;
+  const [first, second] = JSON.parse(BACKUP_1).episodes;
   await repository.triggers.add("  queues 🛒");
   await repository.settings.update({ theme: "light" });
   insertEpisode(disk.db, { id: first.id, at: 0, notes: "Older edit" });
   insertEpisode(disk.db, { id: second.id, at: Date.UTC(2099, 0), notes: "Newer edit" });
   insertEpisode(disk.db, { id: "own", at: Date.UTC(2001, 0), notes: "Only here" });
-  const { counts } = await repository.history.plan(await parseCopy(COPY_1, unwatched));
-  expect(counts).toEqual({ added: 2, updated: 1, sessions: 3, names: 3 });
-
-  await restore(repository, COPY_1);
+  const { counts } = await restore(repository, BACKUP_1);
+  expect(counts).toMatchObject({ addedEpisodes: 2, updatedEpisodes: 1, addedSessions: 3, addedTags: 3 });
+  expect((await repository.episodes.find(first.id)).intensity).toBe(first.intensity);
+  // In format 1 a missing note has no edit time, so it replaces none.
   const notesOf = async (id) => (await repository.episodes.find(id)).notes;
   expect(await Promise.all([first.id, second.id, "own"].map(notesOf))).toEqual([
-    first.notes ?? "",
+    "Older edit",
     "Newer edit",
     "Only here",
   ]);
   expect((await repository.triggers.list()).slice(6).map(({ name }) => name)).toEqual(["queues 🛒", "École"]);
-  expect([(await repository.settings.get()).theme, await repository.episodes.count({ search: "older" })]).toEqual([
-    "light",
-    0,
-  ]);
+  expect((await repository.settings.get()).theme).toBe("light");
 
   // The episode from 2001 is past the form's ten years, and still makes the trip.
-  const text = await copyOf(repository);
+  const text = await backUp(repository);
   await repository.eraseAll();
   await restore(repository, text);
   expect(await notesOf("own")).toBe("Only here");
@@ -132,10 +128,10 @@ test("a restore merges: the newer edit wins, equal names become one, and nothing
 
 test("a tag that was deleted comes back to its episodes", async () => {
   const repository = await openMemoryRepository();
-  await restore(repository, COPY_1);
+  await restore(repository, BACKUP_1);
   const before = await contentsOf(repository);
   await repository.strategies.remove((await repository.strategies.list())[0].id);
-  await restore(repository, COPY_1);
+  await restore(repository, BACKUP_1);
   expect(await contentsOf(repository)).toEqual(before);
 });
 
@@ -148,21 +144,37 @@ test("two names that become one stay on the form if either was", async () => {
   expect((await repository.triggers.list()).at(-1)).toMatchObject({ name: "École", archived: false });
 });
 
+test("an episode dated 1900 restores, and All time counts it on its own weekday", async () => {
+  const repository = await openMemoryRepository();
+  await restore(
+    repository,
+    edited((copy) => (copy.episodes = [{ ...copy.episodes[0], occurredAt: "1900-01-03T19:00:00.000Z" }])),
+  );
+  const { weeks, when } = buildInsights(await repository.tally(ALL_TIME), ALL_TIME, "2027-01-06");
+  expect([weeks[0], when[2]]).toMatchObject([{ monday: "1900-01-01", count: 1 }, [0, 0, 0, 1]]);
+});
+
 const edited = (change) => {
-  const copy = JSON.parse(COPY_1);
+  const copy = JSON.parse(BACKUP_1);
   change(copy);
   return JSON.stringify(copy);
 };
 
 test.each([
   ["", "This file is empty."],
-  [COPY_1.slice(0, 900), "cut off"],
-  ["Dear diary", "not a copy"],
-  ['{"exportDate":"2026-01-01","data":{}}', "not a copy"],
-  ["null", "not a copy"],
-  [edited((copy) => (copy.format = 2)), "newer version"],
+  [BACKUP_1.slice(0, 900), "cut off"],
+  ["Dear diary", "sage-copy-"],
+  ['{"exportDate":"2026-01-01","data":{}}', "sage-copy-"],
+  ['\uFEFF"Date","Time"\r\n"2027-01-05","22:40"', "Look for a file named like sage-copy-"],
+  ["%PDF-1.4 \uFFFD", "Look for a file named like sage-copy-"],
+  [
+    edited((copy) => (copy.episodes[2].occurredAt = "0001-01-01T00:00:00Z")),
+    "episode 3: occurredAt: is not between 1900 and 2199",
+  ],
+  ["null", "sage-copy-"],
+  [edited((copy) => (copy.format = 99)), "newer version"],
   [edited((copy) => (copy.format = "one")), "format is not known"],
-  [COPY_1.replace("É", "\uFFFD"), "no longer in UTF-8"],
+  [BACKUP_1.replace("É", "\uFFFD"), "no longer in UTF-8"],
   [edited((copy) => delete copy.sessions), "sessions: is not a list"],
   [edited((copy) => (copy.episodes[1].intensity = 11)), "episode 2: intensity"],
   [edited((copy) => (copy.episodes[0].occurredAt = "2026-02-30T10:00:00.000Z")), "occurredAt: is not a date"],
@@ -171,7 +183,7 @@ test.each([
   [edited((copy) => (copy.episodes[0].triggerIds = ["nobody"])), "one of the triggers that is not in the file"],
   [edited((copy) => (copy.triggers[6].name = " ")), "trigger 7: name"],
 ])("bad file %# is refused with its cause", async (text, cause) => {
-  expect(await parseCopy(text, unwatched).catch(explainFailure)).toContain(cause);
+  expect(await parseBackup(text, unwatched).catch(explainFailure)).toContain(cause);
 });
 
 test("a file over 200 MB is refused by its size", () => {
@@ -185,7 +197,7 @@ test("a restore that fails at any statement changes nothing", async () => {
   let failures = 0;
   for (; ; failures++) {
     disk.failStatement(failures);
-    const [{ status }] = await Promise.allSettled([restore(repository, COPY_1)]);
+    const [{ status }] = await Promise.allSettled([restore(repository, BACKUP_1)]);
     if (status === "fulfilled") break;
     expect(dumpTables(disk.db)).toEqual(before);
   }

@@ -1,0 +1,25 @@
+// The records that have passed their checks so far, as a map by id for each list.
+import { techniques } from "../technique";
+import { linkedIds, LINKS } from "./links";
+import { LISTS } from "./records";
+
+export const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
+export const newIndex = () => ({
+  ...Object.fromEntries(LISTS.map((list) => [list, new Map()])),
+  techniques: byId(techniques),
+});
+
+export const historyIn = (index, settings) => ({
+  settings,
+  ...Object.fromEntries(LISTS.map((list) => [list, [...index[list].values()]])),
+});
+
+// Those of LINKS through which an episode names a record that is not in the index.
+export const brokenLinksIn = (episode, index) =>
+  LINKS.filter((link) => {
+    const isMissing = (id) => id !== null && !index[link.list].has(id);
+    return (
+      linkedIds(episode, link).some(isMissing) || (link.list === "sessions" && isMissing(episode.exerciseSessionId))
+    );
+  });
