@@ -1,5 +1,5 @@
-import { explainFailure } from "@/entities/fault";
-import { newSession } from "@/entities/session";
+import { explainFailure } from "@/entities/errors/fault";
+import { newSession } from "@/entities/exercise/session";
 import { anEpisode, triggerIdsByName } from "../support/episodes";
 import { dumpTables, inconsistenciesIn, select } from "../support/rows";
 import { disk } from "../support/sqliteNative";

@@ -1,10 +1,10 @@
 // One wrong byte inside a row, which SQLite's own check at launch does not notice.
 import * as fc from "fast-check";
 import { describeLosses } from "@/entities/backup/losses";
-import { ALL_TIME } from "@/entities/calendar";
-import { reasonFor } from "@/entities/fault";
-import { closeSession, newSession } from "@/entities/session";
-import { formatSpreadsheet } from "@/entities/spreadsheet";
+import { ALL_TIME } from "@/entities/time/calendar";
+import { reasonFor } from "@/entities/errors/fault";
+import { closeSession, newSession } from "@/entities/exercise/session";
+import { formatSpreadsheet } from "@/entities/reports/spreadsheet";
 import { openMemoryRepository } from "@/services/database/repository";
 import { PAGE_SIZE, rootPagesIn } from "../support/damage";
 import { anEpisode } from "../support/episodes";

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
-import { buildInsights, rangeOf } from "@/entities/insights";
-import { DAY_MS } from "@/entities/moment";
-import { techniques } from "@/entities/technique";
-import { TAG_KINDS } from "@/entities/tag";
+import { buildInsights, rangeOf } from "@/entities/insights/insights";
+import { DAY_MS } from "@/entities/time/moment";
+import { techniques } from "@/entities/exercise/technique";
+import { TAG_KINDS } from "@/entities/episode/tag";
 import { openMemoryRepository } from "@/services/database/repository";
 import { insertEpisode, insertSession, insertTag } from "../support/rows";
 import { disk } from "../support/sqliteNative";

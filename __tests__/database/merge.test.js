@@ -1,6 +1,6 @@
 // Two phones that began with the same episode.
 import { describeMerge } from "@/entities/backup/describeMerge";
-import { closeSession, newSession } from "@/entities/session";
+import { closeSession, newSession } from "@/entities/exercise/session";
 import { openMemoryRepository } from "@/services/database/repository";
 import { anEpisode, triggerIdsByName } from "../support/episodes";
 import { backUp, historyOf, restore, withNames } from "../support/storage";

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
-import { DAY_MS, momentAt } from "@/entities/moment";
-import { newSession } from "@/entities/session";
-import { techniques } from "@/entities/technique";
+import { DAY_MS, momentAt } from "@/entities/time/moment";
+import { newSession } from "@/entities/exercise/session";
+import { techniques } from "@/entities/exercise/technique";
 import { openMemoryRepository } from "@/services/database/repository";
 import { inconsistenciesIn } from "../support/rows";
 import { disk } from "../support/sqliteNative";

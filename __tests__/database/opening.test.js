@@ -1,6 +1,6 @@
-import { draftOf, isChanged } from "@/entities/draft";
+import { draftOf, isChanged } from "@/entities/episode/draft";
 import { openDatabaseAsync } from "expo-sqlite";
-import { reasonFor } from "@/entities/fault";
+import { reasonFor } from "@/entities/errors/fault";
 import { migrations } from "@/services/database/migrations";
 import { bringUpToDate } from "@/services/database/upgrade";
 import expected from "../fixtures/format-1.json";

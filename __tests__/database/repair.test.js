@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { explainFailure } from "@/entities/fault";
+import { explainFailure } from "@/entities/errors/fault";
 import { PAGE_SIZE, rootPagesIn, withoutPages } from "../support/damage";
 import { anEpisode } from "../support/episodes";
 import { fixture } from "../support/fixtures";

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
-import { DAY_MS, momentAt } from "@/entities/moment";
-import { explainFailure } from "@/entities/fault";
-import { newSession } from "@/entities/session";
-import { KINDS, TAG_KINDS, withTag } from "@/entities/tag";
+import { DAY_MS, momentAt } from "@/entities/time/moment";
+import { explainFailure } from "@/entities/errors/fault";
+import { newSession } from "@/entities/exercise/session";
+import { KINDS, TAG_KINDS, withTag } from "@/entities/episode/tag";
 import { openMemoryRepository } from "@/services/database/repository";
 import { anEpisode, triggerIdsByName } from "../support/episodes";
 import { dumpTables, select } from "../support/rows";

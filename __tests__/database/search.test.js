@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { matchingWords } from "@/entities/search";
+import { matchingWords } from "@/entities/episode/search";
 import { openMemoryRepository } from "@/services/database/repository";
 import { anEpisode } from "../support/episodes";
 import { disk } from "../support/sqliteNative";

@@ -1,7 +1,7 @@
-import { lineFor, secondsToSay } from "@/entities/script";
+import { lineFor, secondsToSay } from "@/entities/exercise/script";
 import { articlesOfKind, findArticle } from "@/entities/article";
-import { rhythmOf, rhythmsIn } from "@/entities/rhythm";
-import { findTechnique, techniques } from "@/entities/technique";
+import { rhythmOf, rhythmsIn } from "@/entities/exercise/rhythm";
+import { findTechnique, techniques } from "@/entities/exercise/technique";
 
 const articles = [...articlesOfKind("tip"), ...articlesOfKind("deep")];
 const wordsIn = ({ body }) => body.match(/[\p{L}\d]\S*/gu).length;

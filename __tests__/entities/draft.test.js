@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
-import { blankDraft, cycleUse, isChanged, withExercises } from "@/entities/draft";
+import { blankDraft, cycleUse, isChanged, withExercises } from "@/entities/episode/draft";
 import { toggleId } from "@/entities/list";
-import { closeSession, newSession } from "@/entities/session";
-import { findTechnique } from "@/entities/technique";
+import { closeSession, newSession } from "@/entities/exercise/session";
+import { findTechnique } from "@/entities/exercise/technique";
 
 const blank = blankDraft("id", { at: 0, offset: 0 });
 const exercise = (techniqueId, answers = {}) => ({ session: newSession(techniqueId, techniqueId, 0), answers });

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { parse } from "papaparse";
-import { formatSpreadsheet } from "@/entities/spreadsheet";
-import { formatSummary } from "@/entities/summary";
+import { formatSpreadsheet } from "@/entities/reports/spreadsheet";
+import { formatSummary } from "@/entities/reports/summary";
 import { anEpisode } from "../support/episodes";
 
 const tagsWith = (name) => ({ triggers: [{ id: "t", name }], strategies: [{ id: "s", name: "Walk" }], signs: [] });

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
-import { mondayOf, nameDay } from "@/entities/calendar";
-import { probablyMeant, timeProblem } from "@/entities/episode";
-import { dayOf, MINUTE_MS, momentAt, momentFromWallTime, wallTimeOf } from "@/entities/moment";
+import { mondayOf, nameDay } from "@/entities/time/calendar";
+import { probablyMeant, timeProblem } from "@/entities/episode/episode";
+import { dayOf, MINUTE_MS, momentAt, momentFromWallTime, wallTimeOf } from "@/entities/time/moment";
 import { travelTo, wallClockIn, ZONES } from "../support/timeZone";
 
 const zones = fc.constantFrom(...ZONES);

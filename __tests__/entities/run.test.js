@@ -15,9 +15,9 @@ import {
   skipIntro,
   skipPart,
   prepareRun,
-} from "@/entities/run";
-import { findTechnique, isTimed, lengthsOf, planFor, techniques } from "@/entities/technique";
-import { buildTimeline, fullnessAt } from "@/entities/timeline";
+} from "@/entities/exercise/run";
+import { findTechnique, isTimed, lengthsOf, planFor, techniques } from "@/entities/exercise/technique";
+import { buildTimeline, fullnessAt } from "@/entities/exercise/timeline";
 
 const timed = techniques.filter(isTimed);
 const startRun = (technique, now, settings = {}) => beginRun(prepareRun(technique, planFor(technique, settings)), now);

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
-import { notesProblem } from "@/entities/episode";
-import { firstCharacters } from "@/entities/shorten";
-import { lengthOf, tidy } from "@/entities/text";
-import { matchesSearch, nameKey, nameProblem } from "@/entities/tag";
+import { notesProblem } from "@/entities/episode/episode";
+import { firstCharacters } from "@/entities/text/shorten";
+import { lengthOf, tidy } from "@/entities/text/text";
+import { matchesSearch, nameKey, nameProblem } from "@/entities/episode/tag";
 
 const anyText = fc.string({ unit: "binary" });
 

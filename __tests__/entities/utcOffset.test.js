@@ -1,4 +1,4 @@
-import { momentAt, momentFromWallTime } from "@/entities/moment";
+import { momentAt, momentFromWallTime } from "@/entities/time/moment";
 import { removeIntl, travelTo } from "../support/timeZone";
 
 const AT = Date.parse("2027-01-06T18:40:00+01:00");

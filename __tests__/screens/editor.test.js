@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { momentAt } from "@/entities/moment";
+import { momentAt } from "@/entities/time/moment";
 import nativeHaptics from "../../node_modules/expo-haptics/src/ExpoHaptics";
 import { anEpisode, triggerIdsByName } from "../support/episodes";
 import {

@@ -1,5 +1,5 @@
-import { blankDraft } from "@/entities/draft";
-import { momentAt } from "@/entities/moment";
+import { blankDraft } from "@/entities/episode/draft";
+import { momentAt } from "@/entities/time/moment";
 
 export const anEpisode = (fields) => ({ ...blankDraft("episode", momentAt(Date.now())), intensity: 5, ...fields });
 

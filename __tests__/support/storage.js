@@ -2,7 +2,7 @@
 import { formatBackup, parseBackup } from "@/entities/backup/backupFile";
 import { LINKS, relink } from "@/entities/backup/links";
 import { describeLosses } from "@/entities/backup/losses";
-import { KINDS } from "@/entities/tag";
+import { KINDS } from "@/entities/episode/tag";
 import { buildFromDamagedFile } from "@/services/database/recovery/repair";
 import { replaceDatabase } from "@/services/database/recovery/replace";
 import { createFileRepository } from "@/services/database/repository";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { problemWith } from "./refusal";
+import { problemWith } from "./errors/refusal";
 
 export const THEME_NAMES = { system: "System", light: "Light", dark: "Dark" };
 

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from "react";
-import { explainFailure } from "@/entities/fault";
+import { explainFailure } from "@/entities/errors/fault";
 import { logFault } from "@/services/logFault";
 import { useScene } from "./useScene";
 

@@ -7,7 +7,7 @@ const CHORES = [
   () => require("./RootStack"),
   () => require("@/scenes/sos/SosSheet"),
   () => require("@/scenes/player/Player"),
-  () => require("@/entities/episode"),
+  () => require("@/entities/episode/episode"),
   () => require("@/scenes/editor/Editor"),
   () => require("@/services/files").removeTemporaryFiles(),
 ];

@@ -1,10 +1,10 @@
 import { selectionAsync } from "expo-haptics";
-import { rhythmOf } from "@/entities/rhythm";
-import { playTaps, stopTaps } from "./taps";
+import { rhythmOf } from "@/entities/exercise/rhythm";
+import { vibrate, stopVibrating } from "./vibration";
 
 // A device without haptics rejects, and that is not worth a word.
 export const playTick = () => selectionAsync().catch(() => {});
 
-export const playRhythm = (phase) => playTaps(rhythmOf(phase).gaps);
+export const playRhythm = (phase) => vibrate(rhythmOf(phase).gaps);
 
-export const stopRhythm = stopTaps;
+export const stopRhythm = stopVibrating;

@@ -1,4 +1,4 @@
-import { Refusal } from "@/entities/refusal";
+import { Refusal } from "@/entities/errors/refusal";
 
 // The user gets a plain message. A developer needs the error behind it.
 export function logFault(error) {

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { reasonFor } from "@/entities/fault";
+import { reasonFor } from "@/entities/errors/fault";
 import { removeSpare } from "@/services/database/recovery/replace";
 import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";

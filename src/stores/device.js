@@ -1,9 +1,9 @@
 import { getCalendars } from "expo-localization";
 import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
-import { MINUTE_MS, momentAt, wallTimeOf } from "@/entities/moment";
-import { timeWords } from "@/entities/timeWords";
-import { presentZoneOffsets } from "@/entities/utcOffset";
+import { MINUTE_MS, momentAt, wallTimeOf } from "@/entities/time/moment";
+import { timeWords } from "@/entities/time/timeWords";
+import { presentZoneOffsets } from "@/entities/time/utcOffset";
 import { isSetTo24Hours } from "@/services/clockStyle";
 import { watchReturn } from "@/services/presence";
 import { watchScreenReader } from "@/services/screenReader";

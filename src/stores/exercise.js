@@ -1,8 +1,18 @@
 import { v4 as newId } from "react-native-uuid/dist/v4";
 import { create } from "zustand";
-import { beginRun, catchUp, dueCue, endRun, isAdvancing, isOver, prepareRun, readRun, replan } from "@/entities/run";
-import { closeSession, newSession } from "@/entities/session";
-import { findTechnique, planFor } from "@/entities/technique";
+import {
+  beginRun,
+  catchUp,
+  dueCue,
+  endRun,
+  isAdvancing,
+  isOver,
+  prepareRun,
+  readRun,
+  replan,
+} from "@/entities/exercise/run";
+import { closeSession, newSession } from "@/entities/exercise/session";
+import { findTechnique, planFor } from "@/entities/exercise/technique";
 import { logFault } from "@/services/logFault";
 import { openSound, playCue, stopCues } from "./cues";
 import { remember, useSettings } from "./settings";
@@ -47,7 +57,7 @@ export function isExerciseUnderway() {
   return run !== null && !isOver(run);
 }
 
-// Applies one of the changes in entities/run to the exercise that is underway.
+// Applies one of the changes in entities/exercise/run to the exercise that is underway.
 export function steer(change, ...details) {
   if (!isExerciseUnderway()) return;
   const now = performance.now();

@@ -1,9 +1,9 @@
 import { v4 as newId } from "react-native-uuid/dist/v4";
 import { createStore } from "zustand";
-import { withExercises } from "@/entities/draft";
-import { explainFailure, withCause } from "@/entities/fault";
-import { draftToKeep, LOADING, needsAutosave, newForm, storedForm, withoutDraft } from "@/entities/form";
-import { momentAt } from "@/entities/moment";
+import { withExercises } from "@/entities/episode/draft";
+import { draftToKeep, LOADING, needsAutosave, newForm, storedForm, withoutDraft } from "@/entities/episode/form";
+import { explainFailure, withCause } from "@/entities/errors/fault";
+import { momentAt } from "@/entities/time/moment";
 import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
 import { watchLeaving } from "@/services/presence";
@@ -17,7 +17,7 @@ function firstState({ id, exercises }) {
   return newForm(newId(), exercises?.[0].session.started ?? momentAt(Date.now()), exercises ? "during" : "after");
 }
 
-// The one owner of an open form (entities/form.js). Its editor alone holds it, so nothing outlives the screen.
+// The one owner of an open form (entities/episode/form.js). Its editor alone holds it, so nothing outlives the screen.
 // With no `id` it is a new log, which `exercises` may have led to.
 export function createForm(source) {
   const store = createStore(() => firstState(source));

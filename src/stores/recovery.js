@@ -1,9 +1,9 @@
 // The three ways out of a database that cannot be used, each a job of hooks/useFileTask. They differ only in what
 // the new database is built from.
 import { describeLosses } from "@/entities/backup/losses";
-import { reasonFor, withCause } from "@/entities/fault";
-import { Refusal } from "@/entities/refusal";
-import { countOf, withCapital } from "@/entities/text";
+import { reasonFor, withCause } from "@/entities/errors/fault";
+import { Refusal } from "@/entities/errors/refusal";
+import { countOf, withCapital } from "@/entities/text/text";
 import { buildFromDamagedFile } from "@/services/database/recovery/repair";
 import { replaceDatabase } from "@/services/database/recovery/replace";
 import { buildEmpty, buildFromBackup } from "@/services/database/recovery/sources";

@@ -1,7 +1,7 @@
 // Restoring a backup into a working database, as a job of hooks/useFileTask.
 import { NOT_A_BACKUP, parseBackup, refuseTooLarge } from "@/entities/backup/backupFile";
 import { describeMerge } from "@/entities/backup/describeMerge";
-import { Refusal } from "@/entities/refusal";
+import { Refusal } from "@/entities/errors/refusal";
 import { repository } from "@/services/database/repository";
 import { readPickedFile } from "@/services/files";
 import { logFault } from "@/services/logFault";

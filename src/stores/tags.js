@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { KINDS } from "@/entities/tag";
+import { KINDS } from "@/entities/episode/tag";
 import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
 

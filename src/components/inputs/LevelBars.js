@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { FixedText } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
-import { LEVELS, outOfTen } from "@/entities/intensity";
+import { LEVELS, outOfTen } from "@/entities/episode/intensity";
 import { useTheme } from "@/hooks/useTheme";
 import { intensityRamp } from "@/styles/palette";
 

@@ -2,8 +2,8 @@ import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Problem } from "@/components/base/Problem";
 import { Hint } from "@/components/base/Text";
-import { firstCharacters } from "@/entities/shorten";
-import { countOf, excessMessage, formatCount, lengthOf } from "@/entities/text";
+import { firstCharacters } from "@/entities/text/shorten";
+import { countOf, excessMessage, formatCount, lengthOf } from "@/entities/text/text";
 import { confirm } from "@/stores/dialog";
 import { TextArea } from "./TextArea";
 

@@ -2,8 +2,8 @@ import { memo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Hint } from "@/components/base/Text";
+import { matchesSearch, TAG_KINDS } from "@/entities/episode/tag";
 import { inChunks } from "@/entities/list";
-import { matchesSearch, TAG_KINDS } from "@/entities/tag";
 import { Chip, ChipRow } from "./Chip";
 import { TextField } from "./TextField";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { CardLink, IconTile } from "@/components/base/Card";
 import { Hint, Text } from "@/components/base/Text";
-import { formatDuration } from "@/entities/duration";
+import { formatDuration } from "@/entities/time/duration";
 import { Routes } from "@/routes";
 
 export const readTimeOf = (article) => `${formatDuration(article.readMinutes * 60)} read`;

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { FixedText } from "@/components/base/Text";
-import { MAX_LEVEL } from "@/entities/intensity";
+import { MAX_LEVEL } from "@/entities/episode/intensity";
 import { useTheme } from "@/hooks/useTheme";
 import { intensityRamp } from "@/styles/palette";
 

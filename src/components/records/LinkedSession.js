@@ -1,6 +1,6 @@
 import { Hint } from "@/components/base/Text";
-import { outOfTen } from "@/entities/intensity";
-import { describeSession } from "@/entities/session";
+import { outOfTen } from "@/entities/episode/intensity";
+import { describeSession } from "@/entities/exercise/session";
 import { useTimeWords } from "@/stores/device";
 
 export function LinkedSession({ session }) {

@@ -1,9 +1,9 @@
 // The backup file, which docs/data.md describes. Every later release must read each released format.
 import { z } from "zod";
-import { Refusal, refuseIf } from "../refusal";
+import { TAG_KINDS } from "../episode/tag";
+import { Refusal, refuseIf } from "../errors/refusal";
 import { preferencesShape } from "../settings";
-import { TAG_KINDS } from "../tag";
-import { formatCount } from "../text";
+import { formatCount } from "../text/text";
 import { brokenLinksIn, historyIn, newIndex } from "./recordIndex";
 import { eachRecord, LISTS, RECORD_SHAPES } from "./records";
 

@@ -1,4 +1,4 @@
-import { countOf, listInWords } from "../text";
+import { countOf, listInWords } from "../text/text";
 
 // What a plan of planMerge will add and replace. It is empty when the plan changes nothing.
 export function describeMerge({ counts, settings: { noHolds, ...otherSettings } }) {

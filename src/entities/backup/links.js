@@ -1,4 +1,4 @@
-import { KINDS, TAG_KINDS } from "../tag";
+import { KINDS, TAG_KINDS } from "../episode/tag";
 
 // The fields in which an episode's record names rows of another `list`: as ids, or as a map from id to "used" or "helped".
 export const LINKS = [

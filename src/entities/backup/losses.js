@@ -1,7 +1,7 @@
 // What damage has cost. `rows` has a count for each table, which is Infinity when nothing tells how many there were.
 // `links` has, for each list, the ids of the episodes whose links to it could not all be read.
-import { KINDS, TAG_KINDS } from "../tag";
-import { countOf } from "../text";
+import { KINDS, TAG_KINDS } from "../episode/tag";
+import { countOf } from "../text/text";
 
 export const noLosses = () => ({ rows: {}, links: {} });
 

@@ -1,6 +1,6 @@
 // Works out what restoring a backup changes. It adds and updates, and never removes an episode, an exercise or a tag.
+import { KINDS } from "../episode/tag";
 import { withChange } from "../settings";
-import { KINDS } from "../tag";
 import { LINKS, relink } from "./links";
 import { mergeTags } from "./mergeTags";
 import { byId } from "./recordIndex";

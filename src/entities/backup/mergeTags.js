@@ -1,6 +1,6 @@
 // Matches a backup's tags of one kind to those that are here: by id, which a rename keeps, and otherwise by name.
-import { firstCharacters } from "../shorten";
-import { NAME_LIMIT, nameKey } from "../tag";
+import { NAME_LIMIT, nameKey } from "../episode/tag";
+import { firstCharacters } from "../text/shorten";
 import { byId } from "./recordIndex";
 
 // "Boss 2", or the next number that is free.

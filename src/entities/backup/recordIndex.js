@@ -1,5 +1,5 @@
 // The records that have passed their checks so far, as a map by id for each list.
-import { techniques } from "../technique";
+import { techniques } from "../exercise/technique";
 import { linkedIds, LINKS } from "./links";
 import { LISTS } from "./records";
 

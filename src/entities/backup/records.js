@@ -2,12 +2,12 @@
 // Its shape is a released format, so it stays apart from the episode that screens use, which is free to change.
 // A history is `{ settings, sessions, episodes }`, and a list of tags for each kind.
 import { z } from "zod";
-import { CENTURIES } from "../calendar";
-import { NOTES_LIMIT, storedNotes, TIMINGS } from "../episode";
-import { MAX_LEVEL, MIN_LEVEL } from "../intensity";
-import { isValidName, KINDS } from "../tag";
-import { findTechnique } from "../technique";
-import { lengthOf } from "../text";
+import { NOTES_LIMIT, storedNotes, TIMINGS } from "../episode/episode";
+import { MAX_LEVEL, MIN_LEVEL } from "../episode/intensity";
+import { isValidName, KINDS } from "../episode/tag";
+import { findTechnique } from "../exercise/technique";
+import { lengthOf } from "../text/text";
+import { CENTURIES } from "../time/calendar";
 import { LINKS } from "./links";
 
 // Each list comes after those that it links to.

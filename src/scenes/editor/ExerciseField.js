@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Hint } from "@/components/base/Text";
 import { LinkedSession } from "@/components/records/LinkedSession";
-import { findTechnique } from "@/entities/technique";
+import { findTechnique } from "@/entities/exercise/technique";
 import { UseChip } from "./UseChip";
 import { useField } from "./useField";
 

@@ -2,7 +2,7 @@ import Slider from "@react-native-community/slider";
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import { AfterFirstPaint } from "@/components/screen/AfterFirstPaint";
-import { MAX_LEVEL, MIN_LEVEL, outOfTen } from "@/entities/intensity";
+import { MAX_LEVEL, MIN_LEVEL, outOfTen } from "@/entities/episode/intensity";
 import { useTheme } from "@/hooks/useTheme";
 import { adjustableProps } from "./adjustableProps";
 

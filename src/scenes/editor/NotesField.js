@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Heading } from "@/components/base/Text";
 import { LengthCounter, LongTextField } from "@/components/inputs/LongTextField";
-import { NOTES_LIMIT, TIMINGS } from "@/entities/episode";
+import { NOTES_LIMIT, TIMINGS } from "@/entities/episode/episode";
 import { useField } from "./useField";
 
 export const NotesCounter = () => <LengthCounter text={useField("notes")[0]} limit={NOTES_LIMIT} />;

@@ -1,6 +1,6 @@
 import { Button } from "@/components/base/Button";
 import { Heading } from "@/components/base/Text";
-import { TAG_KINDS } from "@/entities/tag";
+import { TAG_KINDS } from "@/entities/episode/tag";
 import { FieldRow } from "./FieldRow";
 
 // The first line of a field of tags, with the button that adds one.

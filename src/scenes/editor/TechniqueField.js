@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Hint } from "@/components/base/Text";
 import { ChipRow } from "@/components/inputs/Chip";
 import { FewTags } from "@/components/inputs/TagChips";
-import { techniques } from "@/entities/technique";
+import { techniques } from "@/entities/exercise/technique";
 import { useCellStyle } from "@/hooks/useCellStyle";
 import { TagHeading } from "./TagHeading";
 import { UseChip } from "./UseChip";

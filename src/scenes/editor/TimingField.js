@@ -1,5 +1,5 @@
 import { Segments } from "@/components/inputs/Segments";
-import { TIMINGS } from "@/entities/episode";
+import { TIMINGS } from "@/entities/episode/episode";
 import { useField } from "./useField";
 
 const OPTIONS = Object.entries(TIMINGS).map(([value, { name, meaning }]) => ({

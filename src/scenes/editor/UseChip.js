@@ -1,5 +1,5 @@
 import { Chip } from "@/components/inputs/Chip";
-import { withNextUse } from "@/entities/draft";
+import { withNextUse } from "@/entities/episode/draft";
 import { useForm, useFormValue } from "./useField";
 
 const LOOKS = { used: "on", helped: "filled" };

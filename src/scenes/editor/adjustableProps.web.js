@@ -1,4 +1,4 @@
-import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
+import { MAX_LEVEL, MIN_LEVEL } from "@/entities/episode/intensity";
 
 const KEY_STEPS = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1, Home: -MAX_LEVEL, End: MAX_LEVEL };
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Problem } from "@/components/base/Problem";
 import { TextField } from "@/components/inputs/TextField";
-import { TAG_KINDS } from "@/entities/tag";
+import { TAG_KINDS } from "@/entities/episode/tag";
 import { useField, useForm } from "./useField";
 
 function NameField({ kind, entry, focusRequests }) {

@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { tagIdsIn } from "@/entities/tag";
+import { tagIdsIn } from "@/entities/episode/tag";
 import { useTags } from "@/stores/tags";
 import { useForm } from "./useField";
 

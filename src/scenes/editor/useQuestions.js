@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { withCause } from "@/entities/fault";
-import { isDirty } from "@/entities/form";
+import { isDirty } from "@/entities/episode/form";
+import { withCause } from "@/entities/errors/fault";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { ask } from "@/stores/dialog";
 import { showToast } from "@/stores/toast";

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { KeyboardController } from "@/components/screen/keyboard";
-import { firstProblemIn } from "@/entities/episode";
-import { isDirty, storedMomentOf } from "@/entities/form";
-import { dayOf, isSameMoment, MINUTE_MS, momentAt } from "@/entities/moment";
-import { KINDS } from "@/entities/tag";
+import { firstProblemIn } from "@/entities/episode/episode";
+import { isDirty, storedMomentOf } from "@/entities/episode/form";
+import { KINDS } from "@/entities/episode/tag";
+import { dayOf, isSameMoment, MINUTE_MS, momentAt } from "@/entities/time/moment";
 import { repository } from "@/services/database/repository";
 import { readClock, readTimeWords } from "@/stores/device";
 import { confirm } from "@/stores/dialog";

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { nameProblem, TAG_KINDS, withTag } from "@/entities/tag";
+import { nameProblem, TAG_KINDS, withTag } from "@/entities/episode/tag";
 import { useAttempt } from "@/hooks/useAttempt";
 import { repository } from "@/services/database/repository";
 import { useForm } from "./useField";

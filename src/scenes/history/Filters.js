@@ -4,7 +4,7 @@ import { Card } from "@/components/base/Card";
 import { LiveText } from "@/components/base/LiveText";
 import { Heading } from "@/components/base/Text";
 import { TagChips } from "@/components/inputs/TagChips";
-import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
+import { MAX_LEVEL, MIN_LEVEL } from "@/entities/episode/intensity";
 import { toggleId } from "@/entities/list";
 
 function Bound({ label, value, lowest, highest, onChange }) {

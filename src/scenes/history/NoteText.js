@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Text } from "@/components/base/Text";
-import { isRightToLeft } from "@/entities/text";
+import { isRightToLeft } from "@/entities/text/text";
 
 const RIGHT_TO_LEFT = { textAlign: "right", writingDirection: "rtl" };
 

@@ -1,5 +1,5 @@
-import { formatDay } from "@/entities/calendar";
-import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
+import { MAX_LEVEL, MIN_LEVEL } from "@/entities/episode/intensity";
+import { formatDay } from "@/entities/time/calendar";
 
 // `from` and `to` come only from a week or a trigger in Insights.
 export const NO_FILTER = { search: "", triggerIds: [], minIntensity: MIN_LEVEL, maxIntensity: MAX_LEVEL };

@@ -1,5 +1,5 @@
 import { useCallback, useState } from "react";
-import { KINDS } from "@/entities/tag";
+import { KINDS } from "@/entities/episode/tag";
 import { useQuery } from "@/hooks/useQuery";
 import { repository } from "@/services/database/repository";
 

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { Path } from "react-native-svg";
 import { Card } from "@/components/base/Card";
-import { formatAverage } from "@/entities/figures";
-import { MAX_LEVEL } from "@/entities/intensity";
+import { MAX_LEVEL } from "@/entities/episode/intensity";
+import { formatAverage } from "@/entities/insights/figures";
 import { useTheme } from "@/hooks/useTheme";
 import { nameWeek } from "./chartScale";
 import { ChartLabel, WeekChart } from "./WeekChart";

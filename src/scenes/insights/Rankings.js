@@ -2,8 +2,8 @@ import { View } from "react-native";
 import { Card } from "@/components/base/Card";
 import { Hint, Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
-import { formatAverage } from "@/entities/figures";
-import { countOf, formatCount } from "@/entities/text";
+import { formatAverage } from "@/entities/insights/figures";
+import { countOf, formatCount } from "@/entities/text/text";
 
 function RankRow({ testID, name, part, whole, percent, note, onPress }) {
   const Row = onPress ? Touchable : View;

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { Card } from "@/components/base/Card";
 import { FixedText } from "@/components/base/Text";
-import { DAY_PARTS } from "@/entities/insights";
-import { countOf } from "@/entities/text";
+import { DAY_PARTS } from "@/entities/insights/insights";
+import { countOf } from "@/entities/text/text";
 
 const WEEKDAYS = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
 

@@ -1,4 +1,4 @@
-import { formatDay } from "@/entities/calendar";
+import { formatDay } from "@/entities/time/calendar";
 
 export const CHART = { top: 20, baseline: 132, height: 170, edge: 10 };
 

@@ -7,7 +7,7 @@ import { Heading, Hint, Text } from "@/components/base/Text";
 import { readTimeOf } from "@/components/records/ArticleRow";
 import { Screen } from "@/components/screen/Screen";
 import { findArticle } from "@/entities/article";
-import { findTechnique } from "@/entities/technique";
+import { findTechnique } from "@/entities/exercise/technique";
 import { useStartExercise } from "@/hooks/useStartExercise";
 
 const block = (className) =>

@@ -8,7 +8,7 @@ import { Heading, Text } from "@/components/base/Text";
 import { ChipRow } from "@/components/inputs/Chip";
 import { PageStatusBar } from "@/components/screen/PageStatusBar";
 import { ScrollBody } from "@/components/screen/ScrollBody";
-import { describeSession } from "@/entities/session";
+import { describeSession } from "@/entities/exercise/session";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLastPresent } from "@/hooks/useLastPresent";
 import { useStartExercise } from "@/hooks/useStartExercise";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Heading, Hint, Text } from "@/components/base/Text";
 import { LevelBars } from "@/components/inputs/LevelBars";
-import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
+import { MAX_LEVEL, MIN_LEVEL } from "@/entities/episode/intensity";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 const SCALE_ENDS = { [MIN_LEVEL]: "calm", [MAX_LEVEL]: "very angry" };

@@ -1,4 +1,4 @@
-import { muscleGroupsIn } from "@/entities/timeline";
+import { muscleGroupsIn } from "@/entities/exercise/timeline";
 import { useReading } from "@/stores/exercise";
 import { PhaseWords } from "./PhaseWords";
 

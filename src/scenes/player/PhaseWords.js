@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/base/Text";
-import { isBrief, wordsOf } from "@/entities/script";
+import { isBrief, wordsOf } from "@/entities/exercise/script";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 // Makes a screen reader say each step once. Nothing that changes by the second may be inside it.

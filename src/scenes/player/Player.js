@@ -1,6 +1,6 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useLayoutEffect, useState } from "react";
-import { isOver, pauseRun, resumeRun } from "@/entities/run";
+import { isOver, pauseRun, resumeRun } from "@/entities/exercise/run";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { Routes } from "@/routes";
 import { watchLeaving } from "@/services/presence";

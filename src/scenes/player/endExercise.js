@@ -1,6 +1,6 @@
-import { ANSWER_LIMIT, answerProblem } from "@/entities/answers";
-import { endRun } from "@/entities/run";
-import { firstCharacters } from "@/entities/shorten";
+import { ANSWER_LIMIT, answerProblem } from "@/entities/exercise/answers";
+import { endRun } from "@/entities/exercise/run";
+import { firstCharacters } from "@/entities/text/shorten";
 import { confirm } from "@/stores/dialog";
 import { steer, useExercise } from "@/stores/exercise";
 import { latestExercise, setAnswer } from "@/stores/visit";

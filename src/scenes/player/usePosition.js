@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { Easing, ReduceMotion, useSharedValue, withTiming } from "react-native-reanimated";
-import { isAdvancing, positionAt } from "@/entities/run";
+import { isAdvancing, positionAt } from "@/entities/exercise/run";
 import { useIsMotionReduced } from "@/stores/device";
 import { useExercise } from "@/stores/exercise";
 

@@ -1,4 +1,4 @@
-import { answersAsNotes } from "@/entities/answers";
+import { answersAsNotes } from "@/entities/exercise/answers";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { confirm } from "@/stores/dialog";
 import { clearVisit, useVisit } from "@/stores/visit";

@@ -1,7 +1,7 @@
 import { Button } from "@/components/base/Button";
 import { Problem } from "@/components/base/Problem";
-import { withCause } from "@/entities/fault";
-import { refuseIf } from "@/entities/refusal";
+import { withCause } from "@/entities/errors/fault";
+import { refuseIf } from "@/entities/errors/refusal";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { repository } from "@/services/database/repository";

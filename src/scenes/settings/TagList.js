@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { CARD, Section } from "@/components/base/Card";
-import { TAG_KINDS } from "@/entities/tag";
+import { TAG_KINDS } from "@/entities/episode/tag";
 import { TagRow } from "./TagRow";
 
 const SHOWN_AT_FIRST = 20;

@@ -2,11 +2,11 @@
 import { getLocales } from "expo-localization";
 import { formatBackup } from "@/entities/backup/backupFile";
 import { describeLosses } from "@/entities/backup/losses";
-import { buildInsights, rangeOf } from "@/entities/insights";
-import { refuseIf } from "@/entities/refusal";
-import { formatSpreadsheet } from "@/entities/spreadsheet";
-import { formatSummary } from "@/entities/summary";
-import { listInWords } from "@/entities/text";
+import { refuseIf } from "@/entities/errors/refusal";
+import { buildInsights, rangeOf } from "@/entities/insights/insights";
+import { formatSpreadsheet } from "@/entities/reports/spreadsheet";
+import { formatSummary } from "@/entities/reports/summary";
+import { listInWords } from "@/entities/text/text";
 import { repository } from "@/services/database/repository";
 import { handOverPage, handOverText } from "@/services/files";
 import { readTimeWords } from "@/stores/device";

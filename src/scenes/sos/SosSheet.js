@@ -6,7 +6,7 @@ import { TapGuard } from "@/components/base/TapGuard";
 import { Heading, Hint } from "@/components/base/Text";
 import { ChipRow } from "@/components/inputs/Chip";
 import { ScrollWithMoreBelow } from "@/components/screen/ScrollWithMoreBelow";
-import { techniques } from "@/entities/technique";
+import { techniques } from "@/entities/exercise/technique";
 import { useStartExercise } from "@/hooks/useStartExercise";
 import { TechniqueTile } from "./TechniqueTile";
 import { useMostHelpful } from "./useMostHelpful";

@@ -3,9 +3,9 @@ import { Icon } from "@/components/base/Icon";
 import { Hint, Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { Badge } from "@/components/inputs/Chip";
-import { formatDuration } from "@/entities/duration";
-import { isTimed, planFor } from "@/entities/technique";
-import { buildTimeline } from "@/entities/timeline";
+import { isTimed, planFor } from "@/entities/exercise/technique";
+import { buildTimeline } from "@/entities/exercise/timeline";
+import { formatDuration } from "@/entities/time/duration";
 import { useCellStyle } from "@/hooks/useCellStyle";
 import { useSettings } from "@/stores/settings";
 

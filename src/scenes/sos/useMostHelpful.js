@@ -1,5 +1,5 @@
-import { effectsOf } from "@/entities/effects";
-import { techniques } from "@/entities/technique";
+import { techniques } from "@/entities/exercise/technique";
+import { rankByHelpfulness } from "@/entities/insights/helpfulness";
 import { useQuery } from "@/hooks/useQuery";
 import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
@@ -10,6 +10,6 @@ const TOPICS = ["episodes"];
 const load = () =>
   repository
     .tallyTechniques()
-    .then((uses) => effectsOf(techniques, uses).find(({ helped }) => helped > 0)?.id, logFault);
+    .then((uses) => rankByHelpfulness(techniques, uses).find(({ helped }) => helped > 0)?.id, logFault);
 
 export const useMostHelpful = () => useQuery(TOPICS, load);

@@ -1,8 +1,8 @@
 // The whole history on its way out of the database, or into it.
 import { planMerge } from "@/entities/backup/merge";
+import { KINDS } from "@/entities/episode/tag";
 import { inChunks } from "@/entities/list";
-import { dayOf } from "@/entities/moment";
-import { KINDS } from "@/entities/tag";
+import { dayOf } from "@/entities/time/moment";
 import { markDraftsOutdated } from "./drafts";
 import { episodeFrom, writeEpisodeRecords } from "./episodeRecords";
 import { readHistory } from "./readHistory";

@@ -1,4 +1,4 @@
-import { StorageFault } from "@/entities/fault";
+import { StorageFault } from "@/entities/errors/fault";
 
 export const toIso = (at) => (at === null ? null : new Date(at).toISOString());
 

@@ -1,4 +1,4 @@
-import { reasonFor, StorageFault } from "@/entities/fault";
+import { reasonFor, StorageFault } from "@/entities/errors/fault";
 import { openDatabaseFile } from "./databaseFiles";
 
 // Not withTransactionAsync: on a full disk SQLite rolls back by itself, and the library then reports only that its

@@ -1,8 +1,8 @@
-import { ALL_TIME } from "@/entities/calendar";
-import { MAX_LEVEL, MIN_LEVEL } from "@/entities/intensity";
-import { matchingWords, searchKey } from "@/entities/search";
-import { KINDS } from "@/entities/tag";
-import { findTechnique, techniques } from "@/entities/technique";
+import { MAX_LEVEL, MIN_LEVEL } from "@/entities/episode/intensity";
+import { matchingWords, searchKey } from "@/entities/episode/search";
+import { KINDS } from "@/entities/episode/tag";
+import { findTechnique, techniques } from "@/entities/exercise/technique";
+import { ALL_TIME } from "@/entities/time/calendar";
 import { isAmong, momentFrom } from "./columns";
 import { LINK_TABLES } from "./links";
 import { listAllTags } from "./tags";

@@ -1,6 +1,6 @@
-import { hasSameDetails } from "@/entities/draft";
-import { firstProblemIn, storedNotes } from "@/entities/episode";
-import { refuseIf } from "@/entities/refusal";
+import { hasSameDetails } from "@/entities/episode/draft";
+import { firstProblemIn, storedNotes } from "@/entities/episode/episode";
+import { refuseIf } from "@/entities/errors/refusal";
 import { editTimeAfter, toIso } from "./columns";
 import { deleteDraft } from "./drafts";
 import { countEpisodes, listEpisodes } from "./episodeList";

@@ -1,5 +1,5 @@
 // Each note as it is searched. The keys have a table of their own, so that a search reads nothing else.
-import { searchKey } from "@/entities/search";
+import { searchKey } from "@/entities/episode/search";
 import { isAmong } from "./columns";
 import { insertRows } from "./insertRows";
 

@@ -1,4 +1,4 @@
-import { KINDS } from "@/entities/tag";
+import { KINDS } from "@/entities/episode/tag";
 import { createBackups } from "./backups";
 import { createConnection } from "./connection";
 import { IN_MEMORY, MAIN_FILE } from "./databaseFiles";

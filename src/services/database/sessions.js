@@ -1,7 +1,7 @@
-import { StorageFault } from "@/entities/fault";
-import { refuseIf } from "@/entities/refusal";
-import { sessionProblem } from "@/entities/session";
-import { findTechnique } from "@/entities/technique";
+import { StorageFault } from "@/entities/errors/fault";
+import { refuseIf } from "@/entities/errors/refusal";
+import { sessionProblem } from "@/entities/exercise/session";
+import { findTechnique } from "@/entities/exercise/technique";
 import { fromIso, isAmong, momentFrom, toIso } from "./columns";
 import { upsertRows } from "./insertRows";
 

@@ -1,4 +1,4 @@
-import { refuseIf } from "@/entities/refusal";
+import { refuseIf } from "@/entities/errors/refusal";
 import { settingsProblem, withChange } from "@/entities/settings";
 
 export async function readSettings(db) {

@@ -1,8 +1,8 @@
 // Each kind of tag has a table of its own name, and a table of links.
 import { v4 as newId } from "react-native-uuid/dist/v4";
-import { refuseIf } from "@/entities/refusal";
-import { KINDS, nameKey, nameProblem, TAG_KINDS } from "@/entities/tag";
-import { tidy } from "@/entities/text";
+import { KINDS, nameKey, nameProblem, TAG_KINDS } from "@/entities/episode/tag";
+import { refuseIf } from "@/entities/errors/refusal";
+import { tidy } from "@/entities/text/text";
 import { isAmong } from "./columns";
 import { LINK_TABLES } from "./links";
 import { noteDeletedText } from "./scrub";

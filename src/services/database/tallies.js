@@ -1,6 +1,6 @@
-import { ALL_TIME, isPlausibleDay } from "@/entities/calendar";
-import { StorageFault } from "@/entities/fault";
-import { MIN_EPISODES } from "@/entities/insights";
+import { StorageFault } from "@/entities/errors/fault";
+import { MIN_EPISODES } from "@/entities/insights/insights";
+import { ALL_TIME, isPlausibleDay } from "@/entities/time/calendar";
 import { LINK_TABLES } from "./links";
 
 const DAYS = `SELECT localDate AS day, count(*) AS count, sum(intensity) AS intensitySum

@@ -1,4 +1,4 @@
-import { reasonFor, StorageFault } from "@/entities/fault";
+import { reasonFor, StorageFault } from "@/entities/errors/fault";
 import { inTransaction } from "./connection";
 import { writeAllNoteKeys } from "./noteKeys";
 import { seedPresets } from "./tags";

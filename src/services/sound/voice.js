@@ -1,7 +1,7 @@
 import { getLocales } from "expo-localization";
 import { getAvailableVoicesAsync, speak, stop as stopSpeaking } from "expo-speech";
 import { Platform } from "react-native";
-import { lineFor } from "@/entities/script";
+import { lineFor } from "@/entities/exercise/script";
 import { setUpAudio } from "./session";
 import { createSilenceGate } from "./silenceGate";
 

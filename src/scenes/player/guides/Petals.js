@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
-import { fullnessAt } from "@/entities/timeline";
+import { fullnessAt } from "@/entities/exercise/timeline";
 import { useTheme } from "@/hooks/useTheme";
 import { useIsMotionReduced } from "@/stores/device";
 import { OWN_LAYER } from "./ownLayer";

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/base/Icon";
 import { Hint } from "@/components/base/Text";
 import { LongTextField } from "@/components/inputs/LongTextField";
-import { ANSWER_LIMIT } from "@/entities/answers";
+import { ANSWER_LIMIT } from "@/entities/exercise/answers";
 import { useDatabase } from "@/stores/database";
 import { useReading } from "@/stores/exercise";
 import { setAnswer, useAnswer } from "@/stores/visit";

@@ -1,7 +1,7 @@
 // Builds a new database from what can be read of the damaged file.
 import { addLostLinks, addLostRows, noLosses } from "@/entities/backup/losses";
 import { LISTS } from "@/entities/backup/records";
-import { refuseIf } from "@/entities/refusal";
+import { refuseIf } from "@/entities/errors/refusal";
 import { isAmong } from "../columns";
 import { IN_MEMORY, MAIN_FILE, withDatabase } from "../databaseFiles";
 import { writeEpisodeRecords } from "../episodeRecords";

@@ -1,7 +1,7 @@
 // The one move behind Repair, Restore over a broken file, and Start fresh: build a new database, check it, and only
 // then put it in the old one's place. A kill or a failed write leaves the old file as it was, or the new one whole.
 import { backupDatabaseAsync } from "expo-sqlite";
-import { reasonFor, StorageFault } from "@/entities/fault";
+import { reasonFor, StorageFault } from "@/entities/errors/fault";
 import { deleteDatabaseFile, IN_MEMORY, MAIN_FILE, SPARE_FILE, withDatabase } from "../databaseFiles";
 
 const isEmpty = async (db) => (await db.getFirstAsync("PRAGMA page_count")).page_count === 0;

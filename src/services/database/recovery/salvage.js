@@ -1,5 +1,5 @@
 // Reads what can still be read of a damaged file.
-import { reasonFor } from "@/entities/fault";
+import { reasonFor } from "@/entities/errors/fault";
 
 const BATCH_SIZE = 500;
 const LAST_ROWID = 10_000_000;

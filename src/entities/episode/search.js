@@ -1,4 +1,4 @@
-import { withoutAccents } from "./text";
+import { withoutAccents } from "../text/text";
 
 // What a text is searched by. Notes are stored in this form too, so a change here needs a migration.
 export const searchKey = withoutAccents;

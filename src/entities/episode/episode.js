@@ -1,9 +1,9 @@
 import { z } from "zod";
+import { problemWith } from "../errors/refusal";
+import { findTechnique } from "../exercise/technique";
+import { excessMessage, lengthOf, withoutNul } from "../text/text";
+import { dayOf, isSameMoment, MINUTE_MS, momentAt, timeOfDay, yesterdayAt } from "../time/moment";
 import { LEVELS } from "./intensity";
-import { dayOf, isSameMoment, MINUTE_MS, momentAt, timeOfDay, yesterdayAt } from "./moment";
-import { problemWith } from "./refusal";
-import { findTechnique } from "./technique";
-import { excessMessage, lengthOf, withoutNul } from "./text";
 
 export const NOTES_LIMIT = { subject: "The notes are", most: 2000 };
 const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;

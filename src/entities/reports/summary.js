@@ -1,10 +1,10 @@
 // The page for a counsellor, as HTML to be printed.
-import { formatDay } from "./calendar";
-import { TIMINGS } from "./episode";
-import { formatAverage } from "./figures";
-import { dayOf } from "./moment";
-import { chosenTags, usesIn } from "./tag";
-import { countOf } from "./text";
+import { TIMINGS } from "../episode/episode";
+import { chosenTags, usesIn } from "../episode/tag";
+import { formatAverage } from "../insights/figures";
+import { countOf } from "../text/text";
+import { formatDay } from "../time/calendar";
+import { dayOf } from "../time/moment";
 
 const escapeText = (text) => String(text).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 

@@ -1,5 +1,5 @@
-import { answersAsNotes } from "./answers";
-import { isSameMoment } from "./moment";
+import { answersAsNotes } from "../exercise/answers";
+import { isSameMoment } from "../time/moment";
 import { KINDS, TAG_KINDS, tagIdsIn } from "./tag";
 
 // A draft is an episode as the form holds it, with the names that are typed but not yet added.

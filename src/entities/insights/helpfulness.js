@@ -3,7 +3,7 @@ import { averageOf, percentOf } from "./figures";
 const MIN_USES = 2;
 
 // Ranks `candidates`, each `{ id, name }`, by how often they helped. `uses` and `feelings` are tallies by id.
-export function effectsOf(candidates, uses, feelings = []) {
+export function rankByHelpfulness(candidates, uses, feelings = []) {
   const rows = candidates.flatMap(({ id, name }) => {
     const { used = 0, helped } = uses.find((row) => row.id === id) ?? {};
     const { count = 0, sum } = feelings.find((row) => row.id === id) ?? {};

@@ -1,8 +1,8 @@
 import { unparse } from "papaparse";
-import { TIMINGS } from "./episode";
-import { dayOf, timeOfDay } from "./moment";
-import { chosenTags, usesIn } from "./tag";
-import { findTechnique } from "./technique";
+import { TIMINGS } from "../episode/episode";
+import { chosenTags, usesIn } from "../episode/tag";
+import { findTechnique } from "../exercise/technique";
+import { dayOf, timeOfDay } from "../time/moment";
 
 // The library's own test misses a text that has a line break in it, or a space before it.
 const STARTS_LIKE_A_FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;

@@ -1,5 +1,5 @@
-import { techniques } from "./technique";
-import { excessMessage, fold, lengthOf, tidy, withoutAccents } from "./text";
+import { techniques } from "../exercise/technique";
+import { excessMessage, fold, lengthOf, tidy, withoutAccents } from "../text/text";
 
 // A tag is a name that episodes are marked with. `field` is where an episode holds those of a kind: as a list of ids,
 // or as a map from id to "used" or "helped". `nameField` is where a draft holds one that is typed but not yet added.

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { LEVELS } from "./intensity";
-import { momentAt } from "./moment";
-import { problemWith } from "./refusal";
+import { LEVELS } from "../episode/intensity";
+import { problemWith } from "../errors/refusal";
+import { momentAt } from "../time/moment";
 import { findTechnique } from "./technique";
 
 export const newSession = (id, techniqueId, now) => ({

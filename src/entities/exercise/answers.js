@@ -1,5 +1,5 @@
+import { excessMessage, lengthOf } from "../text/text";
 import { findTechnique } from "./technique";
-import { excessMessage, lengthOf } from "./text";
 
 export const ANSWER_LIMIT = { subject: "This answer is", most: 300 };
 

@@ -1,9 +1,9 @@
-import { ALL_TIME, mondayOf, shiftDay } from "./calendar";
-import { effectsOf } from "./effects";
+import { compareNames } from "../episode/tag";
+import { techniques } from "../exercise/technique";
+import { countOf } from "../text/text";
+import { ALL_TIME, mondayOf, shiftDay } from "../time/calendar";
 import { averageOf, formatAverage, percentOf } from "./figures";
-import { compareNames } from "./tag";
-import { techniques } from "./technique";
-import { countOf } from "./text";
+import { rankByHelpfulness } from "./helpfulness";
 
 export const MIN_EPISODES = 3;
 const TOP_TRIGGER_COUNT = 5;
@@ -80,7 +80,11 @@ export function buildInsights(tallies, range, today) {
     when: gridOf(times),
     topTriggers: ranked(triggers).slice(0, TOP_TRIGGER_COUNT),
     signs: ranked(signs),
-    effects: effectsOf([...techniques, ...[...strategies].sort(compareNames)], [...uses, ...strategies], feelings),
+    effects: rankByHelpfulness(
+      [...techniques, ...[...strategies].sort(compareNames)],
+      [...uses, ...strategies],
+      feelings,
+    ),
     // The narrowest range that has enough episodes.
     fullRange: RANGES.find(({ value }) => enoughSince && rangeOf(value, today).from <= enoughSince),
   };
