@@ -1,33 +1,31 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { Dialog } from "@/components/screen/Dialog";
-import { GestureRoot } from "@/components/screen/GestureRoot";
-import { KeyboardProvider } from "@/components/screen/keyboard";
 import { PrivacyCover } from "@/components/screen/PrivacyCover";
 import { ThemeProvider } from "@/components/screen/ThemeProvider";
-import { Root } from "@/navigation/Root";
+import { RootStack } from "@/navigation/RootStack";
 import { watchSound } from "@/stores/cues";
 import { scrubOnLeaving } from "@/stores/database";
-import { watchAccessibility } from "@/stores/device";
+import { watchAccessibility, watchClock } from "@/stores/device";
 
 export function App() {
   useEffect(scrubOnLeaving, []);
   useEffect(watchAccessibility, []);
+  useEffect(watchClock, []);
   useEffect(watchSound, []);
 
   return (
-    <GestureRoot>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider preload={false}>
-          <ThemeProvider>
-            <StatusBar style="light" />
-            <Root />
-            <Dialog />
-            <PrivacyCover />
-          </ThemeProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureRoot>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider preload={false}>
+        <ThemeProvider>
+          <StatusBar style="light" />
+          <RootStack />
+          <Dialog />
+          <PrivacyCover />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 }

@@ -9,15 +9,10 @@ module.exports = {
   content: ["./App.js", "./src/**/*.js"],
   presets: [require("nativewind/preset")],
   plugins: [
-    // What a browser may leave out of layout and painting. Phones do that by themselves.
-    ({ addUtilities }) =>
-      addUtilities({
-        ".covered": { "content-visibility": "hidden" },
-        ".skipped-off-screen": { "content-visibility": "auto", "contain-intrinsic-height": "auto 400px" },
-      }),
+    // Hides a screen that lies beneath another from the keyboard and from screen readers, and keeps its scroll position.
+    // On phones the navigator does that.
+    ({ addUtilities }) => addUtilities({ ".covered": { "content-visibility": "hidden" } }),
   ],
-  // Without this, a browser works out fifty unused variables for every element.
-  experimental: { optimizeUniversalDefaults: !["ios", "android"].includes(process.env.NATIVEWIND_OS) },
   darkMode: "class",
   theme: {
     colors: { transparent: "transparent", ...inEach(Object.keys(themes.light), (role) => `var(--${role})`) },

@@ -243,7 +243,8 @@ test("a 1 MB paste is kept and counted, and awkward text then comes back exactly
   await expect(app.text("2,000 / 2,000")).toBeVisible();
   await app.press("Save");
   await app.tap("episode-row");
-  expect(await app.text("DROP TABLE").textContent()).toBe(notes);
+  for (const line of notes.split("\n")) expect(await app.id("episode-detail").textContent()).toContain(line);
+  await app.expectRows("SELECT notes FROM episodes", [{ notes }]);
   await expect(app.text("DROP TABLE")).toHaveCSS("unicode-bidi", "plaintext");
 });
 

@@ -89,7 +89,7 @@ test("an error in one screen leaves SOS and the logs reachable", async () => {
     if (sql.includes("intensitySum")) throw new Error("Insights is broken");
   });
   await tap("tab-insights");
-  expect(screen.getByRole("alert")).toHaveTextContent(/could not be shown/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/Couldn't show this screen/);
   await tap("sos");
   await press("Close");
   await tap("tab-history");

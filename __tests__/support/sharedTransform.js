@@ -13,6 +13,11 @@ const TOOLS = [__filename, "../../babel.config.js", "../../package-lock.json"]
 // A library's source map is larger than its code, and only slows its loading.
 const withoutMap = ({ code }) => ({ code: code.split("\n//# sourceMappingURL=data:")[0] });
 
+// As Metro does for the app: a module runs when it is first used.
+const INLINE_REQUIRES = ["@babel/plugin-transform-modules-commonjs", { lazy: () => true }];
+
+const isAppCode = (file) => !/node_modules|__tests__/.test(file);
+
 exports.createTransformer = ({ caller }) => {
   // Outside production, process.env.EXPO_OS is all that Babel fills in by platform.
   const platformFor = (source) => (source.includes("EXPO_OS") ? caller.platform : "ios");
@@ -23,7 +28,10 @@ exports.createTransformer = ({ caller }) => {
     const cached = path.join(options.config.cacheDirectory, `compiled-${getCacheKey(source, file)}.json`);
     if (fs.existsSync(cached)) return JSON.parse(fs.readFileSync(cached));
 
-    const babel = createTransformer({ caller: { ...caller, platform: platformFor(source) } });
+    const babel = createTransformer({
+      plugins: isAppCode(file) ? [INLINE_REQUIRES] : [],
+      caller: { ...caller, platform: platformFor(source) },
+    });
     const compiled = babel.process(source, file, { ...options, instrument: false });
     const result = file.includes("node_modules") ? withoutMap(compiled) : compiled;
     // Another worker must never read half a file.

@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 import { Platform } from "react-native";
 import { useTheme } from "@/hooks/useTheme";
 import { Routes } from "@/routes";
-import { useIsMotionReduced, watchClock } from "@/stores/device";
+import { useIsMotionReduced } from "@/stores/device";
 import { Shell } from "./Shell";
 import { StackScene } from "./StackScene";
 
@@ -16,12 +16,10 @@ const EDGE_SWIPE = { gestureResponseDistance: 14 };
 // Each tab would otherwise put its name in the browser's title, and so in its history.
 const FIXED_TITLE = { enabled: false };
 
-const WITH_SOS_OPEN = { routes: [{ name: Routes.shell }, { name: Routes.sos }] };
-
 const inStackScene = (props) => <StackScene {...props} />;
 
 // getComponent keeps a scene's code from running until the scene is opened.
-export function RootStack({ isSosOpen }) {
+export function RootStack() {
   const { colors, scheme } = useTheme();
   const isMotionReduced = useIsMotionReduced();
   const theme = useMemo(
@@ -29,14 +27,12 @@ export function RootStack({ isSosOpen }) {
     [colors, scheme],
   );
 
-  useEffect(watchClock, []);
-
   const animate = (animation) => (isMotionReduced || Platform.OS === "web" ? "none" : animation);
   // Left to the default, whatever replaces the sheet would rise as a modal card and then jump to full size.
   const quietEntrance = { gestureEnabled: false, animation: animate("fade") };
 
   return (
-    <NavigationContainer theme={theme} documentTitle={FIXED_TITLE} initialState={isSosOpen ? WITH_SOS_OPEN : undefined}>
+    <NavigationContainer theme={theme} documentTitle={FIXED_TITLE}>
       <Stack.Navigator
         screenLayout={inStackScene}
         screenOptions={{

@@ -1,21 +1,15 @@
-import { useIsFocused } from "@react-navigation/native";
-import { Routes } from "@/routes";
-import { Launch, useIsLaunchOver } from "@/scenes/launch/Launch";
+import { DatabaseFailure } from "@/scenes/launch/DatabaseFailure";
+import { Notice } from "@/scenes/launch/Notice";
+import { Opening } from "@/scenes/launch/Opening";
 import { useDatabase } from "@/stores/database";
+import { useSettings } from "@/stores/settings";
+import { Tabs } from "./Tabs";
 
-// It alone follows the focus, or the tabs would render again whenever a screen came or went.
-function LaunchInStack({ navigation }) {
-  return <Launch onSos={useIsFocused() && (() => navigation.navigate(Routes.sos))} />;
-}
-
-// Each of the others is required only when it is due.
-export function Shell({ navigation }) {
-  const failure = useDatabase((state) => state.failure);
-  if (!useIsLaunchOver()) return <LaunchInStack navigation={navigation} />;
-  if (failure) {
-    const { DatabaseFailure } = require("@/scenes/launch/DatabaseFailure");
-    return <DatabaseFailure reason={failure} />;
-  }
-  const { Tabs } = require("./Tabs");
-  return <Tabs />;
+// The screen at the bottom of the stack. It alone waits for the database, so SOS can open over it at any time.
+export function Shell() {
+  const { status, failure } = useDatabase();
+  const isNoticeDue = useSettings((settings) => settings.disclaimerAcknowledged === false);
+  if (failure) return <DatabaseFailure reason={failure} />;
+  if (isNoticeDue) return <Notice />;
+  return status === "ready" ? <Tabs /> : <Opening />;
 }

@@ -59,7 +59,7 @@ function watchStaleZone() {
   });
 }
 
-// Follows the date. It starts Intl, which is slow, so the first frame and the notice go without it.
+// Reads the clock each minute and on each return to the app, so that "Today" and the greeting stay true.
 export function watchClock() {
   let nextMinute;
   const readEachMinute = () => {

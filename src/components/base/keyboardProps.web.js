@@ -1,3 +1,5 @@
+// A phone works its controls from a keyboard by itself. React Native Web gives Space to buttons only, and the arrow
+// keys to nothing.
 const ARROW_STEPS = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: -1, ArrowUp: -1 };
 
 function radioBeside(radio, step) {
@@ -5,7 +7,6 @@ function radioBeside(radio, step) {
   return radios.at((radios.indexOf(radio) + step) % radios.length);
 }
 
-// React Native Web gives Space to buttons only, and the arrow keys to nothing.
 export const keyboardProps = (role) =>
   role !== "button" && {
     onKeyDown(event) {

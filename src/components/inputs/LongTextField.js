@@ -5,15 +5,23 @@ import { Hint } from "@/components/base/Text";
 import { firstCharacters } from "@/entities/text/shorten";
 import { countOf, excessMessage, formatCount, lengthOf } from "@/entities/text/text";
 import { confirm } from "@/stores/dialog";
-import { TextArea } from "./TextArea";
+import { TextField } from "./TextField";
+import { useLargePaste } from "./useLargePaste";
 
 const COUNTER_FROM = 0.9;
 const HUGE_FROM = 2;
 
+const GROWING = { scrollEnabled: false, spellCheck: true, style: { minHeight: 76 } };
+// It scrolls inside the field, so that its message stays in sight. Checking the spelling and the direction of each
+// of its lines would take many seconds.
+const WITH_HUGE_TEXT = { scrollEnabled: true, spellCheck: false, dir: "ltr", style: { height: 200 } };
+
+// Null until a text nears its limit, so that a counter which selects this does not render at each keystroke.
+export const lengthWorthShowing = (text, { most }) => (lengthOf(text) >= most * COUNTER_FROM ? lengthOf(text) : null);
+
 // Belongs in a pinned footer, where it stays in view however long the text has grown.
-export function LengthCounter({ text, limit: { most } }) {
-  const length = lengthOf(text);
-  if (length < most * COUNTER_FROM) return null;
+export function LengthCounter({ length, limit: { most } }) {
+  if (length === null) return null;
   return (
     <Hint tone={length > most ? "caution" : "muted"} className="text-right">
       {`${formatCount(length)} / ${formatCount(most)}`}
@@ -25,7 +33,6 @@ export function LengthCounter({ text, limit: { most } }) {
 export function LongTextField({ value, limit, onChangeText, ...props }) {
   const length = lengthOf(value);
   const problem = excessMessage(limit, length);
-  // A huge paste scrolls inside the field, so that its message stays in sight.
   const isHuge = length > limit.most * HUGE_FROM;
 
   async function shorten() {
@@ -36,11 +43,12 @@ export function LongTextField({ value, limit, onChangeText, ...props }) {
 
   return (
     <View className="gap-2">
-      <TextArea
+      <TextField
+        ref={useLargePaste(onChangeText)}
+        multiline
         value={value}
         hasProblem={Boolean(problem)}
-        minHeight={76}
-        height={isHuge ? 200 : undefined}
+        {...(isHuge ? WITH_HUGE_TEXT : GROWING)}
         onChangeText={onChangeText}
         {...props}
       />

@@ -1,9 +1,7 @@
 import { memo, useState } from "react";
-import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Hint } from "@/components/base/Text";
 import { matchesSearch, TAG_KINDS } from "@/entities/episode/tag";
-import { inChunks } from "@/entities/list";
 import { Chip, ChipRow } from "./Chip";
 import { TextField } from "./TextField";
 
@@ -57,23 +55,15 @@ const TagChip = memo(function TagChip({ tag: { id, name, archived }, isChecked, 
   );
 });
 
-// Hundreds of chips go in groups, so that a tap lays out and paints only its own. The padding is room for a badge.
-const GROUP_SIZE = 24;
-const GROUP = "-mt-2 pt-2 web:skipped-off-screen";
-
 // `onToggle` should keep its identity, so that a tap draws one chip again and not all of them.
 export const TagChips = ({ onToggle, ...props }) => (
   <FewTags {...props}>
     {(shown) => (
-      <View role="group" aria-label={TAG_KINDS[props.kind].title} className="gap-2">
-        {inChunks(shown, GROUP_SIZE).map((group, index) => (
-          <ChipRow key={index} className={index > 0 ? GROUP : ""}>
-            {group.map((tag) => (
-              <TagChip key={tag.id} tag={tag} isChecked={props.selectedIds.includes(tag.id)} onToggle={onToggle} />
-            ))}
-          </ChipRow>
+      <ChipRow role="group" aria-label={TAG_KINDS[props.kind].title}>
+        {shown.map((tag) => (
+          <TagChip key={tag.id} tag={tag} isChecked={props.selectedIds.includes(tag.id)} onToggle={onToggle} />
         ))}
-      </View>
+      </ChipRow>
     )}
   </FewTags>
 );

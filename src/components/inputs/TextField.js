@@ -5,9 +5,6 @@ import { useTheme } from "@/hooks/useTheme";
 // iOS takes the cursor's colour from the selection's, and thins it by itself. Android's come from plugins/withAccent.
 const caretProps = (colors) => Platform.OS === "ios" && { selectionColor: colors.action };
 
-export const fieldFrame = (hasProblem) =>
-  `min-w-0 rounded-control border bg-card px-3 py-3 text-body text-ink ${hasProblem ? "border-caution" : "border-outline"}`;
-
 export function TextField({ label, hasProblem = false, className = "", style, ...props }) {
   const { colors, fonts, scheme } = useTheme();
   return (
@@ -22,7 +19,7 @@ export function TextField({ label, hasProblem = false, className = "", style, ..
       {...caretProps(colors)}
       placeholderTextColor={colors.muted}
       textAlignVertical={props.multiline ? "top" : "center"}
-      className={`${fieldFrame(hasProblem)} ${className}`}
+      className={`min-w-0 rounded-control border bg-card px-3 py-3 text-body text-ink ${hasProblem ? "border-caution" : "border-outline"} ${className}`}
       style={[fonts.regular, style]}
       {...props}
     />

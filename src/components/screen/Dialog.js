@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/base/Button";
 import { TapGuard } from "@/components/base/TapGuard";
@@ -7,7 +8,6 @@ import { Heading, Text } from "@/components/base/Text";
 import { TextField } from "@/components/inputs/TextField";
 import { useDialog } from "@/stores/dialog";
 import { COLUMN } from "./column";
-import { KeyboardAvoidingView } from "./keyboard";
 import { PrivacyCover } from "./PrivacyCover";
 import { ThemeScope } from "./ThemeProvider";
 

@@ -1,12 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/base/Button";
 import { Heading, Text } from "@/components/base/Text";
-import { useScene } from "@/hooks/useScene";
 import { COLUMN } from "./column";
 
 export function HeaderBand({ title, subtitle, hasBack, headerButton }) {
-  const navigation = useScene();
+  const navigation = useNavigation();
   return (
     <View className="bg-band" style={{ paddingTop: useSafeAreaInsets().top }}>
       <View className={`${COLUMN} min-h-16 flex-row items-center gap-3 py-1`}>

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { watchLeaving, watchReturn } from "@/services/presence";
-import { KeyboardController } from "./keyboard";
 
 // iOS takes the app switcher's picture after the app has become inactive.
 export function PrivacyCover() {

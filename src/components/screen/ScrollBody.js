@@ -1,11 +1,11 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scrollerProps } from "@/components/base/keyboardProps";
 import { useIsMotionReduced } from "@/stores/device";
 import { COLUMN } from "./column";
 import { Footer } from "./Footer";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
 
 // Room for a counter or a message under the line being typed.
 const CURSOR_CLEARANCE = 56;

@@ -1,6 +1,7 @@
 import { SourceSans3_400Regular } from "@expo-google-fonts/source-sans-3/400Regular";
 import { SourceSans3_600SemiBold } from "@expo-google-fonts/source-sans-3/600SemiBold";
 import { useFonts } from "expo-font";
+import { vars } from "nativewind";
 import { useEffect, useMemo } from "react";
 import { useColorScheme, View } from "react-native";
 import { ThemeContext, useTheme } from "@/hooks/useTheme";
@@ -8,7 +9,6 @@ import { applyTheme } from "@/services/appearance";
 import { useDatabase } from "@/stores/database";
 import { useSettings } from "@/stores/settings";
 import { themes } from "@/styles/palette";
-import { vars } from "@/styles/variables";
 import { SystemNavigationBar } from "./SystemNavigationBar";
 
 const SYSTEM_FONTS = { regular: {}, strong: { fontWeight: "600" } };

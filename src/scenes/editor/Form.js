@@ -2,7 +2,6 @@ import { memo, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { DeleteEpisodeButton } from "@/components/records/DeleteEpisodeButton";
-import { AfterFirstPaint } from "@/components/screen/AfterFirstPaint";
 import { Screen } from "@/components/screen/Screen";
 import { useLastPresent } from "@/hooks/useLastPresent";
 import { repository } from "@/services/database/repository";
@@ -18,8 +17,6 @@ import { useForm, useFormValue } from "./useField";
 import { useSave } from "./useSave";
 import { useTagEntry } from "./useTagEntry";
 
-const BELOW_FIRST_SCREEN = ["strategies", "signs", "notes"];
-
 const isWriting = (form) => form.status === "writing";
 
 function SaveButton({ isAdding, onPress }) {
@@ -29,12 +26,11 @@ function SaveButton({ isAdding, onPress }) {
 }
 
 // While a write is under way the fields take no touches, and look it.
-// A browser lays blocks out in one pass, and nested flex boxes in several at each keystroke.
 function Fields(props) {
   return (
     <View
       collapsable={false}
-      className="web:block"
+
       style={useFormValue(isWriting) && { opacity: 0.6, pointerEvents: "none" }}
       {...props}
     />
@@ -96,10 +92,10 @@ export const Form = memo(function Form() {
           <View
             key={name}
             collapsable={false}
-            className="web:block"
+
             ref={(view) => void (anchors.current[name] = view)}
           >
-            {BELOW_FIRST_SCREEN.includes(name) ? <AfterFirstPaint>{field}</AfterFirstPaint> : field}
+            {field}
           </View>
         ))}
       </Fields>

@@ -1,7 +1,6 @@
 import Slider from "@react-native-community/slider";
 import { useRef, useState } from "react";
 import { View } from "react-native";
-import { AfterFirstPaint } from "@/components/screen/AfterFirstPaint";
 import { MAX_LEVEL, MIN_LEVEL, outOfTen } from "@/entities/episode/intensity";
 import { useTheme } from "@/hooks/useTheme";
 import { adjustableProps } from "./adjustableProps";
@@ -32,27 +31,25 @@ export function IntensitySlider({ level, onChange }) {
     >
       {/* A browser must leave a sideways drag to the slider. */}
       <View aria-hidden className="h-11 web:touch-pan-y" onPointerCancel={undoHold}>
-        <AfterFirstPaint>
-          <Slider
-            key={resets}
-            testID="intensity-track"
-            style={{ height: 44 }}
-            minimumValue={MIN_LEVEL}
-            maximumValue={MAX_LEVEL}
-            step={1}
-            tapToSeek
-            value={level ?? MIN_LEVEL}
-            thumbTintColor={level ? colors.action : colors.outline}
-            minimumTrackTintColor={colors.action}
-            maximumTrackTintColor={colors.outline}
-            onSlidingStart={() => (hold.current = { levelBefore: level })}
-            onValueChange={(value) => hold.current && onChange(Math.round(value))}
-            onSlidingComplete={(value) => {
-              if (hold.current) onChange(Math.round(value));
-              hold.current = null;
-            }}
-          />
-        </AfterFirstPaint>
+        <Slider
+          key={resets}
+          testID="intensity-track"
+          style={{ height: 44 }}
+          minimumValue={MIN_LEVEL}
+          maximumValue={MAX_LEVEL}
+          step={1}
+          tapToSeek
+          value={level ?? MIN_LEVEL}
+          thumbTintColor={level ? colors.action : colors.outline}
+          minimumTrackTintColor={colors.action}
+          maximumTrackTintColor={colors.outline}
+          onSlidingStart={() => (hold.current = { levelBefore: level })}
+          onValueChange={(value) => hold.current && onChange(Math.round(value))}
+          onSlidingComplete={(value) => {
+            if (hold.current) onChange(Math.round(value));
+            hold.current = null;
+          }}
+        />
       </View>
     </View>
   );

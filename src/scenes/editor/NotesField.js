@@ -1,10 +1,15 @@
 import { View } from "react-native";
 import { Heading } from "@/components/base/Text";
-import { LengthCounter, LongTextField } from "@/components/inputs/LongTextField";
+import { LengthCounter, lengthWorthShowing, LongTextField } from "@/components/inputs/LongTextField";
 import { NOTES_LIMIT, TIMINGS } from "@/entities/episode/episode";
-import { useField } from "./useField";
+import { useField, useFormValue } from "./useField";
 
-export const NotesCounter = () => <LengthCounter text={useField("notes")[0]} limit={NOTES_LIMIT} />;
+export const NotesCounter = () => (
+  <LengthCounter
+    length={useFormValue(({ draft }) => lengthWorthShowing(draft.notes, NOTES_LIMIT))}
+    limit={NOTES_LIMIT}
+  />
+);
 
 function NotesText() {
   const [notes, setNotes] = useField("notes");

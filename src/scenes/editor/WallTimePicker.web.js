@@ -1,3 +1,4 @@
+// The phones' picker draws nothing in a browser.
 import { useTheme } from "@/hooks/useTheme";
 
 export function WallTimePicker({ value, onChange }) {

@@ -1,3 +1,4 @@
+// A browser has no "adjustable" role and no accessibility actions. Its slider takes a range and the arrow keys.
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/episode/intensity";
 
 const KEY_STEPS = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1, Home: -MAX_LEVEL, End: MAX_LEVEL };

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { KeyboardController } from "@/components/screen/keyboard";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { firstProblemIn } from "@/entities/episode/episode";
 import { isDirty, storedMomentOf } from "@/entities/episode/form";
 import { KINDS } from "@/entities/episode/tag";

@@ -4,8 +4,9 @@ import { Card } from "@/components/base/Card";
 import { MAX_LEVEL } from "@/entities/episode/intensity";
 import { formatAverage } from "@/entities/insights/figures";
 import { useTheme } from "@/hooks/useTheme";
-import { nameWeek } from "./chartScale";
-import { ChartLabel, WeekChart } from "./WeekChart";
+import { heightAt, nameWeek } from "./chartScale";
+import { WeekChart } from "./WeekChart";
+import { ChartLabel } from "./WeekPlot";
 
 function describeLine(points) {
   const describe = (week) => `${nameWeek(week)}, ${formatAverage(week.average)}.`;
@@ -20,14 +21,15 @@ function describeLine(points) {
 const isDip = (points, order) =>
   points[order].average >= 2 && [-1, 1].every((side) => points[order + side]?.average > points[order].average);
 
-export function AverageChart({ weeks, onOpen }) {
+export function AverageChart({ weeks, axis, onOpen }) {
   const { colors } = useTheme();
   const points = weeks.map((week, index) => ({ ...week, index })).filter((week) => week.count > 0);
 
-  function drawLine(someWeeks, { x, y }) {
+  function drawLine({ nearWeeks, x }) {
+    const y = (level) => heightAt(level, MAX_LEVEL);
     const corners = points.map((point) => `${x(point.index)} ${y(point.average)}`);
     const pen = { fill: "none", stroke: colors.warm, strokeLinecap: "round", strokeLinejoin: "round" };
-    const isNear = ({ index }) => index >= someWeeks[0].index && index <= someWeeks.at(-1).index;
+    const isNear = ({ index }) => index >= nearWeeks[0].index && index <= nearWeeks.at(-1).index;
     return (
       <>
         <Path {...pen} d={`M${corners.join("L")}`} strokeWidth={2} />
@@ -58,7 +60,9 @@ export function AverageChart({ weeks, onOpen }) {
         pointerEvents="none"
         className="absolute inset-x-0 top-0 h-10"
       />
-      <WeekChart weeks={weeks} maxValue={MAX_LEVEL} draw={drawLine} onOpen={onOpen} />
+      <WeekChart weeks={weeks} axis={axis} onOpen={onOpen}>
+        {drawLine(axis)}
+      </WeekChart>
     </Card>
   );
 }

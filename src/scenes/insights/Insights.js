@@ -14,6 +14,7 @@ import { useToday } from "@/stores/device";
 import { AverageChart } from "./AverageChart";
 import { FrequencyChart } from "./FrequencyChart";
 import { EarlySigns, TechniqueEffects, TopTriggers } from "./Rankings";
+import { useWeekAxis } from "./useWeekAxis";
 import { When } from "./When";
 
 const TOPICS = ["episodes", "sessions", ...KINDS];
@@ -36,12 +37,13 @@ const TooFew = ({ fullRange, onChoose }) => (
 
 function Findings({ insights, onOpen }) {
   const { weekCount, range, episodeCount, weeks, comparison, topTriggers, signs, effects, when } = insights;
+  const axis = useWeekAxis(weeks);
   const days = range.isOpen ? {} : { from: range.from, to: range.to };
   return (
     <View className="gap-3">
       {comparison && <Text testID="comparison">{describeComparison(comparison, weekCount)}</Text>}
-      <FrequencyChart weeks={weeks} onOpen={onOpen} />
-      <AverageChart weeks={weeks} onOpen={onOpen} />
+      <FrequencyChart weeks={weeks} axis={axis} onOpen={onOpen} />
+      <AverageChart weeks={weeks} axis={axis} onOpen={onOpen} />
       <TopTriggers
         triggers={topTriggers}
         episodeCount={episodeCount}

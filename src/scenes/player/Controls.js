@@ -1,10 +1,10 @@
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { Button } from "@/components/base/Button";
 import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
-import { LengthCounter } from "@/components/inputs/LongTextField";
-import { useKeyboardState } from "@/components/screen/keyboard";
+import { LengthCounter, lengthWorthShowing } from "@/components/inputs/LongTextField";
 import { ANSWER_LIMIT, answerProblem } from "@/entities/exercise/answers";
 import { moveBySteps, pauseRun, resumeRun } from "@/entities/exercise/run";
 import { isTimed } from "@/entities/exercise/technique";
@@ -57,7 +57,7 @@ function StepButtons({ timeline }) {
   });
   return (
     <>
-      <LengthCounter text={answer} limit={ANSWER_LIMIT} />
+      <LengthCounter length={lengthWorthShowing(answer, ANSWER_LIMIT)} limit={ANSWER_LIMIT} />
       <View className="flex-row gap-3">
         <Button label="Back" variant="outline" disabled={index === 0 || isAnswerTooLong} {...stepBy(-1)} />
         <Button

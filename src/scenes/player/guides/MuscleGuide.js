@@ -7,7 +7,6 @@ import { PhaseWords } from "../PhaseWords";
 import { Dial } from "./Dial";
 import { Figure } from "./Figure";
 import { MuscleTimer } from "./MuscleTimer";
-import { OWN_LAYER } from "./ownLayer";
 import { useStepProgress } from "./useStepProgress";
 
 // The halo's size through a step: it draws in hard for a tense, and spreads slowly for a release.
@@ -23,11 +22,7 @@ function Halo({ size, phase, progress }) {
   const backgroundColor = phase === "tense" ? colors.cautionTint : colors.tint;
   return (
     <Animated.View
-      style={[
-        { position: "absolute", width: size, height: size, borderRadius: size / 2, backgroundColor },
-        OWN_LAYER,
-        motion,
-      ]}
+      style={[{ position: "absolute", width: size, height: size, borderRadius: size / 2, backgroundColor }, motion]}
     />
   );
 }

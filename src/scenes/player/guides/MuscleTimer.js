@@ -2,7 +2,6 @@ import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useTheme } from "@/hooks/useTheme";
 import { useReading } from "@/stores/exercise";
-import { OWN_LAYER } from "./ownLayer";
 import { StepSeconds } from "./StepSeconds";
 
 // Warm blocks that build up, a second at a time.
@@ -24,11 +23,7 @@ function EbbingLine({ progress, isRelease }) {
   return (
     <View className={`flex-1 overflow-hidden rounded-full bg-tint ${isRelease ? "h-2" : "h-1"}`}>
       <Animated.View
-        style={[
-          { flex: 1, transformOrigin: "left", backgroundColor: isRelease ? colors.action : colors.outline },
-          OWN_LAYER,
-          ebb,
-        ]}
+        style={[{ flex: 1, transformOrigin: "left", backgroundColor: isRelease ? colors.action : colors.outline }, ebb]}
       />
     </View>
   );

@@ -3,7 +3,6 @@ import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanim
 import { fullnessAt } from "@/entities/exercise/timeline";
 import { useTheme } from "@/hooks/useTheme";
 import { useIsMotionReduced } from "@/stores/device";
-import { OWN_LAYER } from "./ownLayer";
 
 const STILL_FULLNESS = 0.7;
 const EMPTY_SCALE = 0.52;
@@ -34,9 +33,9 @@ export function Petals({ size, timeline, position }) {
   const frame = { position: "absolute", width: size, height: size, alignItems: "center", justifyContent: "center" };
 
   return (
-    <Animated.View testID="breath-guide" aria-hidden style={[frame, OWN_LAYER, swell]}>
+    <Animated.View testID="breath-guide" aria-hidden style={[frame, swell]}>
       <Trefoil size={size} />
-      <Animated.View style={[frame, OWN_LAYER, turn]}>
+      <Animated.View style={[frame, turn]}>
         <Trefoil size={size} />
       </Animated.View>
     </Animated.View>

@@ -1,2 +1,0 @@
-// A browser scales text through rem, and pinned sizes are in px.
-export const useGrowthCap = () => undefined;

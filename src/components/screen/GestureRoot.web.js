@@ -1,2 +1,0 @@
-// The navigator has no gestures in a browser.
-export const GestureRoot = ({ children }) => children;

@@ -1,8 +1,0 @@
-export {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardController,
-  KeyboardProvider,
-  KeyboardStickyView,
-  useKeyboardState,
-} from "react-native-keyboard-controller";

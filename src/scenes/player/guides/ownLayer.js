@@ -1,2 +1,0 @@
-// Phones move a view without drawing it again.
-export const OWN_LAYER = {};

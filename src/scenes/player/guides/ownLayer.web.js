@@ -1,2 +1,0 @@
-// Lets a browser move a view without painting it again.
-export const OWN_LAYER = { willChange: "transform" };

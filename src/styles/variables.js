@@ -1,1 +1,0 @@
-export { vars } from "nativewind";

@@ -1,1 +1,0 @@
-export const vars = (colors) => Object.fromEntries(Object.entries(colors).map(([role, color]) => [`--${role}`, color]));
