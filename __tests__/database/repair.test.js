@@ -45,6 +45,15 @@ test.each(["TABLE drafts", "TABLE settings", "TABLE sessions", "INDEX episodesIn
   },
 );
 
+test.each([
+  ["a link's episode id", 163793, 0x58],
+  ["another link's episode id", 163024, 0x58],
+  ["a page's count of links", 159748, 5],
+])("with %s garbled, Repair keeps every episode and says that details are lost", async (_, at, byte) => {
+  disk.putFile(Buffer.from(DAMAGED_INDEX).fill(byte, at, at + 1));
+  expect(await repairFile()).toEqual({ episodeCount: 101, lost: [expect.stringMatching(/episode details?$/)] });
+});
+
 async function loseRootsOf(names) {
   await openRepository();
   fillHistory(disk.db, { count: 20 });

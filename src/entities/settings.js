@@ -5,7 +5,7 @@ export const THEME_NAMES = { system: "System", light: "Light", dark: "Dark" };
 
 export const SOUND_NAMES = { off: "Off", tones: "Tones", voice: "Voice" };
 
-// The settings that a copy carries to another phone.
+// The settings that a backup carries to another phone.
 export const preferencesShape = () =>
   z
     .object({
@@ -13,7 +13,8 @@ export const preferencesShape = () =>
       theme: z.enum(Object.keys(THEME_NAMES), { message: "The theme must be system, light or dark." }),
       sound: z.enum(Object.keys(SOUND_NAMES), { message: "Sound must be off, tones or voice." }),
       noHolds: z.boolean(),
-      routines: z.record(z.object({ rounds: z.number().positive(), isIntroKnown: z.boolean() }).partial().strict()),
+      // The player ignores a garbled entry, so it is not worth refusing a backup for.
+      routines: z.record(z.object({ rounds: z.number().positive(), isIntroKnown: z.boolean() }).partial().catch({})),
     })
     .partial()
     .strict();

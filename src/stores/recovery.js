@@ -11,11 +11,14 @@ import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
 import { openDatabase, useDatabase } from "./database";
 import { pickBackup, RESTORED } from "./restore";
+import { remember, useSettings } from "./settings";
 import { showToast } from "./toast";
 
 // `build(db)` resolves to what to say once the new database is in use, or to false if the user has called it off.
 async function recover(build) {
   await repository.close();
+  // Someone may skip the holds for their health. This is stored once the new database has opened.
+  if (useSettings.getState().noHolds) remember({ noHolds: true });
   const message = await replaceDatabase(build).catch((error) => {
     logFault(error);
     // The new database is whole, and opening puts it in place.
@@ -34,7 +37,7 @@ const lossQuestion = (episodeCount, lost) => ({
   message: [
     `Repair keeps ${countOf(episodeCount, "episode")}. You would lose:`,
     lost.map((phrase) => `• ${withCapital(phrase)}`).join("\n"),
-    "If you have a backup, you can restore it afterwards.",
+    "Restoring a backup afterwards brings back the episodes that are in it.",
   ].join("\n\n"),
   confirmLabel: "Repair anyway",
 });
@@ -54,7 +57,7 @@ export async function replaceWithBackup({ step, confirm }) {
   if (!backup) return;
   const question = {
     title: "Restore this backup?",
-    message: `It has ${countOf(backup.episodes.length, "episode")}. Episodes and drafts that aren't in it will be lost.`,
+    message: `It has ${countOf(backup.episodes.length, "episode")}. Episodes and drafts that aren't in it will be lost, and your settings will be replaced.`,
     confirmLabel: "Erase and restore",
     requiredWord: "ERASE",
   };

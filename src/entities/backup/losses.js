@@ -21,7 +21,6 @@ const NOUNS = {
   techniques: "technique",
   ...Object.fromEntries(KINDS.map((kind) => [kind, TAG_KINDS[kind].spokenNoun])),
   details: "episode detail",
-  preferences: "setting",
 };
 
 // One phrase for each kind of loss, and none if nothing is lost.

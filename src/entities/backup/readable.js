@@ -44,8 +44,5 @@ export async function keepReadable(stored, losses, onProgress) {
     else addLostRows(losses, list, 1);
   });
 
-  const preferences = Object.entries(stored.settings);
-  const readable = preferences.filter(([name, value]) => preferencesShape().safeParse({ [name]: value }).success);
-  addLostRows(losses, "preferences", preferences.length - readable.length);
-  return { history: historyIn(index, Object.fromEntries(readable)), mended };
+  return { history: historyIn(index, preferencesShape().parse(stored.settings)), mended };
 }

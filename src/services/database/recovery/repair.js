@@ -63,7 +63,9 @@ async function copyRows(file, db, { name, columns }, losses) {
 
 async function copyLinks(file, db, { name }, losses) {
   const episodeIds = (await db.getAllAsync("SELECT id FROM episodes")).map(({ id }) => id);
-  const { rows, unreadIds } = await salvageLinks(file, name, episodeIds);
+  const { rows, unreadIds, strayCount } = await salvageLinks(file, name, episodeIds);
+  // The links of lost episodes go without saying.
+  if (!losses.rows.episodes || strayCount === Infinity) addLostRows(losses, "details", strayCount);
   const refused = await insertAcceptedRows(db, name, rows);
   const list = Object.keys(LINK_TABLES).find((other) => LINK_TABLES[other].links === name);
   addLostLinks(losses, list, [...unreadIds, ...refused.map(({ episodeId }) => episodeId)]);

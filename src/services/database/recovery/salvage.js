@@ -71,11 +71,25 @@ async function readByEpisode(db, table, episodeIds) {
   return { rows: [...first.rows, ...second.rows], unreadIds: [...first.unreadIds, ...second.unreadIds] };
 }
 
-// Resolves to `{ rows, unreadIds }`. Most tables of links have an index that holds a second copy of every row.
+const passesCheck = async (db, table) =>
+  (await readUnlessDamaged(db, `PRAGMA quick_check(${table})`))?.[0].quick_check === "ok";
+
+// Resolves to the `rows` of these episodes, the `unreadIds` of those whose links could not be read, and a `strayCount`
+// of other links that are lost. A table of links is an index itself, and most have a second one with the same rows.
 export async function salvageLinks(db, table, episodeIds) {
-  const { rows, unreadIds } = await readByEpisode(db, table, episodeIds);
-  const [indexed] = unreadIds.length > 0 ? await readThroughIndexes(db, table, "*") : [];
-  if (!indexed) return { rows, unreadIds };
-  const unread = new Set(unreadIds);
-  return { rows: [...rows, ...indexed.filter(({ episodeId }) => unread.has(episodeId))], unreadIds: [] };
+  const known = new Set(episodeIds);
+  const [fullest] = (await readThroughIndexes(db, table, "*"))
+    .map((all) => ({ all, rows: all.filter(({ episodeId }) => known.has(episodeId)) }))
+    .sort((a, b) => b.rows.length - a.rows.length || a.all.length - b.all.length);
+  if (!fullest) {
+    const { rows, unreadIds } = await readByEpisode(db, table, episodeIds);
+    return { rows: rows.filter(({ episodeId }) => known.has(episodeId)), unreadIds, strayCount: 0 };
+  }
+  // A garbled page can hide rows without any error, and then only a second copy would have them.
+  const mayHideRows = (await indexesOf(db, table)).length === 1 && !(await passesCheck(db, table));
+  return {
+    rows: fullest.rows,
+    unreadIds: [],
+    strayCount: mayHideRows ? Infinity : fullest.all.length - fullest.rows.length,
+  };
 }
