@@ -15,7 +15,10 @@ const blockedPermissions = [
   // Media3, the player inside expo-audio, brings these two for streams.
   "ACCESS_NETWORK_STATE",
   "WAKE_LOCK",
+  // expo-audio asks for the microphone, but the app never records.
   "RECORD_AUDIO",
+  // With this, expo-audio turns the speakerphone on. Without it, Android logs that call and ignores it.
+  "MODIFY_AUDIO_SETTINGS",
 ].map((name) => `android.permission.${name}`);
 
 module.exports = {
@@ -32,7 +35,7 @@ module.exports = {
   android: {
     package: IDENTIFIER,
     allowBackup: false,
-    permissions: ["android.permission.VIBRATE", "android.permission.MODIFY_AUDIO_SETTINGS"],
+    permissions: ["android.permission.VIBRATE"],
     blockedPermissions,
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",

@@ -8,7 +8,7 @@ const { makeTemporaryFolder, ROOT, runExpo } = require("../support/project");
 
 const ANDROID_MAIN = "android/app/src/main";
 
-const ALLOWED = ["MODIFY_AUDIO_SETTINGS", "VIBRATE"];
+const ALLOWED = ["VIBRATE"];
 
 let project;
 let manifest;
@@ -33,9 +33,11 @@ beforeAll(async () => {
 }, 240_000);
 
 describe("Android", () => {
-  test("asks only for what haptics and playback need, and blocks INTERNET and the microphone", () => {
+  test("asks only to vibrate, and blocks INTERNET, the microphone and the speakerphone", () => {
     expect(permissionsIn(manifest, false).sort()).toEqual(ALLOWED);
-    expect(permissionsIn(manifest, true)).toEqual(expect.arrayContaining(["INTERNET", "RECORD_AUDIO"]));
+    expect(permissionsIn(manifest, true)).toEqual(
+      expect.arrayContaining(["INTERNET", "RECORD_AUDIO", "MODIFY_AUDIO_SETTINGS"]),
+    );
     expect(manifest.manifest.application[0].service).toBeUndefined();
   });
 
