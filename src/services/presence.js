@@ -8,7 +8,11 @@ function watchAppState(shouldReport, listener) {
 
 export const watchReturn = (listener) => watchAppState((state) => state === "active", listener);
 
-// Every way of leaving: the background, a call or the app switcher on iOS, a hidden tab, Android's shade.
+// The app is out of sight: another app is in front, the phone is locked, or the browser's tab is hidden.
+export const watchBackground = (listener) => watchAppState((state) => state === "background", listener);
+
+// The app is out of sight, or only covered: by a call or the app switcher on iOS, or on Android by the notification
+// shade or any dialog, the app's own included.
 export function watchLeaving(listener) {
   const stops = [watchAppState((state) => state !== "active", listener), watchWindowBlur(listener)];
   return () => stops.forEach((stop) => stop());

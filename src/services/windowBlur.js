@@ -1,2 +1,2 @@
-// Only Android has this event; elsewhere the app's state changes instead.
+// Only Android reports that another window has taken the focus. Elsewhere the app's state changes instead.
 export const watchWindowBlur = () => () => {};

@@ -3,7 +3,7 @@ import { reasonFor } from "@/entities/errors/fault";
 import { removeSpare } from "@/services/database/recovery/replace";
 import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
-import { watchLeaving } from "@/services/presence";
+import { watchBackground } from "@/services/presence";
 import { expectFirstLaunch, loadSettings } from "./settings";
 import { loadTags } from "./tags";
 
@@ -33,5 +33,6 @@ export async function openDatabase() {
 // Remounts the tabs, so that none keeps a row, a figure or a filter of the data that has gone.
 export const forgetData = () => useDatabase.setState(({ generation }) => ({ generation: generation + 1 }));
 
-// Nobody is waiting for a screen then. A scrub that fails is still owed the next time.
-export const scrubOnLeaving = () => watchLeaving(() => repository.scrub().catch(logFault));
+// A scrub rebuilds the file and holds up every query meanwhile, so it waits until the app is out of sight.
+// One that fails is tried again the next time.
+export const scrubOnLeaving = () => watchBackground(() => repository.scrub().catch(logFault));

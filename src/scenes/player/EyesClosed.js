@@ -68,7 +68,8 @@ export function EyesClosed({ run, onLeave }) {
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       <StatusBar hidden />
-      <SystemNavigationBar hidden />
+      {/* Light buttons on a dark bar. Hiding the bar would open a system notice, which pauses the exercise. */}
+      <SystemNavigationBar style="light" />
       <ScrollView contentContainerClassName="grow justify-center" {...scrollerProps}>
         <View className={`${COLUMN} gap-6 py-4`}>
           <PhaseWords step={run.status === "finished" ? FINISHED : step} size="title" tone="onNight" hasLongLines />
