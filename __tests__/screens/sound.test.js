@@ -1,5 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { useSettings } from "@/stores/settings";
+import { watchSound } from "@/stores/cues";
 import { begin, waitUntil } from "../support/exercise";
 import { emit, launch, press, rows, tap, type, wait } from "../support/phone";
 import { audioModule, speaker, speechModule } from "../support/speaker";
@@ -17,6 +19,20 @@ const VOICES = {
 const launchWith = (sound) => launch(({ settings }) => settings.update({ sound }));
 
 beforeEach(() => Object.assign(speaker, { heard: [], playing: new Set(), isSilenced: false, voices: VOICES }));
+
+// The app keeps a sound open for as long as it is chosen, and each test has voices of its own.
+afterEach(async () => {
+  const stopWatching = watchSound();
+  await act(async () => useSettings.setState({ sound: "off" }));
+  stopWatching();
+});
+
+test("a chosen sound is opened only after the first screen", async () => {
+  await launchWith("tones");
+  expect(audioModule.setAudioModeAsync).not.toHaveBeenCalled();
+  await wait(1000);
+  expect([audioModule.setAudioModeAsync.mock.calls.length, speaker.players.size]).toEqual([1, 0]);
+});
 
 test("with sound off, none of it is loaded", async () => {
   await launch();
@@ -52,7 +68,53 @@ test("a voice that was slow to answer at launch is tried again when an exercise 
   await wait(4000);
   await begin("calmBreath");
   await waitUntil(3000);
+  expect(speaker.heard).toEqual(["Breathe in", "Breathe out"]);
+});
+
+test("a line is dropped if its voice opens too late for it", async () => {
+  speechModule.getAvailableVoicesAsync.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, 1500, VOICES)),
+  );
+  await launchWith("voice");
+  await begin("calmBreath");
+  await waitUntil(3000);
   expect(speaker.heard).toEqual(["Breathe out"]);
+});
+
+test("Samsung's voice and a language written en_US are taken, and the language is passed as the engine needs it", async () => {
+  speaker.voices = [{ identifier: "en-US-SMTf00", language: "en_US" }];
+  await launchWith("voice");
+  await begin("calmBreath");
+  expect(speechModule.speak).toHaveBeenLastCalledWith(
+    "Breathe in",
+    expect.objectContaining({ voice: "en-US-SMTf00", language: Platform.OS === "android" ? "en" : "en-US" }),
+  );
+});
+
+if (Platform.OS === "android") {
+  test("a voice that is listed but not installed is passed over, without a sound", async () => {
+    speaker.voices = [
+      { ...VOICES[1], isMissing: true },
+      { identifier: "en-us-x-sfg-local", language: "en-US" },
+    ];
+    await launchWith("voice");
+    await begin("calmBreath");
+    expect([speaker.heard, speechModule.speak.mock.lastCall[1].voice]).toEqual([["Breathe in"], "en-us-x-sfg-local"]);
+  });
+}
+
+test("a voice that fails in mid-exercise says so, but a line that was stopped is no failure", async () => {
+  const failLastLine = () => act(async () => speechModule.speak.mock.lastCall[1].onError(new Error("No")));
+  await launchWith("voice");
+  await begin("calmBreath");
+  await press("Pause");
+  await failLastLine();
+  expect(screen.queryByRole("alert")).toBeNull();
+  await press("Resume");
+  await waitUntil(4000);
+  await failLastLine();
+  await press("Pause");
+  expect(screen.getByRole("alert")).toHaveTextContent(/English voice/);
 });
 
 test("tones rise for in and fall for out, mix with music, and mark the finish", async () => {
@@ -109,6 +171,18 @@ describe.each(["tones", "voice"])("%s", (sound) => {
     await interrupt();
     expect(speaker.playing.size).toBe(0);
     await wait(7000);
+    expect(speaker.heard).toHaveLength(1);
+  });
+
+  test("gives the headphones' button back when the app is left, and plays again after a return", async () => {
+    await launchWith(sound);
+    await begin("countdown10");
+    await waitUntil(12_000);
+    await emit("change", "background");
+    expect(speaker.players.size).toBe(0);
+    await emit("change", "active");
+    speaker.heard = [];
+    await press("Again");
     expect(speaker.heard).toHaveLength(1);
   });
 

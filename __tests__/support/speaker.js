@@ -1,22 +1,25 @@
 // Stands in for expo-audio and expo-speech, and keeps what a listener would hear.
 const { Platform } = require("react-native");
 
-const speaker = { heard: [], playing: new Set(), isSilenced: false, voices: [], mode: null };
+// `players` are those that have not been released.
+const speaker = { heard: [], players: new Set(), playing: new Set(), isSilenced: false, voices: [], mode: null };
 
 function createAudioPlayer(source) {
   const listeners = [];
   const player = {
     addListener: (_event, listener) => listeners.push(listener),
-    release: jest.fn(),
+    release: () => speaker.players.delete(player),
     seekTo: async () => {},
     pause: () => speaker.playing.delete(player),
     play() {
+      if (!speaker.players.has(player)) throw new Error("The player was released");
       if (speaker.isSilenced && !speaker.mode.playsInSilentMode) return;
       speaker.playing.add(player);
       if (!player.muted) speaker.heard.push(source);
       listeners.forEach((listener) => listener({ playing: true }));
     },
   };
+  speaker.players.add(player);
   return player;
 }
 
@@ -29,7 +32,9 @@ const audioModule = {
 const speechModule = {
   getAvailableVoicesAsync: jest.fn(async () => speaker.voices),
   stop: async () => speaker.playing.delete("voice"),
-  speak: jest.fn((line) => {
+  speak: jest.fn((line, { voice, volume, onDone, onError }) => {
+    if (speaker.voices.find(({ identifier }) => identifier === voice).isMissing) return onError(new Error("No voice"));
+    if (volume === 0) return onDone();
     if (speaker.isSilenced && Platform.OS === "ios") return;
     speaker.heard.push(speaker.playing.has("voice") ? `queued: ${line}` : line);
     speaker.playing.add("voice");

@@ -2,14 +2,21 @@
 import { create } from "zustand";
 import { playRhythm, stopRhythm } from "@/services/haptics";
 import { logFault } from "@/services/logFault";
+import { watchBackground } from "@/services/presence";
 import { isScreenReaderOn } from "./device";
 import { useSettings } from "./settings";
 
 // Each is required only when it is first wanted, so that with sound off none of it is loaded.
 const OPENERS = {
   tones: () => require("@/services/sound/tones").openTones(),
-  voice: () => require("@/services/sound/voice").openVoice(),
+  voice: (onFailure) => require("@/services/sound/voice").openVoice(onFailure),
 };
+
+// The stored choice of sound is opened this long after it is read, so that the first screen is drawn first.
+const OPEN_AFTER_MS = 1000;
+
+// A cue waits this long for a sound that is still opening. Any later, it would be out of step with the screen.
+const LONGEST_WAIT_MS = 500;
 
 // `outputs` has a `{ play, stop, release }` for each kind of sound that has been opened, and null for one that could not be.
 export const useCues = create(() => ({ outputs: {}, isMuted: false }));
@@ -25,50 +32,70 @@ async function quietly(task) {
 }
 
 const openings = {};
+let waitingCue = null;
 
-// Resolves to whether this kind of sound can be played. One that could not is tried afresh the next time.
-export async function openSound(kind) {
-  if (!OPENERS[kind]) return true;
-  const output = await (openings[kind] ??= quietly(OPENERS[kind]));
+// A kind of sound that has failed is opened afresh the next time it is wanted.
+function setOutput(kind, output) {
   if (!output) delete openings[kind];
   useCues.setState(({ outputs }) => ({ outputs: { ...outputs, [kind]: output } }));
+}
+
+// The players are released too, because on Android each one takes the headphones' button from the user's music.
+function stopSound() {
+  waitingCue = null;
+  for (const output of Object.values(useCues.getState().outputs).filter(Boolean)) {
+    quietly(output.stop);
+    quietly(output.release);
+  }
+}
+
+// Resolves to whether this kind of sound can be played.
+export async function openSound(kind) {
+  if (!OPENERS[kind]) return true;
+  function onFailure(error) {
+    logFault(error);
+    stopSound();
+    setOutput(kind, null);
+  }
+  const output = await (openings[kind] ??= quietly(() => OPENERS[kind](onFailure)));
+  setOutput(kind, output);
   return output !== null;
 }
 
-const stopSound = () => Object.values(useCues.getState().outputs).forEach((output) => quietly(() => output?.stop()));
-
-// On Android a player that is kept would go on answering the headphones' buttons.
-function closeSound(kind) {
-  stopSound();
-  const { [kind]: output, ...outputs } = useCues.getState().outputs;
-  delete openings[kind];
-  useCues.setState({ outputs });
-  quietly(() => output?.release());
+// Gets the chosen sound ready before an exercise needs it, and releases its players when the app is left.
+export function watchSound() {
+  let timer;
+  const stops = [
+    useSettings.subscribe(({ sound }, before) => {
+      if (sound === before.sound) return;
+      stopSound();
+      delete openings[before.sound];
+      clearTimeout(timer);
+      timer = setTimeout(openSound, OPEN_AFTER_MS, sound);
+    }),
+    watchBackground(stopSound),
+    () => clearTimeout(timer),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
-
-// Keeps the chosen sound ready, so that the first cue of an exercise has it.
-export const watchSound = () =>
-  useSettings.subscribe(({ sound }, before) => {
-    if (sound === before.sound) return;
-    closeSound(before.sound);
-    openSound(sound);
-  });
 
 export function setIsMuted(isMuted) {
   useCues.setState({ isMuted });
   if (isMuted) stopSound();
 }
 
-function playSound(kind, step) {
-  const { outputs, isMuted } = useCues.getState();
+async function playSound(kind, step) {
   const wouldTalkOverReader = kind === "voice" && isScreenReaderOn();
-  if (!isMuted && !wouldTalkOverReader) quietly(() => outputs[kind]?.play(step));
+  if (useCues.getState().isMuted || wouldTalkOverReader) return;
+  const cue = (waitingCue = { dueAt: performance.now() });
+  const output = await openings[kind];
+  if (cue === waitingCue && performance.now() - cue.dueAt <= LONGEST_WAIT_MS) await output?.play(step);
 }
 
 export function playCue(step) {
   const { hapticsEnabled, sound } = useSettings.getState();
   if (hapticsEnabled) quietly(() => playRhythm(step.phase));
-  playSound(sound, step);
+  quietly(() => playSound(sound, step));
 }
 
 export function stopCues() {

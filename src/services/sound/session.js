@@ -1,8 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
-// Mixes with the user's music, and obeys the silent switch.
+// Sound plays over the user's music, and is muted while the phone is on silent or vibrate.
 export const setUpAudio = () =>
   setAudioModeAsync({ playsInSilentMode: false, interruptionMode: "mixWithOthers", shouldPlayInBackground: false });
 
-// iOS would otherwise end the audio session at each pause, and clip the tone that follows.
+// Without this option iOS ends the audio session at each pause, which clips the start of the next tone.
 export const createPlayer = (source) => createAudioPlayer(source, { keepAudioSessionActive: true });

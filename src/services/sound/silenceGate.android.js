@@ -1,27 +1,38 @@
 import { createPlayer } from "./session";
 
-// Android's speech ignores silent mode, and expo-audio obeys it. So a line is said only once a muted tone has started.
+// Android's speech ignores silent and vibrate mode, but expo-audio refuses to play in either. So `pass(say)` plays a
+// muted tone, and calls `say` only if that tone starts. `close()` drops a line that is still waiting.
 export function createSilenceGate() {
-  const probe = createPlayer(require("../../../assets/tones/level.wav"));
-  probe.muted = true;
+  let probe = null;
   let waiting = null;
 
   function close() {
     waiting = null;
-    probe.pause();
+    probe?.pause();
   }
 
-  probe.addListener("playbackStatusUpdate", ({ playing }) => {
-    if (!playing || !waiting) return;
-    waiting();
-    close();
-  });
+  function createProbe() {
+    const player = createPlayer(require("../../../assets/tones/level.wav"));
+    player.muted = true;
+    player.addListener("playbackStatusUpdate", ({ playing }) => {
+      if (!playing || !waiting) return;
+      waiting();
+      close();
+    });
+    return player;
+  }
 
   async function pass(say) {
     waiting = say;
+    probe ??= createProbe();
     await probe.seekTo(0);
     if (waiting === say) probe.play();
   }
 
-  return { pass, close, release: () => probe.release() };
+  function release() {
+    probe?.release();
+    probe = null;
+  }
+
+  return { pass, close, release };
 }

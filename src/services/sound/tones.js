@@ -11,24 +11,28 @@ const TONE_OF_PHASE = { in: "rise", tense: "rise", out: "fall", release: "fall",
 
 export async function openTones() {
   await setUpAudio();
-  const players = Object.fromEntries(Object.entries(FILES).map(([name, file]) => [name, createPlayer(file)]));
+  // Each is made when its tone is first played, and again after a release.
+  let players = {};
   let current = null;
 
-  // Muted too, because Android plays on after a return to the app if it had paused the tone itself.
   function stop() {
-    if (current) current.muted = true;
     current?.pause();
     current = null;
   }
 
   async function play(step) {
     stop();
-    const player = players[TONE_OF_PHASE[step.phase] ?? "level"];
+    const tone = TONE_OF_PHASE[step.phase] ?? "level";
+    const player = (players[tone] ??= createPlayer(FILES[tone]));
     current = player;
-    player.muted = false;
     await player.seekTo(0);
     if (current === player) player.play();
   }
 
-  return { play, stop, release: () => Object.values(players).forEach((player) => player.release()) };
+  function release() {
+    Object.values(players).forEach((player) => player.release());
+    players = {};
+  }
+
+  return { play, stop, release };
 }
