@@ -158,6 +158,15 @@ test("the voice keeps quiet for a screen reader", async () => {
   expect(speaker.heard).toEqual([]);
 });
 
+test("the choice of sound and Eyes closed both say that vibrate mode mutes it", async () => {
+  await launchWith("tones");
+  await begin("box");
+  await press("Pause");
+  expect(screen.getByText(/on silent or vibrate/)).toBeOnTheScreen();
+  await press("Eyes closed");
+  expect(screen.getByTestId("eyes-closed")).toHaveTextContent(/on silent or vibrate/);
+});
+
 describe.each(["tones", "voice"])("%s", (sound) => {
   test.each([
     ["Pause", () => press("Pause")],

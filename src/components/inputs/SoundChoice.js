@@ -16,8 +16,8 @@ const SOUND_UNAVAILABLE = {
 
 const SILENT_SWITCH =
   Platform.OS === "web"
-    ? "Sound mixes with your music. A browser may not obey the silent switch."
-    : "Sound mixes with your music, and obeys the phone's silent switch.";
+    ? "Plays over music. May play even in silent mode."
+    : "Plays over music. Muted when your phone is on silent or vibrate.";
 
 // `choose(kind)` calls `onChoose({ sound })` once that sound is known to work. `problem` says why one does not.
 export function useSoundChoice(onChoose) {

@@ -53,6 +53,7 @@ function Legend({ timeline }) {
           ))}
         </View>
       )}
+      {heard && Platform.OS !== "web" && <Note>Sound is muted when your phone is on silent or vibrate.</Note>}
       {!hapticsEnabled && !heard && <CueOffer />}
     </>
   );
