@@ -1,7 +1,7 @@
 // The libraries' own JavaScript runs here, over expo-file-system's own stand-in for the disk.
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
-import { Platform } from "react-native";
+import { Modal, Platform } from "react-native";
 import picker from "../../node_modules/expo-document-picker/build/ExpoDocumentPicker";
 import printer from "../../node_modules/expo-print/build/ExponentPrint";
 import sharer from "../../node_modules/expo-sharing/build/SharingNativeModule";
@@ -84,6 +84,21 @@ test("the summary and the spreadsheet are shared as what they are", async () => 
   ]);
   await wait(300_000);
   expect(leftBehind()).toEqual([]);
+});
+
+test("on iOS the share sheet waits until the dialog has left the screen", async () => {
+  await openSettings();
+  await tap("save-copy");
+  await act(async () => screen.UNSAFE_getByType(Modal).props.onShow());
+  await tap("confirm");
+  if (Platform.OS === "ios") {
+    const { visible, onDismiss } = screen.UNSAFE_getByType(Modal).props;
+    expect([visible, shared]).toEqual([false, []]);
+    await act(async () => onDismiss());
+    await settle();
+  }
+  expect([shared.length, screen.UNSAFE_queryByType(Modal)]).toEqual([1, null]);
+  expect(screen.getByTestId("save-copy")).not.toBeBusy();
 });
 
 test("a share that fails says so, leaves nothing, and is not counted as a backup", async () => {

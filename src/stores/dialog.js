@@ -1,9 +1,24 @@
+import { Platform } from "react-native";
 import { create } from "zustand";
 import { guardNextTap } from "./tapGuard";
 
-export const useDialog = create(() => ({ question: null }));
+// `isPresented` is for iOS alone, which takes a dialog off the screen a moment after its question is answered.
+export const useDialog = create((set) => ({
+  question: null,
+  isPresented: false,
+  onShow: () => set({ isPresented: Platform.OS === "ios" }),
+  onDismiss: () => set({ isPresented: false }),
+}));
 
-// Resolves to "confirm", "alternative" or "cancel", once the dialog has closed.
+// iOS drops a share sheet that is asked for while a dialog is closing, and never reports that it did.
+export async function untilDialogIsGone() {
+  if (!useDialog.getState().isPresented) return;
+  await new Promise((resolve) => {
+    const stop = useDialog.subscribe(({ isPresented }) => !isPresented && resolve(stop()));
+  });
+}
+
+// Resolves to "confirm", "alternative" or "cancel".
 // A question is `{ title, message, confirmLabel, cancelLabel, alternativeLabel, requiredWord, isSafe }`,
 // where `isSafe` says that confirming loses nothing.
 export function ask(question) {

@@ -68,23 +68,27 @@ function Question({
 
 // Shows the question from stores/dialog. Alert.alert would do nothing on web.
 export function Dialog() {
-  const question = useDialog((state) => state.question);
+  const { question, isPresented, onShow, onDismiss } = useDialog();
   const insets = useSafeAreaInsets();
-  if (!question) return null;
+  // A Modal that is unmounted never calls `onDismiss`, so it stays until iOS has closed it.
+  if (!question && !isPresented) return null;
   return (
     <Modal
+      visible={Boolean(question)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={question.title}
-      onRequestClose={() => question.answer("cancel")}
+      aria-label={question?.title}
+      onShow={onShow}
+      onDismiss={onDismiss}
+      onRequestClose={() => question?.answer("cancel")}
     >
       <ThemeScope>
         <View className="flex-1 bg-scrim">
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-end">
               <View className={COLUMN} style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}>
-                <Question {...question} />
+                {question && <Question {...question} />}
               </View>
             </ScrollView>
           </KeyboardAvoidingView>

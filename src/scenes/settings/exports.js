@@ -10,7 +10,7 @@ import { listInWords } from "@/entities/text/text";
 import { repository } from "@/services/database/repository";
 import { handOverPage, handOverText } from "@/services/files";
 import { readTimeWords } from "@/stores/device";
-import { confirm } from "@/stores/dialog";
+import { confirm, untilDialogIsGone } from "@/stores/dialog";
 import { remember } from "@/stores/settings";
 
 const mayWrite = (title) =>
@@ -20,12 +20,12 @@ const mayWrite = (title) =>
       "The file has no password. Whoever has it can read all your episodes and notes, so keep it somewhere private.",
     confirmLabel: "Continue",
     isSafe: true,
-  });
+  }).finally(untilDialogIsGone);
 
-// It says nothing of what is inside.
+// The name does not mention anger, because others may see it in a folder or a mail.
 const fileName = (kind) => `sage-${kind}-${readTimeWords().today}`;
 
-// It is thrown so that it stays on the screen, where a passing message could be missed behind the share sheet.
+// Thrown as a refusal so that the message stays on the screen. A toast could come and go behind the share sheet.
 function reportLeftOut(losses) {
   const lost = describeLosses(losses);
   refuseIf(lost.length > 0 && `The file was made, but some damaged data had to be left out: ${listInWords(lost)}.`);
