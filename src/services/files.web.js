@@ -1,9 +1,14 @@
+// A browser has no cache folder, cannot hand a file to a share sheet, and cannot make a PDF. It downloads and prints instead.
 import { getDocumentAsync } from "expo-document-picker";
+import { readInChunks } from "./readInChunks";
 
-// It stays in a browser that never says it has finished. A frame that is still loading is in use, and is not this one.
+// Some browsers never report that printing has finished, so the frame is remembered for Erase or the next print to remove.
 let lastPrintedFrame;
 
 export const removeTemporaryFiles = () => lastPrintedFrame?.remove();
+
+// Nothing temporary outlives the page.
+export function removeLeftoverFiles() {}
 
 export async function handOverText(name, type, text) {
   const href = URL.createObjectURL(new Blob([text], { type }));
@@ -31,10 +36,11 @@ export function handOverPage(_name, srcdoc) {
   });
 }
 
-export async function readPickedFile(checkSize) {
+export async function readPickedFile(checks) {
   const { assets } = await getDocumentAsync({ base64: false });
   if (!assets) return null;
-  URL.revokeObjectURL(assets[0].uri);
-  checkSize(assets[0].size);
-  return assets[0].file.text();
+  const [{ uri, file }] = assets;
+  URL.revokeObjectURL(uri);
+  checks.checkSize(file.size);
+  return readInChunks((length, offset) => file.slice(offset, offset + length).arrayBuffer(), checks);
 }

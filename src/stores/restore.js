@@ -1,5 +1,5 @@
 // Restoring a backup into a working database, as a job of hooks/useFileTask.
-import { NOT_A_BACKUP, parseBackup, refuseTooLarge } from "@/entities/backup/backupFile";
+import { NOT_A_BACKUP, parseBackup, refuseOtherKinds, refuseTooLarge } from "@/entities/backup/backupFile";
 import { describeMerge } from "@/entities/backup/describeMerge";
 import { Refusal } from "@/entities/errors/refusal";
 import { repository } from "@/services/database/repository";
@@ -13,7 +13,7 @@ export const RESTORED = "Your backup has been restored.";
 
 // Resolves to the history in a file that the user picks, or to null. `startChecking()` gives an `onProgress`.
 export async function pickBackup(startChecking) {
-  const text = await readPickedFile(refuseTooLarge).catch((error) => {
+  const text = await readPickedFile({ checkStart: refuseOtherKinds, checkSize: refuseTooLarge }).catch((error) => {
     logFault(error);
     throw error instanceof Refusal ? error : new Refusal(NOT_A_BACKUP);
   });

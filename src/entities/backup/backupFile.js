@@ -13,7 +13,7 @@ const LARGEST_MB = 200;
 export const NOT_A_BACKUP = "This isn't a Sage backup. Look for a file named like sage-copy-2027-01-31.json.";
 const LOOKS_LIKE_A_BACKUP = new RegExp(`^\\s*\\{\\s*"app"\\s*:\\s*"${APP}"`);
 
-// A file that another program has saved in another encoding is read with this in the place of each accent.
+// A decoder puts this character in place of bytes that are not UTF-8, so it shows that the encoding was changed.
 const UNREADABLE_CHARACTER = "\uFFFD";
 
 // Entry N takes a file of format N + 1 to the next format. It runs before the file is checked, so it trusts nothing.
@@ -42,6 +42,10 @@ export async function formatBackup(history, madeAt, onProgress) {
 
 export const refuseTooLarge = (bytes) =>
   refuseIf(bytes > LARGEST_MB * 1e6 && `This file is over the limit of ${LARGEST_MB} MB. ${NOT_A_BACKUP}`);
+
+// Refuses a video, a PDF or a spreadsheet from its first characters. Another program may have reordered a backup's
+// keys, so the start of any JSON object passes. `\s` also matches a byte-order mark.
+export const refuseOtherKinds = (start) => refuseIf(!/^\s*($|\{\s*($|"))/.test(start) && NOT_A_BACKUP);
 
 const OUTLINE = z.object({
   settings: preferencesShape(),
