@@ -1,7 +1,8 @@
+import { openMemoryRepository } from "@/services/database/repository";
 import { anEpisode } from "../support/episodes";
 import { seededRandom } from "../support/sampleHistory";
 import { disk } from "../support/sqliteNative";
-import { openRepository } from "../support/storage";
+import { backUp, openRepository, restore } from "../support/storage";
 
 const secretsInFile = () =>
   new Set(
@@ -41,6 +42,30 @@ test.each([16, 20, 26])(
     expect(secretsInFile()).toEqual(living);
   },
 );
+
+const replaceNote = async ({ episodes }) => episodes.save({ ...(await episodes.find("episode")), notes: "secret-2-" });
+
+async function restoreReplacedNote(repository) {
+  const otherPhone = await openMemoryRepository();
+  await restore(otherPhone, await backUp(repository));
+  await replaceNote(otherPhone);
+  await restore(repository, await backUp(otherPhone));
+}
+
+// Nothing is deleted here, since a deletion would ask for the scrub by itself.
+test.each([
+  ["an edit", replaceNote],
+  ["a restore", restoreReplacedNote],
+])("a note that %s replaced is gone from the file", async (_, replace) => {
+  const repository = await openRepository();
+  await repository.episodes.save(anEpisode({ notes: "secret-1-".repeat(200) }));
+  // This leaves a stray copy for certain, as moving rows between pages does only now and then.
+  disk.db.run("PRAGMA secure_delete = false");
+  await replace(repository);
+  expect(secretsInFile()).toContain("secret-1-");
+  await (await openRepository()).scrub();
+  expect(secretsInFile()).toEqual(new Set(["secret-2-"]));
+});
 
 test("a deleted or renamed trigger's name is gone from the file", async () => {
   const { triggers, scrub } = await openRepository();
