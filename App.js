@@ -6,11 +6,13 @@ import { Dialog } from "@/components/screen/Dialog";
 import { PrivacyCover } from "@/components/screen/PrivacyCover";
 import { ThemeProvider } from "@/components/screen/ThemeProvider";
 import { RootStack } from "@/navigation/RootStack";
+import { removeLeftoverFilesSoon } from "@/services/leftoverFiles";
 import { watchSound } from "@/stores/cues";
 import { scrubOnLeaving } from "@/stores/database";
 import { watchAccessibility, watchClock } from "@/stores/device";
 
 export function App() {
+  useEffect(removeLeftoverFilesSoon, []);
   useEffect(scrubOnLeaving, []);
   useEffect(watchAccessibility, []);
   useEffect(watchClock, []);

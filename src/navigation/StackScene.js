@@ -7,7 +7,7 @@ import { SceneBoundary } from "./SceneBoundary";
 
 export function StackScene({ route, children }) {
   const isFocused = useIsFocused();
-  // Whenever a screen comes or goes. The shell is there from launch, which no tap came before.
+  // The next tap is guarded whenever a screen comes or goes. The shell first appears without a tap, so it needs no guard.
   const isGuarded = isFocused && route.name !== Routes.shell;
   useLayoutEffect(() => {
     if (!isGuarded) return undefined;

@@ -3,13 +3,15 @@ import { create } from "zustand";
 import { playRhythm, stopRhythm } from "@/services/haptics";
 import { logFault } from "@/services/logFault";
 import { watchBackground } from "@/services/presence";
+import { openTones } from "@/services/sound/tones";
+import { openVoice } from "@/services/sound/voice";
 import { isScreenReaderOn } from "./device";
 import { useSettings } from "./settings";
 
-// Each is required only when it is first wanted, so that with sound off none of it is loaded.
+// Wrapped in functions, because an import is loaded where it is first named. With sound off, neither is.
 const OPENERS = {
-  tones: () => require("@/services/sound/tones").openTones(),
-  voice: (onFailure) => require("@/services/sound/voice").openVoice(onFailure),
+  tones: () => openTones(),
+  voice: (onFailure) => openVoice(onFailure),
 };
 
 // The stored choice of sound is opened this long after it is read, so that the first screen is drawn first.

@@ -16,11 +16,6 @@ const fail = (failure) => useDatabase.setState({ status: "failed", failure });
 // A later read or write can meet damage that the check at launch missed. That leads to the error screen too.
 repository.subscribe(["damage"], () => fail("damaged"));
 
-// Long enough for the first screen to be drawn before the file libraries are loaded.
-const TIDY_AFTER_MS = 2000;
-
-const removeLeftoverFiles = async () => require("@/services/files").removeLeftoverFiles();
-
 // The outcome is in the store, so the promise never rejects.
 export async function openDatabase() {
   useDatabase.setState({ status: "opening" });
@@ -30,8 +25,6 @@ export async function openDatabase() {
   } catch (error) {
     logFault(error);
     return fail(reasonFor(error) ?? "unreadable");
-  } finally {
-    setTimeout(() => removeLeftoverFiles().catch(logFault), TIDY_AFTER_MS);
   }
   // Finishes a repair or an Erase during which the app was killed.
   Promise.all([removeSpare(), repository.finishErasing()]).catch(logFault);

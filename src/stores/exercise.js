@@ -42,7 +42,7 @@ function recordEnding({ technique, status }) {
   if (isFinished && technique.intro) remember({ routines: { [technique.id]: { isIntroKnown: true } } });
 }
 
-// The one timer only says when to read the clock again. It never counts, so a late one adds no drift.
+// The timer only wakes the app to read the clock. The position always comes from the clock, so a late timer adds no drift.
 function present(run, now) {
   clearTimeout(nextReading);
   const reading = readRun(run, now);
@@ -84,7 +84,7 @@ export function startExercise() {
   addExercise(session);
   recordQuietly(session);
   lastCueAt = null;
-  // In case it could not be opened at launch.
+  // The sound may not be open yet, or may have failed to open earlier.
   openSound(useSettings.getState().sound);
   steer(beginRun);
   const stopFollowing = useSettings.subscribe(followSettings);

@@ -3,7 +3,7 @@ import { withChange } from "@/entities/settings";
 import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
 
-// The settings row, which is empty until it has been read. So a phone that was set to stay still never buzzes.
+// The settings row. It has no defaults while it is being read, or a phone with haptics off could vibrate at launch.
 // `unstored` is the part of it that `remember` has not yet got into the database.
 export const useSettings = create(() => ({}));
 

@@ -20,7 +20,8 @@ const SIZES = {
 const PINNED_SIZES = ["cue", "header", "pinned", "caption", "badge"];
 const MOST_PINNED_GROWTH = 1.3;
 
-// Android caps the letters but goes on growing a line height that is set, so there the font's own takes over.
+// Android applies maxFontSizeMultiplier to the letters but not to a set line height, which would leave wide gaps.
+// So capped text uses the font's own line height there.
 const CAPPED_LINE = Platform.OS === "android" && { lineHeight: null, includeFontPadding: false };
 
 export function Text({

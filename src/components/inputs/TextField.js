@@ -2,7 +2,7 @@ import { Platform, TextInput } from "react-native";
 import { useGrowthCap } from "@/components/base/textGrowth";
 import { useTheme } from "@/hooks/useTheme";
 
-// iOS takes the cursor's colour from the selection's, and thins it by itself. Android's come from plugins/withAccent.
+// On iOS this one prop colours both the cursor and the selection. On Android plugins/withAccent.js sets them.
 const caretProps = (colors) => Platform.OS === "ios" && { selectionColor: colors.action };
 
 export function TextField({ label, hasProblem = false, className = "", style, ...props }) {

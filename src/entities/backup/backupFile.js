@@ -10,7 +10,7 @@ import { eachRecord, LISTS, RECORD_SHAPES } from "./records";
 const APP = "sage-journal";
 const LARGEST_MB = 200;
 
-export const NOT_A_BACKUP = "This isn't a Sage backup. Look for a file named like sage-copy-2027-01-31.json.";
+const NOT_A_BACKUP = "This isn't a Sage backup. Look for a file named like sage-copy-2027-01-31.json.";
 const LOOKS_LIKE_A_BACKUP = new RegExp(`^\\s*\\{\\s*"app"\\s*:\\s*"${APP}"`);
 
 // A decoder puts this character in place of bytes that are not UTF-8, so it shows that the encoding was changed.

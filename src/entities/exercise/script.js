@@ -1,6 +1,6 @@
 // What the voice says. It reads the bundled steps, and never the user's words.
 
-// A slow voice, with room for it to start.
+// A cautious estimate of how long a voice takes, so that a line ends before the next step begins.
 const SECONDS_PER_WORD = 0.5;
 const SECONDS_TO_START = 0.4;
 

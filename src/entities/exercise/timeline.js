@@ -1,4 +1,5 @@
-// An untimed step takes one unit of a clock that stands still, so Next is a seek like any other.
+// An untimed exercise has a timeline too, on which the clock never runs. Its steps need some length, so that Next can
+// simply move to the start of the following one.
 const UNTIMED_STEP_MS = 1000;
 
 const FULLNESS_AFTER = { in: 1, out: 0 };
@@ -10,11 +11,11 @@ const isKept = (step, plan) => plan.hasHolds || step.phase !== "hold";
 const cycleSeconds = (technique, plan) =>
   technique.steps.reduce((sum, step) => sum + (isKept(step, plan) ? step.seconds : 0), 0);
 
-// How many of a plan's breaths stand for one of the technique's own. A length in minutes keeps its minutes.
+// Breaths without holds are shorter, so a length in minutes needs more of them. This is how many times more.
 export const breathsPerCycle = (technique, plan) =>
   plan.length.isInMinutes ? cycleSeconds(technique, { hasHolds: true }) / cycleSeconds(technique, plan) : 1;
 
-// The step that opens each one.
+// The first step of each muscle group.
 export const muscleGroupsIn = (steps) => steps.filter((step) => step.phase === "ready");
 
 // Lays a technique's steps end to end, in ms. `cyclesBegun` keeps a shorter length from cutting a breath.

@@ -1,4 +1,4 @@
-// In whole numbers, because toFixed turns 87 / 20 into 4.3.
+// Uses only whole numbers. In floating point 87 / 20 is just under 4.35, which toFixed would round down.
 const roundHalfUp = (numerator, denominator) => Math.floor((2 * numerator + denominator) / (2 * denominator));
 
 export const percentOf = (part, whole) => roundHalfUp(100 * part, whole);

@@ -1,9 +1,9 @@
 const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
-// In code points, as SQLite counts what it is given.
+// Counts code points and not UTF-16 units, so that it agrees with the length limits in the schema.
 export const lengthOf = (text) => withoutNul(text).replace(SURROGATE_PAIRS, "_").length;
 
-// By the first letter: Hebrew, Arabic and their neighbours.
+// Whether the first letter is of Hebrew, Arabic or another script that runs from right to left.
 export const isRightToLeft = (text) => /^\P{L}*[\u0590-\u08FF]/u.test(text.slice(0, 100));
 
 // SQLite's drivers drop everything after a NUL, which is invisible and can only be pasted.
@@ -34,7 +34,7 @@ export function fold(text) {
 // Combining accents, and the vowel marks of Hebrew and Arabic.
 const ACCENTS = /[\u0300-\u036F\u0591-\u05BD\u05C1\u05C2\u064B-\u0652]/g;
 
-// Unicode does not take these letters apart.
+// Unicode does not split these into a letter and an accent, so they are mapped by hand.
 const STRUCK_LETTERS = { ł: "l", ø: "o", đ: "d", ħ: "h" };
 
 export const withoutAccents = (text) =>

@@ -10,7 +10,8 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const WALL_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d$/;
 
-// Never throws, since an exercise starts with a moment. stores/device speaks up if the second choice is out of date.
+// Starting an exercise needs a moment, so this must not fail where Intl does. It then uses the zone of the launch, and
+// stores/device.js asks for a restart if the phone has since moved to another.
 const offsetsAt = (instants) =>
   presentZoneOffsets(instants).map((offset, index) => offset ?? launchZoneOffset(instants[index]));
 
@@ -32,7 +33,7 @@ export function momentFromWallTime(wallTime, original) {
   const withOffset = (offset) => ({ at: asUtc - offset * MINUTE_MS, offset });
   if (original && original.offset !== momentAt(original.at).offset) return withOffset(original.offset);
 
-  // The two readings differ only around a clock change.
+  // The offsets of the day before and the day after differ only around a clock change. The one that fits is taken.
   const readings = offsetsAt([asUtc - DAY_MS, asUtc + DAY_MS]).map(withOffset);
   return readings.find(({ at, offset }) => momentAt(at).offset === offset) ?? readings[0];
 }

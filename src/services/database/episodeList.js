@@ -12,7 +12,8 @@ const NEWEST_FIRST = "localDate DESC, occurredAt DESC, loggedAt DESC, id DESC";
 const linkedTo = (kind, parameter) =>
   `SELECT episodeId FROM ${LINK_TABLES[kind].links} WHERE ${LINK_TABLES[kind].column} ${isAmong(parameter)}`;
 
-// instr has no wildcards. The plus keeps SQLite walking the index that is already in order.
+// instr is used because LIKE would take a typed % or _ as a wildcard. "+id" stops SQLite from looking rows up by id, so
+// it walks the index that is already in order and can stop after one page.
 const MATCHES = `FROM episodes WHERE localDate BETWEEN ?1 AND ?2 AND intensity BETWEEN ?3 AND ?4
   AND (?5 = '[]' OR +id IN (${linkedTo("triggers", "?5")}))
   AND (?6 = '' OR +id IN (SELECT episodeId FROM noteKeys WHERE instr(key, ?6)

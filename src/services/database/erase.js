@@ -23,7 +23,8 @@ export const eraseAll = (connection) =>
     );
   });
 
-// For an Erase that was killed before its scrub. With no episodes the file is quick to rebuild, so this need not wait.
+// At launch, finishes an Erase that was killed before its scrub. A file with no episodes is quick to rebuild, so this
+// does not wait for the app to go to the background.
 export async function finishErasing(db) {
   if (await db.getFirstAsync("SELECT 1 FROM settings WHERE needsScrub AND NOT EXISTS (SELECT 1 FROM episodes)")) {
     await scrub(db);

@@ -6,7 +6,7 @@ export const noteDeletedText = (db) => db.runAsync("UPDATE settings SET needsScr
 export const scrub = (db) => db.execAsync("VACUUM; UPDATE settings SET needsScrub = 0");
 
 export async function scrubIfOwed({ read, inTurn }) {
-  // Its own turn in the queue, so a draft that is being stored at the same moment goes before the rebuild.
+  // The check and the rebuild queue separately. A draft that is stored as the app is left then gets in between them.
   const { needsScrub } = await read((db) => db.getFirstAsync("SELECT needsScrub FROM settings"));
   if (needsScrub) await inTurn(scrub);
 }

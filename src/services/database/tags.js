@@ -9,7 +9,7 @@ import { noteDeletedText } from "./scrub";
 
 const ALL_TAGS = `${KINDS.map((kind) => `SELECT '${kind}' AS kind, id, name, isPreset, archived, sortOrder FROM ${kind}`).join(" UNION ALL ")} ORDER BY sortOrder`;
 
-// By kind.
+// Resolves to a list of tags for each kind.
 export async function listAllTags(db) {
   const tags = Object.fromEntries(KINDS.map((kind) => [kind, []]));
   for (const { kind, id, name, isPreset, archived } of await db.getAllAsync(ALL_TAGS)) {
