@@ -21,6 +21,7 @@ module.exports = {
       small: growing(14),
       compact: growing(16),
       body: growing(17),
+      question: growing(18),
       lead: growing(20),
       title: growing(26),
       // Titles that never scroll away stay as they are, or a small phone would have no room for the page.
@@ -31,12 +32,13 @@ module.exports = {
       caption: pinned(14),
     },
     spacing: inEach(
-      [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 16, 18, 24, 32, 60],
+      [0, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10, 11, 12, 13, 14, 16, 18, 20, 24, 32, 60],
       (step) => `${step * 4}px`,
     ),
     borderRadius: {
       tick: "4px",
       mark: "6px",
+      bar: "9px",
       leaf: "13px",
       control: "16px",
       card: "20px",

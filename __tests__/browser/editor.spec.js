@@ -233,7 +233,7 @@ test("a 1 MB paste is kept and counted, and awkward text then comes back exactly
   await app.press("Save");
   await expect(app.alert()).toHaveText("The notes are 998,000 characters over the limit of 2,000.");
   expect(await app.id("notes").evaluate((field) => field.value.length)).toBe(1_000_000);
-  await app.press("Keep only the first 2,000");
+  await app.press("Shorten to 2,000 characters");
   await expect(app.role("dialog")).toContainText("The last 998,000 characters will be removed");
   await app.tap("confirm");
   await expect(app.id("notes")).toHaveValue("so angry.\n".repeat(200));
@@ -243,6 +243,7 @@ test("a 1 MB paste is kept and counted, and awkward text then comes back exactly
   await expect(app.text("2,000 / 2,000")).toBeVisible();
   await app.press("Save");
   await app.tap("episode-row");
+  await app.text("DROP TABLE").waitFor();
   for (const line of notes.split("\n")) expect(await app.id("episode-detail").textContent()).toContain(line);
   await app.expectRows("SELECT notes FROM episodes", [{ notes }]);
   await expect(app.text("DROP TABLE")).toHaveCSS("unicode-bidi", "plaintext");

@@ -1,6 +1,6 @@
 import { lineFor, secondsToSay } from "@/entities/exercise/script";
 import { articlesOfKind, findArticle } from "@/entities/article";
-import { rhythmOf, rhythmsIn } from "@/entities/exercise/rhythm";
+import { describeRhythms, rhythmOf } from "@/entities/exercise/rhythm";
 import { findTechnique, techniques } from "@/entities/exercise/technique";
 
 const articles = [...articlesOfKind("tip"), ...articlesOfKind("deep")];
@@ -34,7 +34,9 @@ test("every technique with a hold or tensing has a caution", () => {
 test("the six cues differ in rhythm, and Eyes closed explains those that it plays", () => {
   const rhythms = ["in", "hold", "out", "tense", "release", "finish"].map((phase) => String(rhythmOf(phase).gaps));
   expect(new Set(rhythms).size).toBe(6);
-  expect(rhythmsIn(findTechnique("box"))).toEqual(["in", "hold", "out", "finish"].map(rhythmOf));
+  expect(describeRhythms(findTechnique("calmBreath"))).toBe(
+    "You'll feel 2 buzzes to breathe in and 3 to breathe out. At the end, you'll feel 3 double buzzes.",
+  );
 });
 
 test("the voice has a line for every step, which fits it, and says what to do with each muscle group", () => {
@@ -47,7 +49,9 @@ test("the voice has a line for every step, which fits it, and says what to do wi
   expect(lineFor({ label: "Far too many words for this", seconds: 1 })).toBeNull();
 });
 
-test("a motor has a tenth of a second to stop between any two taps", () => {
-  const gaps = techniques.flatMap(rhythmsIn).flatMap((rhythm) => rhythm.gaps);
+test("a motor has a tenth of a second to stop between any two pulses", () => {
+  const gaps = [...techniques.flatMap(({ steps }) => steps), { phase: "finish" }].flatMap(
+    ({ phase }) => rhythmOf(phase).gaps,
+  );
   expect(Math.min(...gaps) - 70).toBeGreaterThanOrEqual(100);
 });

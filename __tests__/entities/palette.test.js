@@ -1,4 +1,4 @@
-import { themes } from "@/styles/palette";
+import { intensityRamp, onIntensity, themes } from "@/styles/palette";
 
 const linearChannels = (hex) =>
   [1, 3, 5].map((start) => {
@@ -34,4 +34,8 @@ const PAIRS = [
 
 test.each(Object.entries(themes))("every pairing in the %s theme meets WCAG AA", (_name, colors) => {
   expect(PAIRS.filter(({ ink, ground, minimum }) => contrast(colors[ink], colors[ground]) < minimum)).toEqual([]);
+});
+
+test("each number can be read on its intensity's colour", () => {
+  expect(intensityRamp.filter((color, index) => contrast(onIntensity(index + 1), color) < 4.5)).toEqual([]);
 });

@@ -1,8 +1,9 @@
 import { render, screen } from "@testing-library/react-native";
 import { Pressable, ScrollView, Text, View } from "react-native";
+import { launch, press, tap } from "../support/phone";
 import { loadClasses } from "./support/classes";
-import { faultsIn, isClearAtRest } from "./support/faults";
-import { moveTo, PHONES } from "./support/phones";
+import { faultsIn, fitsDown, isClearAtRest } from "./support/faults";
+import { moveTo, phone, PHONES } from "./support/phones";
 import { settleOn } from "./support/settle";
 import { OTHER_LEGS, SOS_LEGS } from "./support/tour";
 import { startYoga } from "./support/yoga";
@@ -47,8 +48,27 @@ test.each(Object.keys(OTHER_LEGS))("the other screens fit every phone, with targ
   expect(await faultsAlong(OTHER_LEGS[leg], 44)).toEqual([]);
 });
 
+describe("on a medium phone, with its system bars", () => {
+  async function hiddenAtRest(...testIDs) {
+    const boxes = await settleOn(phone("medium", 1));
+    return testIDs.filter((testID) => {
+      const box = boxes.find(({ props }) => props.testID === testID);
+      return box.scroller && !fitsDown(box, box.scroller);
+    });
+  }
+
+  beforeEach(() => moveTo(phone("medium", 1)).then(() => launch()));
+
+  test.each(["box", "breath478"])("%s shows its caution's way out, and all its options when paused", async (id) => {
+    await tap("sos", `technique-${id}`);
+    expect(await hiddenAtRest("phase-label", "caution", "no-holds")).toEqual([]);
+    await press("Pause");
+    expect(await hiddenAtRest("phase-label", "options")).toEqual([]);
+  });
+});
+
 describe("the checks themselves", () => {
-  const phone = PHONES.find(({ width, fontScale }) => width === 320 && fontScale > 1);
+  const smallest = PHONES.find(({ width, fontScale }) => width === 320 && fontScale > 1);
   const Words = ({ lines, children, ...style }) => (
     <Text numberOfLines={lines} style={{ fontSize: 17, ...style }}>
       {children}
@@ -82,9 +102,14 @@ describe("the checks themselves", () => {
         </>
       ),
       "no room to scroll: 64 pt": () => <Scroller maxHeight={64} />,
+      'no sign of more: "Again"': () => (
+        <ScrollView>
+          <Words marginTop={600}>Again</Words>
+        </ScrollView>
+      ),
     }),
   )("find %s and nothing else", async (fault, draw) => {
     render(<View style={{ flex: 1, paddingTop: 64 }}>{draw()}</View>);
-    expect(faultsIn(await settleOn(phone), phone)).toEqual([fault]);
+    expect(faultsIn(await settleOn(smallest), smallest)).toEqual([fault]);
   });
 });

@@ -78,6 +78,8 @@ test("the clearing after a launch spares a file that is being shared", async () 
   await tap("share-summary");
   await wait(10_000);
   expect(new File(sharer.shareAsync.mock.lastCall[0]).exists).toBe(true);
+  await wait(300_000);
+  expect(leftBehind()).toEqual([]);
 });
 
 test("a backup warns first, goes to the share sheet under a neutral name, and is kept for five minutes", async () => {

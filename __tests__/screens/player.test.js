@@ -59,6 +59,7 @@ describe("haptics", () => {
   test("tense and release feel different", async () => {
     await launch();
     await begin("pmr");
+    await wait(1000);
     restartStopwatch();
     await tap("skip-intro");
     await waitUntil(16_000);
@@ -142,7 +143,7 @@ describe("interruptions", () => {
     await launch();
     await begin("box");
     await pressBack();
-    expect(screen.getByText("Box breathing, ended early")).toBeOnTheScreen();
+    expect(screen.getByTestId("done")).not.toHaveTextContent(/early/);
     expect([sessions(), isAwake()]).toMatchObject([[{ completed: 0, hasEnded: 1 }], false]);
   });
 });
@@ -180,29 +181,29 @@ test("a screen reader hears each phase once", async () => {
 test("Eyes closed stays awake, ignores taps, and a screen reader can leave it", async () => {
   await launch();
   await begin("box");
-  await press("Eyes closed", "Hold to leave");
+  await press("Eyes closed", "Press and hold to go back");
   expect([screen.queryByRole("button", { name: "End" }), isAwake()]).toEqual([null, true]);
-  expect(screen.getByText("Three slow taps: breathe out")).toBeOnTheScreen();
+  expect(screen.getByText(/^You'll feel 2 buzzes to breathe in, 1 to hold and 3 to breathe out\./)).toBeOnTheScreen();
 
-  fireEvent(button("Hold to leave"), "accessibilityAction", { nativeEvent: { actionName: "activate" } });
+  fireEvent(button("Press and hold to go back"), "accessibilityAction", { nativeEvent: { actionName: "activate" } });
   expect(button("Pause")).toBeOnTheScreen();
 });
 
 test("with the eyes closed the end is felt, the screen may sleep, and Done waits for the hold", async () => {
   await launch();
-  await begin("countdown10");
+  await begin("calmBreath");
   await press("Eyes closed");
-  await waitUntil(12_000);
+  await waitUntil(32_000);
   expect([label(), feltPulses().length, isAwake(), screen.queryByTestId("done")]).toEqual([
     "Finished",
-    16,
+    31,
     false,
     null,
   ]);
-  fireEvent(button("Hold to leave"), "pressIn");
+  fireEvent(button("Press and hold to go back"), "pressIn");
   await wait(1200);
   await settle();
-  expect(screen.getByText("Countdown, finished")).toBeOnTheScreen();
+  expect(screen.getByTestId("done")).toBeOnTheScreen();
 });
 
 describe("Done", () => {
@@ -213,24 +214,26 @@ describe("Done", () => {
     await tap("feeling-3");
     expect(sessions()).toMatchObject([{ feelingAfter: 3 }]);
     await press("Log this episode");
-    expect(screen.getByText("Not set")).toBeOnTheScreen();
+    expect(screen.getByTestId("intensity-slider")).toHaveAccessibilityValue({ text: "Not set" });
     expect(screen.getByTestId("timing-during")).toBeChecked();
   });
 
-  test("lets a feeling be cleared", async () => {
+  test("takes no tap in its first second", async () => {
     await launch();
-    await begin("box");
-    await press("End");
-    await tap("feeling-3");
-    await press("Clear");
-    expect(sessions()).toMatchObject([{ feelingAfter: null }]);
+    await begin("countdown10");
+    await waitUntil(10_001);
+    await wait(900);
+    await tapAtOnce(button("Close"));
+    await wait(200);
+    await tapAtOnce(screen.getByTestId("feeling-3"));
+    expect(sessions()).toMatchObject([{ feelingAfter: 3 }]);
   });
 
   test("can be reached again from the sheet, to log answers", async () => {
     await launch();
     await begin("reframe");
     await type("answer", "A private thought");
-    await press("End", "Try another exercise", "Close", "Log this episode");
+    await press("End", "Try another", "Close", "Log this episode");
     expect(screen.getByTestId("notes").props.value).toContain("A private thought");
   });
 

@@ -76,7 +76,7 @@ const QUESTIONS = [
   { name: "discarding a draft on Home", arrive: opening(withDraftOfEdit()), ask: () => tap("discard-draft") },
   { name: "discarding a draft at Edit", arrive: opening(withDraftOfEdit(), "episode-row"), ask: () => press("Edit") },
   { name: "leaving a changed form", arrive: writingNotes("Half a thought"), ask: () => tap("back") },
-  { name: "shortening a note", arrive: writingNotes("On and on. ".repeat(400)), ask: () => press(/first 2,000/) },
+  { name: "shortening a note", arrive: writingNotes("On and on. ".repeat(400)), ask: () => press(/^Shorten to 2,000/) },
   {
     name: "saving over a restored episode",
     arrive: opening(withDraftOfEdit({ isOutdated: true }), "draft-row"),

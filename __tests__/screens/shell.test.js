@@ -32,7 +32,7 @@ beforeEach(() => travelTo("Europe/Berlin"));
 test("the notice has no SOS, and never returns after Continue", async () => {
   await start();
   expect(screen.queryByTestId("sos")).toBeNull();
-  for (const line of [/^Sage helps/, /SOS .* calls nobody/]) expect(screen.getByText(line)).toBeOnTheScreen();
+  for (const line of [/^Sage helps/, /SOS .* won't call anyone/]) expect(screen.getByText(line)).toBeOnTheScreen();
   await press("Continue");
   await killAndRestart();
   expect(button("Log an episode")).toBeOnTheScreen();

@@ -1,9 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { useSettings } from "@/stores/settings";
 import { watchSound } from "@/stores/cues";
+import { useSettings } from "@/stores/settings";
 import { begin, waitUntil } from "../support/exercise";
-import { emit, launch, press, rows, tap, type, wait } from "../support/phone";
+import { emit, launch, press, rows, tap, tapElement, type, wait } from "../support/phone";
 import { audioModule, speaker, speechModule } from "../support/speaker";
 
 jest.mock("../../assets/tones/rise.wav", () => "rise");
@@ -50,7 +50,7 @@ test("with no English voice on the device, Voice says why and is not chosen", as
   if (Platform.OS === "android") speaker.voices.push(VOICES[0]);
   await launch();
   await tap("open-settings", "sound-voice");
-  expect(screen.getByRole("alert")).toHaveTextContent(/no offline English voice/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/add an English voice/);
   expect(rows("SELECT sound FROM settings")).toEqual([{ sound: "off" }]);
 });
 
@@ -140,6 +140,23 @@ test("the voice names each muscle group and what to do, in a voice of the device
     "Upper arms. Next, bend your elbows and tighten your upper arms.",
   ]);
   expect(speechModule.speak.mock.calls[0][1].voice).toBe(VOICES[1].identifier);
+});
+
+test("on a first use the voice gives the caution before anything is tensed, even with the intro skipped", async () => {
+  await launchWith("voice");
+  await begin("pmr");
+  await tap("skip-intro");
+  expect(speaker.heard.at(-1)).toMatch(/^Hands\. .*Skip anything that hurts\.$/);
+});
+
+test("with haptics off and the voice muted, Eyes closed asks first, and then has only its hold", async () => {
+  await launch(({ settings }) => settings.update({ sound: "voice", hapticsEnabled: false }));
+  await begin("box");
+  await press("Mute", "Eyes closed");
+  await tapElement(screen.getAllByRole("button", { name: "Unmute" }).at(-1));
+  const controls = within(screen.getByTestId("eyes-closed")).getAllByRole("button");
+  expect(controls.map(({ props }) => props.testID)).toEqual(["leave-eyes-closed"]);
+  expect(rows("SELECT sound, hapticsEnabled FROM settings")).toEqual([{ sound: "voice", hapticsEnabled: 0 }]);
 });
 
 test("the voice reads the prompts and never the answers", async () => {

@@ -1,6 +1,7 @@
 // Speed, counted as work and never timed, so that the results hold for a phone too.
 import { rendersDuring } from "../support/renders";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { LATE_TAP_MS } from "@/stores/tapGuard";
 import { launch, NOW, press, settle, stallDisk, start, tap, type, wait } from "../support/phone";
 import { insertEpisode } from "../support/rows";
 import { fillHistory } from "../support/sampleHistory";
@@ -44,6 +45,7 @@ test("a keystroke renders only its field", async () => {
 test("a second of breathing is at most one commit", async () => {
   await launch();
   await tap("sos", "technique-breath478");
+  await wait(LATE_TAP_MS);
   for (let second = 0; second < 25; second++) {
     // In short waits, because React joins all the updates of one wait into a single commit.
     const commits = await rendersDuring(async () => {

@@ -1,7 +1,7 @@
 // Drives the whole app on a phone preset, with fake timers and stand-ins for the device.
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, AppState, BackHandler } from "react-native";
-import { DOUBLE_TAP_MS, useTapGuard } from "@/stores/tapGuard";
+import { DOUBLE_TAP_MS, LATE_TAP_MS, useTapGuard } from "@/stores/tapGuard";
 import { openDatabase, useDatabase } from "@/stores/database";
 import { useDialog } from "@/stores/dialog";
 import { useSettings } from "@/stores/settings";
@@ -46,18 +46,21 @@ export const button = (name) => screen.getByRole("button", { name });
 
 export const tapAtOnce = (element) => act(async () => void fireEvent.press(element));
 
+const isGuarded = (view) => Boolean(view) && (view.props.pointerEvents === "box-only" || isGuarded(view.parent));
+
+// A tap that is meant: it waits until the control takes taps.
+export async function tapElement(element) {
+  if (isGuarded(element)) await wait(LATE_TAP_MS);
+  await tapAtOnce(element);
+  await settle();
+}
+
 export async function tap(...testIDs) {
-  for (const testID of testIDs) {
-    await tapAtOnce(screen.getByTestId(testID));
-    await settle();
-  }
+  for (const testID of testIDs) await tapElement(screen.getByTestId(testID));
 }
 
 export async function press(...names) {
-  for (const name of names) {
-    await tapAtOnce(button(name));
-    await settle();
-  }
+  for (const name of names) await tapElement(button(name));
 }
 
 export const type = (testID, text) => act(async () => fireEvent.changeText(screen.getByTestId(testID), text));
@@ -78,7 +81,7 @@ export async function start() {
   useDatabase.setState(useDatabase.getInitialState());
   useSettings.setState({}, true);
   openDatabase();
-  useTapGuard.setState({ isClosed: false });
+  useTapGuard.setState(useTapGuard.getInitialState());
   useDialog.setState({ question: null });
   useToast.setState({ message: null });
   clearVisit();

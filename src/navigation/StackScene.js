@@ -21,7 +21,7 @@ export function StackScene({ route, children }) {
   return (
     <TapGuard
       className={isInView ? "flex-1" : "flex-1 web:covered"}
-      // The sheet guards only the parts of itself that open under the finger.
+      // The sheet guards all but its easy start, which must take a tap at once.
       isExempt={route.name === Routes.sos}
       inert={!isFocused}
     >

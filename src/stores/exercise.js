@@ -39,7 +39,8 @@ function playDueCue(run, now) {
 function recordEnding({ technique, status }) {
   const isFinished = status === "finished";
   recordQuietly(closeSession(latestExercise().session, isFinished, Date.now()));
-  if (isFinished && technique.intro) remember({ routines: { [technique.id]: { isIntroKnown: true } } });
+  if (isFinished && (technique.intro || technique.caution))
+    remember({ routines: { [technique.id]: { isIntroKnown: true } } });
 }
 
 // The timer only wakes the app to read the clock. The position always comes from the clock, so a late timer adds no drift.

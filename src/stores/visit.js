@@ -32,4 +32,6 @@ export async function recordSession(change) {
   await repository.sessions.save(session);
 }
 
-export const useAnswer = (stepIndex) => useVisit((state) => latestExercise(state)?.answers[stepIndex] ?? "");
+// With `select`, a component follows only one fact about the answer, and does not render at each keystroke.
+export const useAnswer = (stepIndex, select = String) =>
+  useVisit((state) => select(latestExercise(state)?.answers[stepIndex] ?? ""));

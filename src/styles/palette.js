@@ -20,7 +20,6 @@ const clay = {
   400: "#D08A5B",
   600: "#A4552E",
   700: "#80401F",
-  800: "#633219",
   900: "#362013",
 };
 
@@ -44,6 +43,7 @@ const themes = {
     sheet: sage[25],
     line: "#D2DFCE",
     outline: "#748C77",
+    edge: "rgba(0, 0, 0, 0.22)",
     ink: "#1A291F",
     muted: "#42564A",
     band: sage[800],
@@ -57,6 +57,8 @@ const themes = {
     cautionTint: clay[100],
     guide: sage[400],
     figure: sage[300],
+    figureTense: clay[300],
+    ember: "#EDA36E",
     fadeStart: clay[200],
     fadeEnd: sage[200],
   },
@@ -67,6 +69,7 @@ const themes = {
     sheet: "#202F25",
     line: "#2E4033",
     outline: "#6F8873",
+    edge: "rgba(162, 192, 160, 0.3)",
     ink: "#EAF1E8",
     muted: "#B2C4B3",
     band: sage[900],
@@ -80,7 +83,9 @@ const themes = {
     cautionTint: clay[900],
     guide: sage[500],
     figure: sage[500],
-    fadeStart: clay[800],
+    figureTense: clay[600],
+    ember: "#D4501A",
+    fadeStart: "#4D130B",
     fadeEnd: sage[800],
   },
 };
@@ -91,15 +96,18 @@ themes.launch = { ...themes.dark, page: themes.light.band, band: themes.light.ba
 // One colour for each intensity, from sage to clay.
 const intensityRamp = [
   sage[300],
-  sage[400],
-  "#87A072",
-  "#9DA46B",
-  "#B4A566",
-  "#C69B60",
-  clay[400],
-  "#C47748",
-  "#B56539",
-  clay[600],
+  "#8BAF8B",
+  "#96AE7E",
+  "#ABB073",
+  "#BFB06B",
+  "#CFA463",
+  "#D8935E",
+  "#CB7F4E",
+  "#AC5B31",
+  "#8F4722",
 ];
 
-module.exports = { themes, intensityRamp };
+// The colour of a number that stands on its intensity's colour.
+const onIntensity = (level) => (level >= 9 ? white : themes.light.ink);
+
+module.exports = { themes, intensityRamp, onIntensity };

@@ -49,7 +49,7 @@ const LEGS = {
 
   async exercises(app, visit) {
     const open = async (techniqueId) => {
-      await app.press("End", "Try another exercise");
+      await app.press("End", "Try another");
       await app.tap(`technique-${techniqueId}`);
     };
     await app.launch({ now: NOW, rows: richHistory });
@@ -63,7 +63,7 @@ const LEGS = {
     await app.press("Resume");
     await visit("box-start");
     await app.page.clock.fastForward(30_000);
-    await expect(app.id("options")).toHaveCSS("opacity", "0");
+    await expect(app.id("receding")).toHaveCSS("opacity", "0");
     await visit("box-quiet");
     await app.press("Pause");
     await app.tap("sound-off");
@@ -74,7 +74,7 @@ const LEGS = {
     await visit("done");
     await app.tap("feeling-8");
     await visit("done-rated");
-    await app.press("Try another exercise");
+    await app.press("Try another");
     await app.tap("technique-breath478");
     await visit("breath478");
   },
@@ -84,15 +84,15 @@ const LEGS = {
     await app.startExercise("pmr");
     await visit("muscles-start");
     await app.page.clock.fastForward(90_000);
-    await expect(app.id("options")).toHaveCSS("opacity", "0");
+    await expect(app.id("receding")).toHaveCSS("opacity", "0");
     await visit("muscles-tense");
     await app.press("Pause");
     await visit("muscles-paused");
     await app.press("Eyes closed");
     await visit("eyes-closed-no-cue");
-    await app.press("Turn on haptics");
+    await app.press("Turn on vibration");
     await visit("eyes-closed");
-    await app.button("Hold to leave").press("Enter");
+    await app.button("Press and hold to go back").press("Enter");
     await app.press("End", "Close");
     await app.startExercise("grounding54321");
     await app.tap("mark-1", "mark-2");

@@ -9,13 +9,15 @@ const LEAST_SCROLLING_SHARE = 1 / 3;
 
 const around = (box, isWanted) => box && (isWanted(box) ? box : around(box.parent, isWanted));
 const isControl = ({ type, props }) => type === "TextInput" || Boolean(props.onClick && props.accessible);
+// "More below" goes as soon as the user scrolls.
+const staysPut = ({ scroller, props }) => !scroller && props.testID !== "more-below";
 const wordsOf = ({ text }) => text.pieces.map((piece) => piece.text).join("");
 const nameOf = ({ props }) => props.accessibilityLabel ?? props["aria-label"];
 const quote = (words) => `"${words.slice(0, 40)}"`;
 
 const isWithin = (start, length, from, room) => start >= from - SLACK && start + length <= from + room + SLACK;
 const fitsAcross = (box, frame) => isWithin(box.x, box.width, frame.x, frame.width);
-const fitsDown = (box, frame) => isWithin(box.y, box.height, frame.y, frame.height);
+export const fitsDown = (box, frame) => isWithin(box.y, box.height, frame.y, frame.height);
 
 // In the safe area, or in content that scrolls there.
 function canBeSeen(box, safeArea) {
@@ -53,15 +55,25 @@ function* controlFaults(box, controlsAbove, safeArea, leastTarget) {
 
   const { x, y } = middleOf(box);
   const isCovered = controlsAbove.some(
-    (other) => !other.scroller && isWithin(x, 0, other.x, other.width) && isWithin(y, 0, other.y, other.height),
+    (other) => staysPut(other) && isWithin(x, 0, other.x, other.width) && isWithin(y, 0, other.y, other.height),
   );
   if (!canBeSeen(box, safeArea) || !isWithin(y, 0, safeArea.y, safeArea.height)) yield `out of reach: ${name}`;
   else if (isCovered) yield `covered: ${name}`;
 }
 
-function* scrollerFaults({ props, height, children: [content] }, phone) {
+function* scrollerFaults(scroller, boxes, phone) {
+  const {
+    props,
+    height,
+    parent,
+    children: [content],
+  } = scroller;
   const isTooLow = height < Math.min(content.height - SLACK, phone.height * LEAST_SCROLLING_SHARE);
   if (!props.horizontal && isTooLow) yield `no room to scroll: ${height} pt`;
+  const cutOff = boxes.find((box) => box.scroller === scroller && box.text && !fitsDown(box, scroller));
+  const hasSign = parent.children.some((box) => box.props.testID?.startsWith("more-below"));
+  // A list is never told its size here (settle.js), so it cannot know.
+  if (cutOff && !hasSign && !props.getItem) yield `no sign of more: ${quote(wordsOf(cutOff))}`;
 }
 
 export function faultsIn(boxes, phone, leastTarget = 44) {
@@ -71,7 +83,7 @@ export function faultsIn(boxes, phone, leastTarget = 44) {
   const faults = [
     ...boxes.filter((box) => box.type === "Text").map((box) => textFaults(box, safeArea)),
     ...controls.map((box, index) => controlFaults(box, controls.slice(index + 1), safeArea, leastTarget)),
-    ...boxes.filter((box) => box.type === "RCTScrollView").map((box) => scrollerFaults(box, phone)),
+    ...boxes.filter((box) => box.type === "RCTScrollView").map((box) => scrollerFaults(box, boxes, phone)),
   ];
   return [...new Set(faults.flatMap((some) => [...some]))];
 }

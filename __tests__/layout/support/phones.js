@@ -5,18 +5,20 @@ import { Dimensions, Platform, useWindowDimensions } from "react-native";
 const MODELS = Platform.select({
   ios: {
     small: { width: 320, height: 568, insets: { top: 20, bottom: 0, left: 0, right: 0 } },
+    medium: { width: 375, height: 667, insets: { top: 20, bottom: 0, left: 0, right: 0 } },
     large: { width: 440, height: 956, insets: { top: 62, bottom: 34, left: 0, right: 0 } },
   },
-  // The small one has the bar with three buttons, and the large one has gestures.
+  // The large one has gestures, and the others the bar with three buttons.
   android: {
     small: { width: 320, height: 568, insets: { top: 24, bottom: 48, left: 0, right: 0 } },
+    medium: { width: 360, height: 640, insets: { top: 24, bottom: 48, left: 0, right: 0 } },
     large: { width: 412, height: 915, insets: { top: 48, bottom: 24, left: 0, right: 0 } },
   },
 });
 
 const LARGEST_TEXT = Platform.select({ ios: 3.571, android: 2 });
 
-const phone = (model, fontScale) => ({
+export const phone = (model, fontScale) => ({
   ...MODELS[model],
   fontScale,
   name: `${model} at ${Math.round(fontScale * 100)}%`,
@@ -39,6 +41,6 @@ const safeArea = jest.requireMock("react-native-safe-area-context");
 
 safeArea.SafeAreaProvider = function PhoneSafeArea({ children }) {
   const { width } = useWindowDimensions();
-  const { insets } = width === MODELS.small.width ? MODELS.small : MODELS.large;
+  const { insets } = Object.values(MODELS).find((model) => model.width === width);
   return <safeArea.SafeAreaInsetsContext value={insets}>{children}</safeArea.SafeAreaInsetsContext>;
 };

@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { create } from "zustand";
 import { fixture } from "../../support/fixtures";
-import { failWrites, launch, NOW, settle, stallDisk, start, tap, tapAtOnce, type, wait } from "../../support/phone";
+import { failWrites, launch, NOW, settle, stallDisk, start, tap, tapElement, type, wait } from "../../support/phone";
 import { insertDraft, insertEpisode, insertTrigger } from "../../support/rows";
 import { fillHistory } from "../../support/sampleHistory";
 import { disk } from "../../support/sqliteNative";
@@ -28,11 +28,6 @@ function richHistory() {
   }
 }
 
-async function tapElement(element) {
-  await tapAtOnce(element);
-  await settle();
-}
-
 // By label, which costs far less than by role.
 async function press(...names) {
   for (const name of names) await tapElement(screen.getAllByLabelText(name).at(-1));
@@ -44,7 +39,7 @@ useKeyboardState.mockImplementation(useKeyboard);
 const setIsTyping = (isVisible) => act(async () => useKeyboard.setState({ isVisible }));
 
 const switchTo = async (techniqueId) => {
-  await press("End", "Try another exercise");
+  await press("End", "Try another");
   await tap(`technique-${techniqueId}`);
 };
 
@@ -84,7 +79,7 @@ export const SOS_LEGS = {
     await visit("muscles-paused");
     await press("Eyes closed");
     await visit("eyes-closed-no-cue");
-    await press("Turn on haptics");
+    await press("Turn on vibration");
     await visit("eyes-closed");
   },
 

@@ -12,6 +12,7 @@ const VARIANTS = {
 };
 
 // `isLarge` is for the SOS path, where the hand is shaking. While `isBusy` it shows `busyLabel` and takes no taps.
+// `isPinned` is for one that cannot scroll away, whose text then grows only a little.
 export function Button({
   label,
   busyLabel,
@@ -20,12 +21,13 @@ export function Button({
   variant = "filled",
   isLarge,
   isSmall,
+  isPinned,
   className = "",
   ...props
 }) {
   const { frame, tone } = VARIANTS[variant];
   const size = (isLarge && "min-h-14 min-w-14") || (isSmall ? "min-h-11 min-w-11" : "min-h-12 min-w-12");
-  const padding = label ? "px-3" : "px-0";
+  const padding = (!label && "px-0") || (isPinned ? "px-2" : "px-3");
   return (
     <Touchable
       aria-label={label}
@@ -35,7 +37,12 @@ export function Button({
     >
       {icon && <Icon name={icon} tone={tone} size={label ? 20 : 24} />}
       {label && (
-        <Text size={isSmall ? "compact" : "body"} isStrong tone={tone} className="shrink text-center">
+        <Text
+          size={(isPinned && "pinned") || (isSmall ? "compact" : "body")}
+          isStrong
+          tone={tone}
+          className="shrink text-center"
+        >
           {isBusy ? busyLabel : label}
         </Text>
       )}

@@ -5,6 +5,7 @@ import { useTheme } from "@/hooks/useTheme";
 // Strokes on a grid of 24.
 const PATHS = {
   back: "M15 5l-7 7 7 7",
+  forward: "M9 5l7 7-7 7",
   bin: "M4.5 7h15M9.5 7V4.5h5V7M6.5 7l1 13h9l1-13M10.2 11v5.5M13.8 11v5.5",
   note: "M6 3.5h9l3.5 3.5v13.5H6zM9.5 11h5.5M9.5 15h5.5",
   down: "M5 9l7 7 7-7",

@@ -4,7 +4,7 @@ import { Icon } from "./Icon";
 import { Hint, Text } from "./Text";
 
 // Whatever follows the message's first line is detail, and is set smaller.
-export function Problem({ message, className = "" }) {
+export function Problem({ message, isPinned, className = "" }) {
   useAnnouncement(message);
   if (!message) return null;
   const [headline, ...detail] = message.split("\n");
@@ -17,7 +17,9 @@ export function Problem({ message, className = "" }) {
     >
       <Icon name="info" tone="caution" size={20} />
       <View className="flex-1">
-        <Text tone="caution">{headline}</Text>
+        <Text tone="caution" size={isPinned ? "caption" : "body"}>
+          {headline}
+        </Text>
         {detail.length > 0 && <Hint tone="caution">{detail.join(" ")}</Hint>}
       </View>
     </View>

@@ -7,6 +7,7 @@ const SIZES = {
   small: "text-small",
   compact: "text-compact",
   body: "text-body",
+  question: "text-question",
   lead: "text-lead",
   title: "text-title",
   cue: "text-cue",

@@ -1,50 +1,63 @@
 import { View } from "react-native";
-import { FixedText } from "@/components/base/Text";
+import { FixedText, Heading, Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
-import { LEVELS, outOfTen } from "@/entities/episode/intensity";
+import { LEVELS, outOfTen, wordFor } from "@/entities/episode/intensity";
+import { useCellStyle } from "@/hooks/useCellStyle";
 import { useTheme } from "@/hooks/useTheme";
-import { intensityRamp } from "@/styles/palette";
+import { intensityRamp, onIntensity } from "@/styles/palette";
 
-function Bar({ level, isLit, isChosen, testID, name, onChoose }) {
+// Fits "5, Frustrated". The room is there before a level is chosen, so that choosing one moves nothing.
+const ANSWER_WIDTH = 88;
+
+function Bar({ level, isLit, isChosen, testID, onChoose }) {
   const { colors } = useTheme();
-  const tint = intensityRamp[level - 1];
+  const fill = isLit ? intensityRamp[level - 1] : colors.tint;
   return (
     <Touchable
       role="radio"
       testID={testID}
-      aria-label={[outOfTen(level), name].filter(Boolean).join(", ")}
+      aria-label={`${outOfTen(level)}, ${wordFor(level)}`}
       aria-checked={isChosen}
-      className="h-18 flex-1 items-center justify-end gap-0.5 px-0.5"
+      className="h-18 flex-1 justify-end px-0.5"
       onPress={() => onChoose(level)}
     >
-      <View
-        className="w-full rounded-mark border-2"
-        style={{ height: 10 + level * 3.4, borderColor: tint, backgroundColor: isLit ? tint : colors.card }}
-      />
-      <FixedText
-        fontSize={16}
-        tone={isChosen ? "onAction" : "ink"}
-        className={`w-full overflow-hidden rounded-mark text-center ${isChosen ? "bg-action" : "bg-transparent"}`}
-      >
-        {level}
-      </FixedText>
+      <View className="justify-end rounded-bar pb-0.5" style={{ height: 27 + level * 4.5, backgroundColor: fill }}>
+        {!isLit && <View className="absolute inset-0 rounded-bar border border-outline" />}
+        {isChosen && <View className="absolute -inset-0.5 rounded-bar border-[3px] border-ink" />}
+        <FixedText fontSize={16} className="text-center" style={isLit && { color: onIntensity(level) }}>
+          {level}
+        </FixedText>
+      </View>
     </Touchable>
   );
 }
 
-// The scale from 1 to 10, as rising bars that fill up to `value`.
-export const LevelBars = ({ label, testIDPrefix, value, onChange, nameLevel }) => (
-  <View role="radiogroup" aria-label={label} className="-mx-0.5 flex-row">
-    {LEVELS.map((level) => (
-      <Bar
-        key={level}
-        level={level}
-        isLit={level <= value}
-        isChosen={level === value}
-        testID={`${testIDPrefix}-${level}`}
-        name={nameLevel(level)}
-        onChoose={onChange}
-      />
-    ))}
+// A question, its answer in words, and the scale from 1 to 10 as rising bars that fill up to `value`.
+export const LevelBars = ({ question, testIDPrefix, value, onChange }) => (
+  <View className="gap-1">
+    <View className="flex-row flex-wrap items-baseline gap-x-1">
+      <Heading size="question">{question}</Heading>
+      <Text
+        testID={`${testIDPrefix}-word`}
+        size="compact"
+        tone="muted"
+        className="text-right"
+        style={useCellStyle(ANSWER_WIDTH)}
+      >
+        {value ? `${value}, ${wordFor(value)}` : " "}
+      </Text>
+    </View>
+    <View role="radiogroup" aria-label={question} className="-mx-0.5 flex-row">
+      {LEVELS.map((level) => (
+        <Bar
+          key={level}
+          level={level}
+          isLit={level <= value}
+          isChosen={level === value}
+          testID={`${testIDPrefix}-${level}`}
+          onChoose={onChange}
+        />
+      ))}
+    </View>
   </View>
 );

@@ -12,7 +12,7 @@ const COUNTER_FROM = 0.9;
 const HUGE_FROM = 2;
 
 const GROWING = { scrollEnabled: false, spellCheck: true, style: { minHeight: 76 } };
-// It scrolls inside the field, so that its message stays in sight. Checking the spelling and the direction of each
+// It scrolls inside the field, so that the way to shorten it stays in sight. Checking the spelling and the direction of each
 // of its lines would take many seconds.
 const WITH_HUGE_TEXT = { scrollEnabled: true, spellCheck: false, dir: "ltr", style: { height: 200 } };
 
@@ -20,24 +20,26 @@ const WITH_HUGE_TEXT = { scrollEnabled: true, spellCheck: false, dir: "ltr", sty
 export const lengthWorthShowing = (text, { most }) => (lengthOf(text) >= most * COUNTER_FROM ? lengthOf(text) : null);
 
 // Belongs in a pinned footer, where it stays in view however long the text has grown.
-export function LengthCounter({ length, limit: { most } }) {
+export function LengthCounter({ length, limit }) {
   if (length === null) return null;
   return (
-    <Hint tone={length > most ? "caution" : "muted"} className="text-right">
-      {`${formatCount(length)} / ${formatCount(most)}`}
-    </Hint>
+    <>
+      <Problem message={excessMessage(limit, length)} isPinned />
+      <Hint size="caption" tone={length > limit.most ? "caution" : "muted"} className="-mt-1 text-right">
+        {`${formatCount(length)} / ${formatCount(limit.most)}`}
+      </Hint>
+    </>
   );
 }
 
 // Grows with its text, and has no maxLength: that would cut a paste, or an emoji in half, without a word.
 export function LongTextField({ value, limit, onChangeText, ...props }) {
   const length = lengthOf(value);
-  const problem = excessMessage(limit, length);
   const isHuge = length > limit.most * HUGE_FROM;
 
   async function shorten() {
     const kept = firstCharacters(value, limit.most);
-    const message = `The last ${countOf(length - lengthOf(kept), "character")} will be removed. This cannot be undone.`;
+    const message = `The last ${countOf(length - lengthOf(kept), "character")} will be removed. This can't be undone.`;
     if (await confirm({ title: "Shorten the text?", message, confirmLabel: "Shorten" })) onChangeText(kept);
   }
 
@@ -47,14 +49,13 @@ export function LongTextField({ value, limit, onChangeText, ...props }) {
         ref={useLargePaste(onChangeText)}
         multiline
         value={value}
-        hasProblem={Boolean(problem)}
+        hasProblem={length > limit.most}
         {...(isHuge ? WITH_HUGE_TEXT : GROWING)}
         onChangeText={onChangeText}
         {...props}
       />
-      <Problem message={problem} />
       {isHuge && (
-        <Button label={`Keep only the first ${formatCount(limit.most)}`} variant="outline" onPress={shorten} />
+        <Button label={`Shorten to ${formatCount(limit.most)} characters`} variant="outline" onPress={shorten} />
       )}
     </View>
   );

@@ -1,15 +1,28 @@
-import { Hint, Text } from "@/components/base/Text";
+import { View } from "react-native";
+import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { useCellStyle } from "@/hooks/useCellStyle";
-import { choiceFrame, ChipRow } from "./Chip";
 
-// A few short choices side by side, of which one is on. An option is `{ value, label, caption, spokenLabel, testID }`.
-// `isPinned` keeps them on one line at any text size, for a footer.
-export function Segments({ label, options, value, onChange, isLarge = false, isPinned = false }) {
-  const growingCell = useCellStyle(72);
-  const cell = isPinned ? { flex: 1 } : growingCell;
+const NARROWEST_SEGMENT = 56;
+
+// A few short choices on one track, of which one is on. An option is `{ value, label, spokenLabel, testID }`.
+// The segments are equally wide, so choosing one moves none. `isLarge` is for the SOS path.
+// `isPinned` is for a track that cannot scroll away, and so must stay on one line.
+export function Segments({
+  label,
+  options,
+  value,
+  onChange,
+  segmentWidth = 64,
+  isLarge = false,
+  isFullWidth = false,
+  isPinned = false,
+}) {
+  const cell = useCellStyle(NARROWEST_SEGMENT);
+  const track = { ...useCellStyle(options.length * segmentWidth), flexGrow: isFullWidth ? 1 : 0 };
   return (
-    <ChipRow role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} className="max-w-full shrink flex-row flex-wrap" style={track}>
+      <View className={`absolute inset-x-0 rounded-sheet bg-tint ${isLarge ? "inset-y-1" : "inset-y-0"}`} />
       {options.map((option) => (
         <Touchable
           key={option.label}
@@ -17,21 +30,19 @@ export function Segments({ label, options, value, onChange, isLarge = false, isP
           testID={option.testID}
           aria-label={option.spokenLabel ?? option.label}
           aria-checked={option.value === value}
-          className={`items-center justify-center py-0.5 ${isPinned ? "px-0" : "px-1"} ${isLarge ? "min-h-14" : "min-h-12"} ${choiceFrame(option.value === value ? "on" : "off")}`}
-          style={cell}
+          className={`px-0.5 ${isLarge ? "py-1.5" : "py-0.5"}`}
+          style={isPinned ? { flex: 1 } : cell}
           onPress={() => onChange(option.value)}
         >
-          <Text
-            size={(isPinned && "caption") || (option.caption ? "compact" : "body")}
-            maxFontSizeMultiplier={isPinned ? 1.15 : undefined}
-            isStrong={option.value === value}
-            className="text-center"
+          <View
+            className={`min-h-11 grow justify-center rounded-sheet border-2 ${option.value === value ? "border-action bg-card" : "border-transparent bg-transparent"}`}
           >
-            {option.label}
-          </Text>
-          {option.caption && <Hint className="text-center">{option.caption}</Hint>}
+            <Text size={isPinned ? "caption" : "compact"} isStrong={option.value === value} className="text-center">
+              {option.label}
+            </Text>
+          </View>
         </Touchable>
       ))}
-    </ChipRow>
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { Platform, View } from "react-native";
-import { Problem } from "@/components/base/Problem";
-import { Heading, Hint } from "@/components/base/Text";
+import { OptionRow } from "@/components/base/Rows";
+import { Hint } from "@/components/base/Text";
 import { SOUND_NAMES } from "@/entities/settings";
 import { openSound, setIsMuted, useCues } from "@/stores/cues";
 import { useSettings } from "@/stores/settings";
@@ -10,14 +10,12 @@ import { Segments } from "./Segments";
 const OPTIONS = Object.entries(SOUND_NAMES).map(([value, label]) => ({ value, label, testID: `sound-${value}` }));
 
 const SOUND_UNAVAILABLE = {
-  tones: "Tones are unavailable: this device would not play them.",
-  voice: "Voice is unavailable: no offline English voice was found. The device's speech settings may offer one.",
+  tones: "This phone couldn't play the tones.",
+  voice: "To use Voice, add an English voice in your phone's speech settings.",
 };
 
-const SILENT_SWITCH =
-  Platform.OS === "web"
-    ? "Plays over music. May play even in silent mode."
-    : "Plays over music. Muted when your phone is on silent or vibrate.";
+const ABOUT_SILENT_MODE =
+  Platform.OS === "web" ? "Sound may play even in silent mode." : "Muted when your phone is on silent or vibrate.";
 
 // `choose(kind)` calls `onChoose({ sound })` once that sound is known to work. `problem` says why one does not.
 export function useSoundChoice(onChoose) {
@@ -37,16 +35,11 @@ export function useSoundChoice(onChoose) {
   return { sound, choose, problem: hasFailed ? SOUND_UNAVAILABLE[tried ?? sound] : null };
 }
 
-export function SoundChoice({ onChoose, isLarge, title }) {
-  const { sound, choose, problem } = useSoundChoice(onChoose);
-  return (
-    <View className={title ? "gap-3" : "gap-1"}>
-      <View>
-        {title && <Heading>{title}</Heading>}
-        <Hint>{SILENT_SWITCH}</Hint>
-      </View>
+export const SoundRow = ({ sound, choose, isLarge }) => (
+  <View className="pb-2">
+    <OptionRow label="Sound">
       <Segments label="Sound" options={OPTIONS} value={sound} onChange={choose} isLarge={isLarge} />
-      <Problem message={problem} />
-    </View>
-  );
-}
+    </OptionRow>
+    <Hint>{ABOUT_SILENT_MODE}</Hint>
+  </View>
+);

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { Modal, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/base/Button";
@@ -8,6 +8,7 @@ import { Heading, Text } from "@/components/base/Text";
 import { TextField } from "@/components/inputs/TextField";
 import { useDialog } from "@/stores/dialog";
 import { COLUMN } from "./column";
+import { ScrollWithMoreBelow } from "./MoreBelow";
 import { PrivacyCover } from "./PrivacyCover";
 import { ThemeScope } from "./ThemeProvider";
 
@@ -43,14 +44,16 @@ function Question({
         </View>
       )}
       <View className="gap-2 pt-1">
-        <Button
-          testID="confirm"
-          label={confirmLabel}
-          variant={isSafe ? "filled" : "caution"}
-          isLarge
-          disabled={isLocked}
-          onPress={() => answer("confirm")}
-        />
+        <TapGuard stopsLateTaps={!isSafe}>
+          <Button
+            testID="confirm"
+            label={confirmLabel}
+            variant={isSafe ? "filled" : "caution"}
+            isLarge
+            disabled={isLocked}
+            onPress={() => answer("confirm")}
+          />
+        </TapGuard>
         {alternativeLabel && (
           <Button label={alternativeLabel} variant="outline" isLarge onPress={() => answer("alternative")} />
         )}
@@ -84,13 +87,11 @@ export function Dialog() {
       onRequestClose={() => question?.answer("cancel")}
     >
       <ThemeScope>
-        <View className="flex-1 bg-scrim">
+        <View className="flex-1 bg-scrim" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-end">
-              <View className={COLUMN} style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}>
-                {question && <Question {...question} />}
-              </View>
-            </ScrollView>
+            <ScrollWithMoreBelow keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-end">
+              <View className={`${COLUMN} py-4`}>{question && <Question {...question} />}</View>
+            </ScrollWithMoreBelow>
           </KeyboardAvoidingView>
         </View>
         <PrivacyCover />

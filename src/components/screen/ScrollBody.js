@@ -6,6 +6,7 @@ import { scrollerProps } from "@/components/base/keyboardProps";
 import { useIsMotionReduced } from "@/stores/device";
 import { COLUMN } from "./column";
 import { Footer } from "./Footer";
+import { MoreBelow, useMoreBelow } from "./MoreBelow";
 
 // Room for a counter or a message under the line being typed.
 const CURSOR_CLEARANCE = 56;
@@ -20,6 +21,7 @@ export function ScrollBody({
   className = "",
   paddingBottom = 16,
   bottomInset,
+  isMoreSpelledOut,
   children,
 }) {
   const safeBottom = useSafeAreaInsets().bottom;
@@ -28,15 +30,14 @@ export function ScrollBody({
   const [footerHeight, setFooterHeight] = useState(0);
   const scroller = useRef(null);
   const content = useRef(null);
-  const viewportHeight = useRef(0);
-  const offset = useRef(0);
+  const { handlers, sizes, hasMore, isAtTop } = useMoreBelow();
 
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
     reveal: (view) =>
       view?.measureLayout(content.current, (_x, top, _width, height) => {
-        const showingEnd = top + height + REVEAL_MARGIN - viewportHeight.current;
-        if (top >= offset.current && showingEnd - REVEAL_MARGIN <= offset.current) return;
+        const showingEnd = top + height + REVEAL_MARGIN - sizes.current.view;
+        if (top >= sizes.current.offset && showingEnd - REVEAL_MARGIN <= sizes.current.offset) return;
         const y = Math.max(0, top - REVEAL_MARGIN, showingEnd);
         scroller.current?.scrollTo({ y, animated: !isMotionReduced });
       }),
@@ -44,21 +45,22 @@ export function ScrollBody({
 
   return (
     <>
-      <KeyboardAwareScrollView
-        ref={scroller}
-        bottomOffset={Math.max(0, footerHeight - inset) + CURSOR_CLEARANCE}
-        onLayout={(event) => (viewportHeight.current = event.nativeEvent.layout.height)}
-        onScroll={(event) => (offset.current = event.nativeEvent.contentOffset.y)}
-        scrollEventThrottle={16}
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
-        contentContainerStyle={{ flexGrow: 1 }}
-        {...scrollerProps}
-      >
-        <View ref={content} collapsable={false} className={`${COLUMN} grow ${className}`} style={{ paddingBottom }}>
-          {children}
-        </View>
-      </KeyboardAwareScrollView>
+      <View className="flex-1">
+        <KeyboardAwareScrollView
+          ref={scroller}
+          bottomOffset={Math.max(0, footerHeight - inset) + CURSOR_CLEARANCE}
+          {...handlers}
+          keyboardShouldPersistTaps="handled"
+          style={{ flex: 1 }}
+          contentContainerStyle={{ flexGrow: 1 }}
+          {...scrollerProps}
+        >
+          <View ref={content} collapsable={false} className={`${COLUMN} grow ${className}`} style={{ paddingBottom }}>
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+        <MoreBelow hasMore={hasMore} isAtTop={isAtTop} isSpelledOut={isMoreSpelledOut} scroller={scroller} />
+      </View>
       {footer && (
         <KeyboardStickyView offset={{ opened: inset }}>
           <Footer

@@ -1,20 +1,27 @@
-// A rhythm is the time, in ms, from each tap to the next. Strength alone is hard to feel on Android, and a cheap
-// motor runs two taps together unless it has about a tenth of a second to stop.
-const STAY = { gaps: [], name: "One tap", meaning: "hold, or stay as you are" };
+import { listInWords } from "../text/text";
+
+// A rhythm is the time, in ms, from each pulse to the next. Strength alone is hard to feel on Android, and a cheap
+// motor runs two pulses together unless it has about a tenth of a second to stop.
+const ONE_PULSE = { gaps: [] };
 
 const RHYTHMS = {
-  in: { gaps: [200], name: "Two quick taps", meaning: "breathe in" },
-  out: { gaps: [400, 400], name: "Three slow taps", meaning: "breathe out" },
-  tense: { gaps: [180, 180, 180], name: "Four fast taps", meaning: "tense" },
-  release: { gaps: [560], name: "Two slow taps", meaning: "release" },
-  finish: { gaps: [180, 400, 180, 400, 180], name: "Three double taps", meaning: "finished" },
-  count: { ...STAY, meaning: "one second" },
-  ready: { ...STAY, meaning: "get ready, or rest" },
+  in: { gaps: [200], meaning: "breathe in" },
+  hold: { ...ONE_PULSE, meaning: "hold" },
+  out: { gaps: [400, 400], meaning: "breathe out" },
+  ready: { ...ONE_PULSE, meaning: "get ready" },
+  tense: { gaps: [180, 180, 180], meaning: "tense" },
+  release: { gaps: [560], meaning: "release" },
+  finish: { gaps: [180, 400, 180, 400, 180] },
 };
 
-export const rhythmOf = (phase) => RHYTHMS[phase] ?? STAY;
+export const rhythmOf = (phase) => RHYTHMS[phase] ?? ONE_PULSE;
 
-// Each rhythm that a timeline's cycles play, once.
-export const rhythmsIn = ({ steps }) => [
-  ...new Set([...steps.filter((step) => step.cycleStart !== null).map((step) => step.phase), "finish"].map(rhythmOf)),
-];
+// "You'll feel 2 buzzes to breathe in and 3 to breathe out. …"
+export function describeRhythms({ steps }) {
+  const rhythms = new Set(steps.filter((step) => step.cycleStart !== null).map((step) => rhythmOf(step.phase)));
+  const phrases = [...rhythms].map(({ gaps, meaning }, index) => {
+    const noun = gaps.length > 0 ? " buzzes" : " buzz";
+    return `${gaps.length + 1}${index === 0 ? noun : ""} to ${meaning}`;
+  });
+  return `You'll feel ${listInWords(phrases)}. At the end, you'll feel 3 double buzzes.`;
+}

@@ -27,9 +27,8 @@ const timeOf = (run, position) => run.since + (position - run.position);
 
 const finish = (run, at) => ({ ...run, status: "finished", position: run.timeline.total, since: at });
 
-// A paused run may be moved to its very end, but only Resume finishes it.
 const seek = (run, position, now) =>
-  position >= run.timeline.total && run.status !== "paused" ? finish(run, now) : { ...run, position, since: now };
+  position >= run.timeline.total ? finish(run, now) : { ...run, position, since: now };
 
 // Finishes a run whose time is up, as of the moment when it was up.
 export const catchUp = (run, now) =>
@@ -51,7 +50,6 @@ export const endRun = stopAs("ended");
 
 // A breath that was interrupted is taken again from its start, and so is a muscle group's step, with its cue.
 function resumingPosition(run, now) {
-  if (run.position === run.timeline.total) return run.position;
   const { cycleStart, start } = currentStep(run, now);
   return { breath: cycleStart, muscles: start }[run.technique.guide] ?? run.position;
 }

@@ -14,4 +14,6 @@ export const secondsToSay = (line) => SECONDS_TO_START + line.split(" ").length 
 
 // The most that fits the step, and null if not even its label does.
 export const lineFor = (step) =>
-  [wordsOf(step), step.label].find((line) => secondsToSay(line) <= (step.seconds ?? Infinity)) ?? null;
+  [[wordsOf(step), step.caution].join(" ").trim(), step.label].find(
+    (line) => secondsToSay(line) <= (step.seconds ?? Infinity),
+  ) ?? null;

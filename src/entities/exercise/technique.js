@@ -17,5 +17,5 @@ export function planFor(technique, { routines, noHolds }) {
   const { rounds, isIntroKnown } = routines?.[technique.id] ?? {};
   const lengths = lengthsOf(technique);
   const length = lengths.find((other) => other.rounds === rounds) ?? lengths.find((other) => other.isDefault);
-  return { length, hasHolds: !noHolds, hasIntro: !isIntroKnown };
+  return { length, hasHolds: !noHolds, isFirstUse: !isIntroKnown };
 }

@@ -4,7 +4,7 @@ const UNTIMED_STEP_MS = 1000;
 
 const FULLNESS_AFTER = { in: 1, out: 0 };
 
-// A plan is `{ length, hasHolds, hasIntro }`: the user's choices for one technique.
+// A plan is `{ length, hasHolds, isFirstUse }`: the user's choices for one technique.
 
 const isKept = (step, plan) => plan.hasHolds || step.phase !== "hold";
 
@@ -40,7 +40,7 @@ export function buildTimeline(technique, plan, cyclesBegun = 0) {
     });
   };
 
-  if (plan.hasIntro) append(intro, 0);
+  if (plan.isFirstUse) append(intro, 0);
   const introEnd = end;
   for (let done = 0; done < cycleCount; done++) {
     if (done > 0 && done % cyclesPerRound === 0) append(betweenRounds, done);
@@ -48,7 +48,11 @@ export function buildTimeline(technique, plan, cyclesBegun = 0) {
   }
   append(plan.length.close ?? [], cycleCount);
 
-  // The second breath, or the second muscle group.
+  // With the eyes closed, the voice is the only way to learn of the caution before tensing.
+  const [firstGroup] = muscleGroupsIn(steps);
+  if (firstGroup && plan.isFirstUse) firstGroup.caution = technique.caution;
+
+  // The opening, during which a caution shows, ends at the second breath or muscle group.
   const second = steps.find((step) => step.cycle > 1) ?? muscleGroupsIn(steps)[1];
   return { steps, introEnd, openingEnd: second?.start ?? end, cycleCount, total: end };
 }

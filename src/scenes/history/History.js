@@ -9,6 +9,7 @@ import { TextField } from "@/components/inputs/TextField";
 import { EpisodeRow } from "@/components/records/EpisodeRow";
 import { LogButton } from "@/components/records/LogButton";
 import { COLUMN } from "@/components/screen/column";
+import { MoreBelow, useMoreBelow } from "@/components/screen/MoreBelow";
 import { Screen } from "@/components/screen/Screen";
 import { SOS_CLEARANCE } from "@/components/screen/SosButton";
 import { countOf } from "@/entities/text/text";
@@ -56,6 +57,7 @@ export function History({ navigation, route }) {
   const [chosen, setChosen] = useState(NO_FILTER);
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
   const list = useRef(null);
+  const { handlers, hasMore } = useMoreBelow();
   const given = route.params?.filter;
   const [taken, setTaken] = useState(null);
   if (given && given !== taken) {
@@ -134,30 +136,34 @@ export function History({ navigation, route }) {
           </View>
         )}
       </View>
-      <FlatList
-        ref={list}
-        data={episodes}
-        renderItem={({ item, index }) => (
-          <Entry
-            episode={item}
-            isFirstOfDay={index === 0 || dayOf(item.moment) !== dayOf(episodes[index - 1].moment)}
-          />
-        )}
-        ListHeaderComponent={
-          areFiltersOpen ? (
-            <View className={`${COLUMN} pt-2`}>
-              <Filters triggers={triggers} filter={filter} onChange={setChosen} />
-            </View>
-          ) : null
-        }
-        ListEmptyComponent={episodes && <Empty isFiltered={isFiltered} />}
-        contentContainerStyle={{ paddingBottom: SOS_CLEARANCE }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
-        windowSize={7}
-        onEndReached={loadMore}
-        onEndReachedThreshold={1}
-      />
+      <View className="flex-1">
+        <FlatList
+          {...handlers}
+          ref={list}
+          data={episodes}
+          renderItem={({ item, index }) => (
+            <Entry
+              episode={item}
+              isFirstOfDay={index === 0 || dayOf(item.moment) !== dayOf(episodes[index - 1].moment)}
+            />
+          )}
+          ListHeaderComponent={
+            areFiltersOpen ? (
+              <View className={`${COLUMN} pt-2`}>
+                <Filters triggers={triggers} filter={filter} onChange={setChosen} />
+              </View>
+            ) : null
+          }
+          ListEmptyComponent={episodes && <Empty isFiltered={isFiltered} />}
+          contentContainerStyle={{ paddingBottom: SOS_CLEARANCE }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+          windowSize={7}
+          onEndReached={loadMore}
+          onEndReachedThreshold={1}
+        />
+        <MoreBelow hasMore={hasMore} />
+      </View>
     </Screen>
   );
 }

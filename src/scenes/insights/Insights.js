@@ -71,7 +71,11 @@ export function Insights({ navigation }) {
     // With the ranges pinned, SOS docks beside them and covers no figure.
     <Screen
       title="Insights"
-      footer={<Segments label="Range" isPinned options={OPTIONS} value={weekCount} onChange={setWeekCount} />}
+      footer={
+        <View className="flex-row">
+          <Segments label="Range" isFullWidth isPinned options={OPTIONS} value={weekCount} onChange={setWeekCount} />
+        </View>
+      }
     >
       {isCurrent && insights.episodeCount < MIN_EPISODES && (
         <TooFew fullRange={insights.fullRange} onChoose={setWeekCount} />

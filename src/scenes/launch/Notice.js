@@ -9,7 +9,7 @@ import { Disclaimer } from "@/components/records/Disclaimer";
 import { COLUMN } from "@/components/screen/column";
 import { Footer } from "@/components/screen/Footer";
 import { HeaderBand } from "@/components/screen/HeaderBand";
-import { ScrollWithMoreBelow } from "@/components/screen/ScrollWithMoreBelow";
+import { ScrollWithMoreBelow } from "@/components/screen/MoreBelow";
 import { useAttempt } from "@/hooks/useAttempt";
 import { saveSettings } from "@/stores/settings";
 
@@ -23,8 +23,8 @@ export function Notice() {
         <View className={`${COLUMN} grow gap-4 py-4`}>
           <View className="grow justify-center">
             <PlantInSpareRoom name="olive" />
-            <Text className="text-center">Sage helps you calm down when angry.</Text>
-            <Text className="text-center">SOS opens exercises. It calls nobody.</Text>
+            <Text className="text-center">Sage helps you calm down when you&apos;re angry.</Text>
+            <Text className="text-center">Tap SOS for a calming exercise. It won&apos;t call anyone.</Text>
           </View>
           <Section>
             <Disclaimer />

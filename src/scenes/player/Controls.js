@@ -1,11 +1,9 @@
+import { useState } from "react";
 import { View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
-import { Button } from "@/components/base/Button";
 import { Icon } from "@/components/base/Icon";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
-import { LengthCounter, lengthWorthShowing } from "@/components/inputs/LongTextField";
-import { ANSWER_LIMIT, answerProblem } from "@/entities/exercise/answers";
+import { answerProblem } from "@/entities/exercise/answers";
 import { moveBySteps, pauseRun, resumeRun } from "@/entities/exercise/run";
 import { isTimed } from "@/entities/exercise/technique";
 import { setIsMuted, useCues } from "@/stores/cues";
@@ -14,10 +12,18 @@ import { useSettings } from "@/stores/settings";
 import { useAnswer } from "@/stores/visit";
 import { endExercise } from "./endExercise";
 
+// Ten seconds are over before the eyes are closed, and the untimed exercises have to be read.
+const GUIDES_FOR_CLOSED_EYES = ["breath", "muscles"];
+
 function RoundButton({ label, icon, isMain, ...props }) {
   return (
     <View className="flex-1 items-center">
-      <Touchable shouldGuardNextTap aria-label={label} className="min-w-16 items-center gap-0.5" {...props}>
+      <Touchable
+        shouldGuardNextTap
+        aria-label={label}
+        className={`items-center gap-0.5 ${props.disabled ? "opacity-40" : "opacity-100"}`}
+        {...props}
+      >
         <View className="h-16 justify-center">
           <View
             className={`items-center justify-center rounded-full border ${isMain ? "h-16 w-16 border-action bg-action" : "h-14 w-14 border-outline bg-card"}`}
@@ -33,8 +39,14 @@ function RoundButton({ label, icon, isMain, ...props }) {
   );
 }
 
-function MuteButton() {
+// It comes or goes only once the exercise runs, so that choosing a sound while paused does not move Resume.
+function MuteButton({ isPaused }) {
+  const sound = useSettings((settings) => settings.sound);
+  const hasSound = useCues(({ outputs }) => Boolean(outputs[sound]));
   const isMuted = useCues((cues) => cues.isMuted);
+  const [isShown, setIsShown] = useState(hasSound);
+  if (!isPaused && isShown !== hasSound) setIsShown(hasSound);
+  if (!isShown) return null;
   return (
     <RoundButton
       testID="mute"
@@ -45,54 +57,40 @@ function MuteButton() {
   );
 }
 
-function StepButtons({ timeline }) {
+function StepButtons({ isPaused }) {
   const { index } = useReading("step");
-  const answer = useAnswer(index);
-  const isAnswerTooLong = Boolean(answerProblem(answer));
-  const stepBy = (count) => ({
-    isLarge: true,
-    shouldGuardNextTap: true,
-    className: "flex-1",
-    onPress: () => steer(moveBySteps, count),
-  });
+  const isHeld = useAnswer(index, (answer) => answerProblem(answer) !== null) || isPaused;
   return (
     <>
-      <LengthCounter length={lengthWorthShowing(answer, ANSWER_LIMIT)} limit={ANSWER_LIMIT} />
-      <View className="flex-row gap-3">
-        <Button label="Back" variant="outline" disabled={index === 0 || isAnswerTooLong} {...stepBy(-1)} />
-        <Button
-          label={index === timeline.steps.length - 1 ? "Finish" : "Next"}
-          disabled={isAnswerTooLong}
-          {...stepBy(1)}
-        />
-      </View>
+      <RoundButton label="Back" icon="back" disabled={isHeld || index === 0} onPress={() => steer(moveBySteps, -1)} />
+      <RoundButton
+        label="Next"
+        icon="forward"
+        isMain={!isPaused}
+        disabled={isHeld}
+        onPress={() => steer(moveBySteps, 1)}
+      />
     </>
   );
 }
 
-export function Controls({ run, onCloseEyes }) {
-  const isPaused = run.status === "paused";
-  const hasClock = isTimed(run.technique);
-  const sound = useSettings((settings) => settings.sound);
-  const hasSound = useCues(({ outputs }) => Boolean(outputs[sound]));
-  // On a small phone the keyboard leaves room for the answer and Next, and no more.
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && !hasClock && !isPaused;
+// All in one row. Done has nothing to tap there, so a tap that comes after the exercise has ended does no harm.
+export function Controls({ run: { technique, status }, onCloseEyes }) {
+  const isPaused = status === "paused";
   return (
-    <>
-      {!hasClock && !isPaused && <StepButtons timeline={run.timeline} />}
-      {!isTyping && (
-        <View className="flex-row">
-          <RoundButton label="End" icon="cross" onPress={endExercise} />
-          <RoundButton
-            label={isPaused ? "Resume" : "Pause"}
-            icon={isPaused ? "play" : "pause"}
-            isMain={hasClock || isPaused}
-            onPress={() => steer(isPaused ? resumeRun : pauseRun)}
-          />
-          {hasClock && <RoundButton label="Eyes closed" icon="moon" onPress={onCloseEyes} />}
-          {hasSound && <MuteButton />}
-        </View>
+    <View className="-mx-2 flex-row">
+      <RoundButton label="End" icon="cross" onPress={endExercise} />
+      <RoundButton
+        label={isPaused ? "Resume" : "Pause"}
+        icon={isPaused ? "play" : "pause"}
+        isMain={isTimed(technique) || isPaused}
+        onPress={() => steer(isPaused ? resumeRun : pauseRun)}
+      />
+      {GUIDES_FOR_CLOSED_EYES.includes(technique.guide) && (
+        <RoundButton label="Eyes closed" icon="moon" onPress={onCloseEyes} />
       )}
-    </>
+      <MuteButton isPaused={isPaused} />
+      {!isTimed(technique) && <StepButtons isPaused={isPaused} />}
+    </View>
   );
 }

@@ -1,29 +1,35 @@
-import { useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/base/Button";
 import { PlantInSpareRoom } from "@/components/base/Plant";
 import { Problem } from "@/components/base/Problem";
-import { Heading, Text } from "@/components/base/Text";
+import { TapGuard } from "@/components/base/TapGuard";
+import { Heading, Hint, Text } from "@/components/base/Text";
 import { ChipRow } from "@/components/inputs/Chip";
+import { LevelBars } from "@/components/inputs/LevelBars";
 import { PageStatusBar } from "@/components/screen/PageStatusBar";
 import { ScrollBody } from "@/components/screen/ScrollBody";
-import { describeSession } from "@/entities/exercise/session";
+import { findTechnique } from "@/entities/exercise/technique";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLastPresent } from "@/hooks/useLastPresent";
 import { useStartExercise } from "@/hooks/useStartExercise";
 import { Routes } from "@/routes";
 import { useDatabase } from "@/stores/database";
 import { clearVisit, latestExercise, recordSession, useVisit } from "@/stores/visit";
-import { Feeling } from "./Feeling";
+import { StillAngry } from "./StillAngry";
 import { useVisitExit } from "./useVisitExit";
+
+const STILL_ANGRY_FROM = 7;
+
+// Two to a row. Close keeps its half while the database is opening, so that "Log this episode" does not move it.
+const BUTTON_CELL = { flexGrow: 1, flexBasis: "45%", maxWidth: "50%" };
 
 export function Done({ navigation }) {
   const { session } = useLastPresent(useVisit(latestExercise));
   const status = useDatabase((state) => state.status);
   const { attempt, failure } = useAttempt();
   const start = useStartExercise();
-  const body = useRef(null);
+  const insets = useSafeAreaInsets();
   useVisitExit();
 
   function logEpisode() {
@@ -35,59 +41,44 @@ export function Done({ navigation }) {
     else navigation.replace(Routes.editor, { exercises });
   }
 
-  const footer = (
-    <>
-      <Problem message={status === "failed" ? null : failure} />
-      {status === "ready" && <Button label="Log this episode" isLarge onPress={logEpisode} />}
-      {/* The player's End was in this row's corner, so a second tap on it must find nothing here. */}
-      <View className="h-18 items-center justify-end">
-        <Button
-          label="Close"
-          variant="outline"
-          isLarge
-          style={{ minWidth: "32%" }}
-          onPress={() => navigation.goBack()}
-        />
-      </View>
-    </>
-  );
+  const rate = (feelingAfter) => attempt(() => recordSession({ feelingAfter }));
+
+  const button = { variant: "outline", isLarge: true, isPinned: true, style: BUTTON_CELL };
 
   return (
-    <View testID="done" className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+    <TapGuard
+      testID="done"
+      stopsLateTaps
+      className="flex-1 bg-page"
+      style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+    >
       <PageStatusBar />
-      <ScrollBody ref={body} className="gap-1 pt-3" paddingBottom={0} footer={footer}>
+      <ScrollBody className="gap-3 pt-2" paddingBottom={12} isMoreSpelledOut>
         <View className="grow items-center justify-center">
           <PlantInSpareRoom name="sage" />
           <Heading level={1} size="cue">
             Done
           </Heading>
-          <Text tone="muted" className="text-center">
-            {describeSession(session)}
+          <Text size="pinned" tone="muted" className="text-center">
+            {findTechnique(session.techniqueId).name}
           </Text>
         </View>
-        <Feeling
-          onAdvice={(view) => body.current.reveal(view)}
-          level={session.feelingAfter}
-          onChange={(feelingAfter) => attempt(() => recordSession({ feelingAfter }))}
-        />
+        <Problem message={status === "failed" ? null : failure} />
+        <View className="gap-1">
+          <LevelBars question="How do you feel?" testIDPrefix="feeling" value={session.feelingAfter} onChange={rate} />
+          <View className="flex-row justify-between gap-3">
+            <Hint size="caption">Calm</Hint>
+            <Hint size="caption">Very angry</Hint>
+          </View>
+        </View>
         <ChipRow>
-          <Button
-            testID="again"
-            label="Again"
-            variant="outline"
-            isLarge
-            className="grow"
-            onPress={() => start(session.techniqueId)}
-          />
-          <Button
-            label="Try another exercise"
-            variant="outline"
-            isLarge
-            className="grow"
-            onPress={() => navigation.navigate(Routes.sos)}
-          />
+          <Button testID="again" label="Again" onPress={() => start(session.techniqueId)} {...button} />
+          <Button label="Try another" onPress={() => navigation.navigate(Routes.sos)} {...button} />
+          <Button label="Close" onPress={() => navigation.goBack()} {...button} />
+          {status === "ready" && <Button label="Log this episode" onPress={logEpisode} {...button} variant="filled" />}
         </ChipRow>
+        <StillAngry isShown={session.feelingAfter >= STILL_ANGRY_FROM} />
       </ScrollBody>
-    </View>
+    </TapGuard>
   );
 }

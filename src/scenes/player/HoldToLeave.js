@@ -29,7 +29,7 @@ export function HoldToLeave({ onLeave }) {
       ref={keepTouch}
       testID="leave-eyes-closed"
       role="button"
-      aria-label="Hold to leave"
+      aria-label="Press and hold to go back"
       accessibilityActions={[{ name: "activate" }]}
       onAccessibilityAction={onLeave}
       onAccessibilityTap={onLeave}
@@ -55,7 +55,7 @@ export function HoldToLeave({ onLeave }) {
         }}
       />
       <Text tone="onNight" isStrong selectable={false} pointerEvents="none" className="text-center">
-        {isHeld ? "Keep holding" : "Hold to leave"}
+        {isHeld ? "Keep pressing" : "Press and hold to go back"}
       </Text>
     </Pressable>
   );

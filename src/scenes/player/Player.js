@@ -6,6 +6,7 @@ import { Routes } from "@/routes";
 import { watchLeaving } from "@/services/presence";
 import { stopCues } from "@/stores/cues";
 import { isExerciseUnderway, startExercise, steer, useExercise } from "@/stores/exercise";
+import { askForCue } from "./askForCue";
 import { endExercise } from "./endExercise";
 import { EyesClosed } from "./EyesClosed";
 import { Stage } from "./Stage";
@@ -36,13 +37,14 @@ export function Player({ navigation }) {
     if (isOver(run) && !areEyesClosed && navigation.isFocused()) navigation.replace(Routes.done);
   }, [run, areEyesClosed, navigation]);
 
-  // Android's back leaves the dark view, and otherwise is End.
+  // Android's back is End, except with the eyes closed, when it may be a pocket that presses it.
   useLeaveGuard(
     () => areEyesClosed || isExerciseUnderway(),
-    () => (areEyesClosed ? setAreEyesClosed(false) : endExercise()),
+    () => !areEyesClosed && endExercise(),
   );
 
-  function closeEyes() {
+  async function closeEyes() {
+    if (!(await askForCue())) return;
     steer(resumeRun);
     setAreEyesClosed(true);
   }

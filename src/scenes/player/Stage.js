@@ -2,23 +2,20 @@ import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Heading, Text } from "@/components/base/Text";
-import { SoundChoice } from "@/components/inputs/SoundChoice";
 import { COLUMN } from "@/components/screen/column";
 import { PageStatusBar } from "@/components/screen/PageStatusBar";
 import { ScrollBody } from "@/components/screen/ScrollBody";
 import { isTimed } from "@/entities/exercise/technique";
 import { formatClock } from "@/entities/time/duration";
-import { useExercise, useReading } from "@/stores/exercise";
-import { remember } from "@/stores/settings";
+import { useReading } from "@/stores/exercise";
+import { Caution, Skips } from "./Caution";
 import { Controls } from "./Controls";
 import { BreathGuide } from "./guides/BreathGuide";
 import { CountdownFade, CountdownGuide } from "./guides/CountdownGuide";
 import { GroundingGuide } from "./guides/GroundingGuide";
 import { MuscleGuide } from "./guides/MuscleGuide";
-import { PromptGuide } from "./guides/PromptGuide";
-import { Options } from "./Options";
-import { PausedWords } from "./PausedWords";
-import { Receding } from "./Receding";
+import { AnswerCounter, PromptGuide } from "./guides/PromptGuide";
+import { Paused } from "./Paused";
 import { usePosition } from "./usePosition";
 
 // While paused, a guide gives no instruction.
@@ -48,14 +45,13 @@ export function Stage({ run, onCloseEyes }) {
   const Guide = GUIDES[technique.guide];
   const position = usePosition(run);
   const isPaused = run.status === "paused";
-  const isQuiet = useExercise((state) => state.reading.step.start >= timeline.openingEnd) && !isPaused;
   const untimedPosition = isTimed(technique) ? null : run.position;
   const body = useRef(null);
 
   // Large text can have scrolled the guide, or the last step's words, out of sight.
   useEffect(() => {
     body.current?.scrollToTop();
-  }, [isQuiet, isPaused, untimedPosition]);
+  }, [isPaused, untimedPosition]);
 
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
@@ -71,14 +67,16 @@ export function Stage({ run, onCloseEyes }) {
         ref={body}
         className="gap-2 pt-2"
         paddingBottom={0}
-        footer={<Controls run={run} onCloseEyes={onCloseEyes} />}
+        isMoreSpelledOut
+        footer={
+          <>
+            {!isPaused && (technique.guide === "prompts" ? <AnswerCounter /> : <Skips run={run} />)}
+            <Controls run={run} onCloseEyes={onCloseEyes} />
+          </>
+        }
       >
         <Guide timeline={timeline} position={position} isPaused={isPaused} />
-        {isPaused && <PausedWords run={run} />}
-        <Receding isAway={isQuiet}>
-          <Options run={run} />
-        </Receding>
-        {isPaused && <SoundChoice isLarge onChoose={remember} />}
+        {isPaused ? <Paused run={run} /> : <Caution run={run} />}
       </ScrollBody>
     </View>
   );

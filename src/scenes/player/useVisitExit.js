@@ -5,7 +5,7 @@ import { clearVisit, useVisit } from "@/stores/visit";
 
 const DISCARD_ANSWERS = {
   title: "Discard your answers?",
-  message: "They have not been stored anywhere.",
+  message: "Your answers won't be saved.",
   confirmLabel: "Discard",
   cancelLabel: "Go back",
 };

@@ -1,7 +1,8 @@
-import { Section } from "@/components/base/Card";
 import { Problem } from "@/components/base/Problem";
+import { OptionRow, RowCard } from "@/components/base/Rows";
+import { TapGuard } from "@/components/base/TapGuard";
 import { Segments } from "@/components/inputs/Segments";
-import { SoundChoice } from "@/components/inputs/SoundChoice";
+import { SoundRow, useSoundChoice } from "@/components/inputs/SoundChoice";
 import { Switch } from "@/components/inputs/Switch";
 import { THEME_NAMES } from "@/entities/settings";
 import { useAttempt } from "@/hooks/useAttempt";
@@ -11,33 +12,26 @@ const THEMES = Object.entries(THEME_NAMES).map(([value, label]) => ({ value, lab
 
 export function Preferences() {
   const { hapticsEnabled, theme } = useSettings();
-  const { attempt: attemptHaptics, failure: hapticsFailure } = useAttempt();
-  const { attempt: attemptTheme, failure: themeFailure } = useAttempt();
-  const { attempt: attemptSound, failure: soundFailure } = useAttempt();
+  const { attempt, failure } = useAttempt();
+  const save = (change) => attempt(() => saveSettings(change));
+  const soundChoice = useSoundChoice(save);
   return (
-    <>
-      <Section title="Touch" hint="Taps that you can feel, at each phase of an exercise.">
+    // The sheet's Close can lie over these.
+    <TapGuard stopsLateTaps className="gap-3">
+      <RowCard>
         <Switch
           testID="haptics"
           label="Haptics"
+          hint="Vibrates at each step of an exercise"
           isOn={hapticsEnabled}
-          onChange={(isOn) => attemptHaptics(() => saveSettings({ hapticsEnabled: isOn }))}
+          onChange={(isOn) => save({ hapticsEnabled: isOn })}
         />
-        <Problem message={hapticsFailure} />
-      </Section>
-      <Section>
-        <SoundChoice title="Sound" onChoose={(change) => attemptSound(() => saveSettings(change))} />
-        <Problem message={soundFailure} />
-      </Section>
-      <Section title="Theme">
-        <Segments
-          label="Theme"
-          options={THEMES}
-          value={theme}
-          onChange={(chosen) => attemptTheme(() => saveSettings({ theme: chosen }))}
-        />
-        <Problem message={themeFailure} />
-      </Section>
-    </>
+        <SoundRow {...soundChoice} />
+        <OptionRow label="Theme">
+          <Segments label="Theme" options={THEMES} value={theme} onChange={(chosen) => save({ theme: chosen })} />
+        </OptionRow>
+      </RowCard>
+      <Problem message={failure ?? soundChoice.problem} />
+    </TapGuard>
   );
 }

@@ -104,6 +104,8 @@ export const migrations = [
     )`,
   ],
   [
+    `UPDATE settings SET routines = json_patch(routines, '{"breath478":{"isIntroKnown":true}}')
+      WHERE EXISTS (SELECT 1 FROM sessions WHERE completed AND techniqueId = 'breath478')`,
     `ALTER TABLE episodes ADD COLUMN notesEditedAt TEXT`,
     `UPDATE episodes SET notesEditedAt = updatedAt WHERE notes NOT NULL`,
     `CREATE TABLE episodeEarlierSessions (

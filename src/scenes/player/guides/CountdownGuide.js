@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import Animated, { interpolateColor, useAnimatedStyle } from "react-native-reanimated";
+import Svg, { Circle, Defs, RadialGradient, Stop } from "react-native-svg";
 import { FixedText, Text } from "@/components/base/Text";
 import { useTheme } from "@/hooks/useTheme";
 import { useIsMotionReduced } from "@/stores/device";
@@ -14,6 +15,26 @@ export function CountdownFade({ total, position }) {
     backgroundColor: interpolateColor(isMotionReduced ? total : position.get(), [0, total], [fadeStart, fadeEnd]),
   }));
   return <Animated.View testID="countdown-fade" style={[StyleSheet.absoluteFill, fade]} />;
+}
+
+// A glow behind the number, which dies down with the count.
+function Ember({ size, total, position }) {
+  const { ember } = useTheme().colors;
+  const isMotionReduced = useIsMotionReduced();
+  const cooling = useAnimatedStyle(() => ({ opacity: isMotionReduced ? 0 : 1 - position.get() / total }));
+  return (
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, cooling]}>
+      <Svg width={size} height={size}>
+        <Defs>
+          <RadialGradient id="ember">
+            <Stop offset={0.15} stopColor={ember} />
+            <Stop offset={1} stopColor={ember} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle cx={size / 2} cy={size / 2} r={size / 2} fill="url(#ember)" />
+      </Svg>
+    </Animated.View>
+  );
 }
 
 function Numeral({ fontSize }) {
@@ -31,11 +52,18 @@ export function CountdownGuide({ timeline, position, isPaused }) {
   return (
     <>
       <Dial timeline={timeline} position={position} isPaused={isPaused}>
-        {(size) => !isPaused && <Numeral fontSize={size * 0.45} />}
+        {(size) =>
+          !isPaused && (
+            <>
+              <Ember size={size} total={timeline.total} position={position} />
+              <Numeral fontSize={size * 0.45} />
+            </>
+          )
+        }
       </Dial>
       {!isPaused && (
         <Text size="lead" className="pb-4 text-center">
-          Nothing to say or do until this ends.
+          Just count. Everything else can wait.
         </Text>
       )}
     </>

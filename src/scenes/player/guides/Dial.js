@@ -4,19 +4,26 @@ import { TimeRing } from "./TimeRing";
 
 const SMALLEST = 88;
 const LARGEST = 380;
+const LEAST_SHARE = 1 / 6;
 
 // The remaining-time ring, with `children(size)` inside it. It takes the room that words and controls leave.
-// While the exercise runs, that is at least `share` of the screen's height, however large the text is.
-export function Dial({ timeline, position, isPaused, share = 0.37, children }) {
+// While the exercise runs, that is at least a sixth of the screen's height, however large the text is. While it is
+// paused, the options come first, and the dial is left out if they leave too little.
+export function Dial({ timeline, position, isPaused, children }) {
   const window = useWindowDimensions();
-  const minHeight = isPaused ? SMALLEST : window.height * share;
+  const minHeight = isPaused ? 0 : window.height * LEAST_SHARE;
   const [room, setRoom] = useState({ width: window.width - 32, height: window.height * 0.45 });
   // Even, or the ring's halves would leave a seam.
   const size = 2 * Math.floor(Math.max(SMALLEST, Math.min(room.width, room.height, LARGEST)) / 2);
+  const pausedOpacity = room.height < SMALLEST ? 0 : 0.45;
 
   return (
-    <View className="grow" style={{ minHeight }} onLayout={(event) => setRoom(event.nativeEvent.layout)}>
-      <View className="absolute inset-0 items-center justify-center" style={{ opacity: isPaused ? 0.45 : 1 }}>
+    <View
+      className="grow overflow-hidden"
+      style={{ minHeight }}
+      onLayout={(event) => setRoom(event.nativeEvent.layout)}
+    >
+      <View className="absolute inset-0 items-center justify-center" style={{ opacity: isPaused ? pausedOpacity : 1 }}>
         <View className="items-center justify-center" style={{ width: size, height: size }}>
           <TimeRing size={size} timeline={timeline} position={position} />
           {children(size)}

@@ -43,7 +43,7 @@ export function GroundingGuide({ timeline, position, isPaused }) {
 
   return (
     <>
-      <Dial timeline={timeline} position={position} isPaused={isPaused} share={0.16}>
+      <Dial timeline={timeline} position={position} isPaused={isPaused}>
         {(size) => (
           <View
             className="items-center justify-center rounded-full bg-tint"

@@ -32,16 +32,12 @@ export function MuscleGuide({ timeline, position, isPaused }) {
   const progress = useStepProgress(step, position);
   return (
     <>
-      <Dial timeline={timeline} position={position} isPaused={isPaused} share={0.22}>
+      <Dial timeline={timeline} position={position} isPaused={isPaused}>
         {(size) => (
           <>
             <Halo size={size * 0.9} phase={isPaused ? null : step.phase} progress={progress} />
             <View aria-hidden>
-              <Figure
-                size={size * 0.8}
-                part={step.part}
-                tone={step.phase === "tense" && !isPaused ? "warm" : "action"}
-              />
+              <Figure size={size * 0.8} part={step.part} isTense={step.phase === "tense" && !isPaused} />
             </View>
           </>
         )}

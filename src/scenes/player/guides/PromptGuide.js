@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Icon } from "@/components/base/Icon";
 import { Hint } from "@/components/base/Text";
-import { LongTextField } from "@/components/inputs/LongTextField";
+import { LengthCounter, lengthWorthShowing, LongTextField } from "@/components/inputs/LongTextField";
 import { ANSWER_LIMIT } from "@/entities/exercise/answers";
 import { useDatabase } from "@/stores/database";
 import { useReading } from "@/stores/exercise";
@@ -11,6 +11,11 @@ import { Dial } from "./Dial";
 import { TimeRing } from "./TimeRing";
 
 const RING_SIZE = 72;
+
+export function AnswerCounter() {
+  const length = useAnswer(useReading("step").index, (answer) => lengthWorthShowing(answer, ANSWER_LIMIT));
+  return <LengthCounter length={length} limit={ANSWER_LIMIT} />;
+}
 
 export function PromptGuide({ timeline, position, isPaused }) {
   const step = useReading("step");
@@ -38,7 +43,7 @@ export function PromptGuide({ timeline, position, isPaused }) {
         limit={ANSWER_LIMIT}
         onChangeText={(text) => setAnswer(step.index, text)}
       />
-      <Hint>{canLog ? "Answers are kept only if you log this episode." : "Answers are not kept."}</Hint>
+      <Hint>{canLog ? "Your answers are saved only if you log this episode." : "Your answers won't be saved."}</Hint>
     </View>
   );
 }

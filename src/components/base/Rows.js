@@ -1,0 +1,30 @@
+import { Children } from "react";
+import { View } from "react-native";
+import { CARD } from "./Card";
+import { Hint, Text } from "./Text";
+
+// A card of rows, with a line between each two.
+export const RowCard = ({ children, ...props }) => (
+  <View className={`${CARD} px-4`} {...props}>
+    {Children.toArray(children).map((row, index) => (
+      <View key={row.key} className={`border-line ${index > 0 ? "border-t" : "border-t-0"}`}>
+        {row}
+      </View>
+    ))}
+  </View>
+);
+
+export const RowLabel = ({ label, hint, className = "shrink" }) => (
+  <View className={`max-w-full ${className}`}>
+    <Text>{label}</Text>
+    {hint && <Hint>{hint}</Hint>}
+  </View>
+);
+
+// A label with its control beside it, or under it where large text leaves no room.
+export const OptionRow = ({ children, ...label }) => (
+  <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-2 py-0.5">
+    <RowLabel {...label} />
+    {children}
+  </View>
+);
