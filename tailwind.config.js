@@ -28,7 +28,6 @@ module.exports = {
       cue: pinned(32),
       header: pinned(24),
       pinned: pinned(17),
-      badge: pinned(12),
       caption: pinned(14),
     },
     spacing: inEach(
@@ -36,12 +35,11 @@ module.exports = {
       (step) => `${step * 4}px`,
     ),
     borderRadius: {
-      tick: "4px",
       mark: "6px",
       bar: "9px",
-      leaf: "13px",
       control: "16px",
       card: "20px",
+      chip: "22px",
       sheet: "28px",
       full: "9999px",
     },

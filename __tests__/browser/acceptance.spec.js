@@ -84,7 +84,7 @@ test("4. Log this episode marks box breathing as used and links the session", as
   await app.startExercise("box");
   await app.press("End", "Log this episode");
   await expect(app.id("use-box")).toHaveAccessibleName("Box breathing, used");
-  await expect(app.id("linked-session")).toContainText("Box breathing");
+  await expect(app.id("exercise-card")).toContainText("Box breathing");
   await app.tap("intensity-5");
   await app.press("Save");
   await app.expectRows("SELECT techniqueId FROM episodes JOIN sessions ON sessions.id = exerciseSessionId", [
@@ -101,7 +101,7 @@ test("5. A saved episode is at the top of Home and History", async ({ app }) => 
   await app.press("Save");
   for (const tab of ["tab-home", "tab-history"]) {
     await app.tap(tab);
-    await expect(app.id("episode-row")).toHaveText([/^7.*18:4\dWork and 1 more$/, /^2.*17:40$/]);
+    await expect(app.id("episode-row")).toHaveText([/^7.*18:4\dWork, Traffic$/, /^2.*17:40$/]);
   }
 });
 

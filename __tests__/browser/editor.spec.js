@@ -13,25 +13,45 @@ test("Save without an intensity brings it into view", async ({ app }) => {
   await openNewLog(app);
   await app.id("notes").fill("No number yet");
   await app.press("Save");
-  await expect(app.alert()).toHaveText("Choose an intensity from 1 to 10.");
+  await expect(app.alert()).toHaveText("Choose how angry you were, from 1 to 10.");
   for (const locator of [app.alert(), app.id("intensity-1")]) await expect(locator).toBeInViewport({ ratio: 1 });
 });
 
-test("the quick log fits a small phone without scrolling, and the whole form 1,000 px", async ({ app, page }) => {
+test("the quick log fits a small phone without scrolling, and the notes a usual one", async ({ app, page }) => {
   await page.setViewportSize({ width: 375, height: 667 });
   await app.launch({ now: NOW });
   await app.startExercise("pmr");
   await app.press("End", "Log this episode");
-  await expect(app.role("checkbox")).toHaveCount(6);
-  const inView = ["use-pmr", "intensity-10", "timing-before", "occurred-in-words"].map(app.id);
+  await expect(app.role("checkbox")).toHaveCount(7);
+  const inView = ["it-helped", "intensity-10", "timing-before", "occurred-in-words"].map(app.id);
   for (const part of [...inView, ...(await app.role("checkbox").all())])
     await expect(part).toBeInViewport({ ratio: 1 });
 
-  await app.tap("back", "confirm");
-  await page.setViewportSize({ width: 390, height: 1000 });
-  await app.press("Log an episode");
-  await expect(app.role("checkbox")).toHaveCount(6);
+  await page.setViewportSize({ width: 390, height: 844 });
   await expect(app.id("notes")).toBeInViewport({ ratio: 1 });
+});
+
+test("on a small phone, a name's error comes into view", async ({ app, page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openNewLog(app);
+  await app.tap("add-trigger");
+  await app.id("trigger-name").fill("work ");
+  await app.tap("confirm-trigger");
+  for (const part of [app.alert(), app.button("Select “Work”")]) await expect(part).toBeInViewport({ ratio: 1 });
+});
+
+test("no choice moves any other", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 2000 });
+  await openNewLog(app);
+  await app.tap("open-signs", "open-reactions");
+  const choices = app.id("editor").locator('[role=checkbox], [role=radio], [data-testid^="use-"]');
+  const places = () =>
+    choices.evaluateAll((all) => all.map((choice) => JSON.stringify(choice.getBoundingClientRect())));
+  const before = await places();
+  for (const choice of await choices.all()) {
+    await choice.click();
+    expect(await places()).toEqual(before);
+  }
 });
 
 test("the count stays in view while typing past the limit, and each line runs its own way", async ({ app, page }) => {
@@ -100,8 +120,8 @@ test("the whole form works by keyboard", async ({ app, page }) => {
     while (!(await locator.evaluate((control) => control === document.activeElement))) await page.keyboard.press("Tab");
   };
   const steps = [
-    [app.role("slider", "Intensity"), "End", "ArrowLeft", "ArrowLeft"],
     [app.id("timing-after"), "ArrowRight"],
+    [app.role("slider", "Intensity"), "End", "ArrowLeft", "ArrowLeft"],
     [app.role("checkbox", "Family"), "Space"],
     [app.id("add-trigger"), "Enter", "N", "o", "Enter"],
     [app.id("use-pmr"), "Space", "Enter"],
@@ -124,7 +144,7 @@ test("a time across a clock change stays as entered, and the save says where it 
   await app.id("occurred-at").fill("2026-03-27T21:15");
   await expect(app.id("occurred-in-words")).toHaveText("Friday 27 March, 21:15");
   await app.press("Save");
-  await expect(app.role("status")).toHaveText("Saved in History under Friday 27 March, 21:15.");
+  await expect(app.role("status")).toHaveText("Saved for Friday 27 March, 21:15.");
   await app.expectRows("SELECT occurredAt FROM episodes", [{ occurredAt: "2026-03-27T20:15:00.000Z" }]);
 });
 
@@ -165,7 +185,7 @@ test("a custom trigger is added, selected and ready for the next, and each bad n
   for (const [name, cause] of [
     ["  ", "Type a name"],
     ["x".repeat(31), "over the limit of 30"],
-    ["e\u0301COLE", "is archived"],
+    ["e\u0301COLE", "it's archived"],
   ]) {
     await app.id("trigger-name").fill(name);
     await app.tap("confirm-trigger");
@@ -179,33 +199,30 @@ test("200 triggers stay tidy, and any of them can be found", async ({ app }) => 
   await openNewLog(app, (db) => Array.from({ length: 194 }, (_, index) => insertTrigger(db, `Café ${index}`)));
   await expect(app.role("checkbox")).toHaveCount(12);
   await app.press("Search all 200");
-  await app.role("textbox", "Find a trigger").fill("CAFE 150");
+  await app.role("textbox", "Search triggers").fill("CAFE 150");
   await app.role("checkbox").click();
   await app.press("Show fewer");
   await expect(app.role("checkbox")).toHaveCount(13);
   await expect(app.role("checkbox", "Café 150")).toBeChecked();
 
   await app.press("Search all 200");
-  await app.role("textbox", "Find a trigger").fill("Gym");
+  await app.role("textbox", "Search triggers").fill("Gym");
   await app.tap("add-trigger");
   await app.id("trigger-name").fill("Workout");
   await app.tap("confirm-trigger");
   await expect(app.role("checkbox", "Workout")).toBeChecked();
 });
 
-test("a technique goes round its three states, and the notes' hint follows the timing", async ({ app }) => {
+test("a technique goes round its three states, and the questions follow the timing", async ({ app }) => {
   await openNewLog(app);
   for (const state of ["used", "helped", "not used"]) {
     await app.tap("use-box");
     await expect(app.id("use-box")).toHaveAccessibleName(`Box breathing, ${state}`);
   }
   await app.tap("timing-before");
-  await expect(app.id("notes")).toHaveAttribute("placeholder", /building/);
-
-  await app.id("notes").fill("A word");
+  await expect(app.id("editor")).toContainText(/I feel the anger building.*What's bothering you\?/);
   await app.tap("timing-after");
-  await app.id("notes").clear();
-  await expect(app.id("notes")).toHaveAttribute("placeholder", /What happened/);
+  await expect(app.id("editor")).toContainText(/The anger has passed.*What happened\?/);
 });
 
 test("a long note never pushes its last line or Save out of a short window", async ({ app, page }) => {
@@ -231,7 +248,7 @@ test("a 1 MB paste is kept and counted, and awkward text then comes back exactly
   await page.evaluate(() => navigator.clipboard.writeText("so angry.\n".repeat(100_000)));
   await app.id("notes").press("ControlOrMeta+v");
   await app.press("Save");
-  await expect(app.alert()).toHaveText("The notes are 998,000 characters over the limit of 2,000.");
+  await expect(app.alert()).toHaveText("Your note is 998,000 characters over the limit of 2,000.");
   expect(await app.id("notes").evaluate((field) => field.value.length)).toBe(1_000_000);
   await app.press("Shorten to 2,000 characters");
   await expect(app.role("dialog")).toContainText("The last 998,000 characters will be removed");
@@ -246,14 +263,15 @@ test("a 1 MB paste is kept and counted, and awkward text then comes back exactly
   await app.text("DROP TABLE").waitFor();
   for (const line of notes.split("\n")) expect(await app.id("episode-detail").textContent()).toContain(line);
   await app.expectRows("SELECT notes FROM episodes", [{ notes }]);
-  await expect(app.text("DROP TABLE")).toHaveCSS("unicode-bidi", "plaintext");
+  await expect(app.text("שלום")).toHaveCSS("text-align", "right");
 });
 
 test("a draft survives a reload with every field", async ({ app }) => {
   await openNewLog(app);
   await app.tap("intensity-6", "timing-before", "use-box", "add-trigger");
   await app.role("checkbox", "Money").click();
-  await app.press("Change", "Last night");
+  await app.tap("change-time");
+  await app.press("Last night");
   await app.id("trigger-name").fill("Half a na");
   await app.id("notes").fill("Half a note");
   await app.expectRows("SELECT body ->> 'notes' AS notes FROM drafts", [{ notes: "Half a note" }]);
@@ -278,7 +296,8 @@ test.describe("in Los Angeles", () => {
       rows: (db) => insertEpisode(db, { at: Date.parse("2026-04-06T01:30+02:00"), offset: 120 }),
     });
     await app.tap("episode-row");
-    await app.press("Edit", "Change");
+    await app.press("Edit");
+    await app.tap("change-time");
     await app.id("occurred-at").fill("2026-04-06T01:45");
     await app.press("Save");
     await expect(app.role("heading", "Monday 6 April, 1:45 AM")).toBeVisible();

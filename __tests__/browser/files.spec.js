@@ -18,9 +18,9 @@ test("a history made through the screens moves whole to another browser in anoth
   await app.press("End");
   await app.tap("feeling-3");
   await app.press("Log this episode");
-  await app.tap("use-box", "intensity-7", "change-time", "open-signs");
+  await app.tap("use-box", "intensity-7", "change-time", "open-signs", "open-reactions");
   await app.id("occurred-at").fill("2026-03-27T00:15");
-  for (const name of ["Work", "Pacing"]) await app.role("checkbox", name).tap();
+  for (const name of ["Work", "Pacing", "Shouted"]) await app.role("checkbox", name).tap();
   for (const [noun, name] of [
     ["trigger", "École"],
     ["strategy", "Walk"],
@@ -32,7 +32,7 @@ test("a history made through the screens moves whole to another browser in anoth
   await app.press("Save");
   const before = await detailText(app);
   expect(before).toMatch(
-    /27 March 2026, 00:15[^]*École[^]*Pacing[^]*Box breathing, helped[^]*Walk, used[^]*3 of 10[^]*😤/,
+    /27 March 2026, 00:15[^]*7, then 3 after Box[^]*😤[^]*École[^]*Pacing[^]*Shouted\sTried\sWalk\sHelped\sBox breathing/,
   );
   await app.tap("back", "open-settings");
   const { name, text } = await app.download("save-copy");

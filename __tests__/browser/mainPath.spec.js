@@ -14,21 +14,14 @@ test("SOS, the countdown and a log, which is still there after the browser resta
   await app.id("notes").fill("Stuck for an hour");
   await app.press("Save");
   await expect(app.id("episode-row")).toHaveAccessibleName(
-    /^Intensity 7, (Today|Yesterday), \d\d:\d\d, Work and 1 more, has a note$/,
+    /^Intensity 7, (Today|Yesterday), \d\d:\d\d, Work, Traffic, has a note$/,
   );
   await first.close();
 
   const { app: restarted } = await startBrowser();
   await restarted.page.goto(restarted.url);
   await restarted.tap("episode-row");
-  for (const text of [
-    "Angry, 7 of 10",
-    "Work",
-    "Traffic",
-    "Countdown, used",
-    "Countdown, finished",
-    "Stuck for an hour",
-  ]) {
+  for (const text of ["Angry, 7 of 10", "Work", "Traffic", "TriedCountdown", "Stuck for an hour"]) {
     await expect(restarted.id("episode-detail")).toContainText(text);
   }
 });

@@ -187,7 +187,7 @@ test("a chain of exercises gives one log, with the answers under their prompts a
 
   await expect(app.id("notes")).toHaveValue("What would a camera have seen and heard?\nHe left the room");
   for (const id of ["reframe", "calmBreath"]) await expect(app.id(`use-${id}`)).toHaveAccessibleName(/, used$/);
-  await expect(app.id("linked-session")).toContainText("Calming breath");
+  await expect(app.id("exercise-card")).toContainText("Calming breath");
 });
 
 test("closing Done without a rating stores none, and returns to where SOS was pressed", async ({ app }) => {

@@ -20,9 +20,9 @@ test.describe("with a few episodes", () => {
 
   test("Home shows the last three and a quick tip", async ({ app }) => {
     await expect(app.id("episode-row")).toHaveText([
-      "9Today, 20:00Queues and 1 more",
+      "9Today, 20:00Queues, Old flat",
       "2Today, 19:00Old flat",
-      "9Yesterday, 21:00Work and 1 more",
+      "9Yesterday, 21:00Work, Queues",
     ]);
     await app.tap("quick-tip");
     await expect(app.role("heading", "Quick tip")).toBeVisible();
@@ -46,10 +46,10 @@ test.describe("with a few episodes", () => {
     await app.tap("tab-history");
     await app.press("Filter");
     for (const name of ["Work", "Old flat"]) await app.role("checkbox", name).tap();
-    await expect(app.id("episode-row")).toHaveText([/Old flat and 1 more$/, /Old flat$/, /Work and 1 more$/]);
+    await expect(app.id("episode-row")).toHaveText([/Old flat, Queues$/, /Old flat$/, /Work, Queues$/]);
     await app.id("search").fill(" QUEUE");
     await expect(app.id("match-count")).toHaveText("2 episodes");
-    await expect(app.id("episode-row")).toContainText(["“Queues”", "“Queues”"]);
+    await expect(app.id("episode-row")).toContainText(["Queues", "Queues"]);
   });
 
   test("a week and a top trigger lead to their episodes", async ({ app }) => {

@@ -1,12 +1,12 @@
 import * as fc from "fast-check";
 import { parseBackup, refuseTooLarge } from "@/entities/backup/backupFile";
-import { ALL_TIME } from "@/entities/time/calendar";
+import { KINDS, TAG_KINDS, withTag } from "@/entities/episode/tag";
 import { explainFailure } from "@/entities/errors/fault";
-import { buildInsights } from "@/entities/insights/insights";
-import { DAY_MS } from "@/entities/time/moment";
 import { closeSession, newSession } from "@/entities/exercise/session";
-import { KINDS, withTag } from "@/entities/episode/tag";
 import { techniques } from "@/entities/exercise/technique";
+import { buildInsights } from "@/entities/insights/insights";
+import { ALL_TIME } from "@/entities/time/calendar";
+import { DAY_MS } from "@/entities/time/moment";
 import { openMemoryRepository } from "@/services/database/repository";
 import { anEpisode } from "../support/episodes";
 import { fixture } from "../support/fixtures";
@@ -92,9 +92,12 @@ test.each([
   const episodes = held.episodes.map((episode) => ({
     ...episode,
     earlierSessionIds: [],
+    reactionIds: [],
     notesEditedAt: episode.notes && episode.updatedAt,
   }));
-  expect(await contentsOf(repository)).toMatchObject(withNames({ ...held, episodes }));
+  expect(await contentsOf(repository)).toMatchObject(
+    withNames({ ...held, episodes, reactions: TAG_KINDS.reactions.presets.map((name) => ({ name })) }),
+  );
   expect(await repository.episodes.count({ search: "outside" })).toBe(1);
 });
 

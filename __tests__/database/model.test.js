@@ -38,6 +38,7 @@ function plan(operation, index, model, triggers) {
     intensity,
     triggerIds,
     signIds: [],
+    reactionIds: [],
     techniques: uses,
     strategies: {},
     notes,
@@ -48,7 +49,12 @@ function plan(operation, index, model, triggers) {
 
 async function expectToEqualModel({ episodes }, model) {
   const sortKey = ({ day, episode, loggedAt }) => `${day} ${episode.moment.at} ${loggedAt}`;
-  const expected = [...model.values()].sort((a, b) => (sortKey(a) < sortKey(b) ? 1 : -1)).map(({ episode }) => episode);
+  const expected = [...model.values()]
+    .sort((a, b) => (sortKey(a) < sortKey(b) ? 1 : -1))
+    .map(({ episode }) => ({
+      ...episode,
+      sessions: episode.sessions.filter(({ techniqueId }) => techniqueId in episode.techniques),
+    }));
   const stored = await Promise.all((await episodes.list({ limit: 10 })).map(({ id }) => episodes.find(id)));
   expect(stored.map((episode) => ({ ...episode, triggerIds: episode.triggerIds.sort() }))).toEqual(expected);
   expect(inconsistenciesIn(disk.db)).toEqual([]);

@@ -1,11 +1,11 @@
 import * as fc from "fast-check";
-import { DAY_MS, momentAt } from "@/entities/time/moment";
+import { KINDS, TAG_KINDS, withTag } from "@/entities/episode/tag";
 import { explainFailure } from "@/entities/errors/fault";
 import { newSession } from "@/entities/exercise/session";
-import { KINDS, TAG_KINDS, withTag } from "@/entities/episode/tag";
+import { DAY_MS, momentAt } from "@/entities/time/moment";
 import { openMemoryRepository } from "@/services/database/repository";
 import { anEpisode, triggerIdsByName } from "../support/episodes";
-import { dumpTables, select } from "../support/rows";
+import { dumpTables, insertTag, select } from "../support/rows";
 import { disk } from "../support/sqliteNative";
 
 let repository;
@@ -42,7 +42,7 @@ test("the in-memory version throws on write when set to, and works again after",
 
 describe("episodes", () => {
   test.each([
-    [{ intensity: null }, "Choose an intensity"],
+    [{ intensity: null }, "Choose how angry"],
     ...[0, 11, 5.5, "7", NaN].map((intensity) => [{ intensity }, "Intensity must be a whole number from 1 to 10"]),
     [{ timing: "later" }, "Timing must be"],
     [{ moment: momentAt(Date.now() + DAY_MS) }, "in the future"],
@@ -92,7 +92,10 @@ describe("episodes", () => {
   test("deleting an episode deletes its exercises, and no other", async () => {
     await repository.sessions.save(newSession("other", "box", 0));
     await repository.episodes.save(
-      anEpisode({ sessions: [newSession("earlier", "pmr", 0), newSession("last", "box", 9)] }),
+      anEpisode({
+        sessions: [newSession("earlier", "pmr", 0), newSession("last", "box", 9)],
+        techniques: { pmr: "used", box: "used" },
+      }),
     );
     await repository.episodes.remove("episode");
     expect(select(disk.db, "SELECT id FROM sessions")).toEqual([{ id: "other" }]);
@@ -114,7 +117,9 @@ describe("episodes", () => {
     const gone = await repository.triggers.add("Gone");
     await repository.triggers.remove(gone);
     const session = newSession("session", "box", Date.now());
-    await repository.episodes.save(anEpisode({ sessions: [session], triggerIds: [gone, ids.Work] }));
+    await repository.episodes.save(
+      anEpisode({ sessions: [session], techniques: { box: "used" }, triggerIds: [gone, ids.Work] }),
+    );
     expect(await repository.episodes.find("episode")).toMatchObject({ sessions: [session], triggerIds: [ids.Work] });
   });
 
@@ -131,14 +136,14 @@ describe("episodes", () => {
 
   test("the first trigger is the first by sort order", async () => {
     await repository.episodes.save(anEpisode({ triggerIds: [ids.Health, ids.Family, ids.Money] }));
-    expect(await repository.episodes.list({ limit: 1 })).toMatchObject([{ firstTrigger: "Family" }]);
+    expect(await repository.episodes.list({ limit: 1 })).toMatchObject([{ triggers: ["Family", "Money", "Health"] }]);
   });
 
-  test("a row counts its triggers, and under a filter of several names one that matched", async () => {
+  test("under a filter, a row names the trigger that matched first", async () => {
     await repository.episodes.save(anEpisode({ triggerIds: [ids.Work, ids.Traffic], notes: "Private" }));
     await repository.episodes.save(anEpisode({ id: "other", triggerIds: [ids.Family] }));
     expect(await repository.episodes.list({ limit: 9, triggerIds: [ids.Traffic, ids.Money] })).toMatchObject([
-      { firstTrigger: "Traffic", triggerCount: 2, hasNote: true, match: null },
+      { triggers: ["Traffic", "Work"], hasNote: true, match: null },
     ]);
     expect(await repository.episodes.count({ triggerIds: [ids.Traffic, ids.Family] })).toBe(2);
   });
@@ -231,13 +236,13 @@ test("erasing restores the presets and keeps the settings", async () => {
     anEpisode({ triggerIds, sessions: [newSession("s", "box", 0)], techniques: { box: "used" } }),
   );
   await repository.drafts.save(anEpisode({ id: "draft" }));
-  for (const kind of ["strategies", "signs"]) await repository[kind].add("Mine");
+  for (const kind of KINDS) await repository[kind].add("Mine");
   await repository.eraseAll();
 
-  const { settings: _kept, triggers, signs, ...erased } = dumpTables(disk.db);
-  expect(Object.values(erased).flat()).toEqual([]);
-  expect(triggers).toMatchObject(TAG_KINDS.triggers.presets.map((name) => ({ name, archived: 0, isPreset: 1 })));
-  expect(signs.map(({ name }) => name)).toEqual(TAG_KINDS.signs.presets);
+  const { settings: _kept, ...tables } = dumpTables(disk.db);
+  for (const [table, rows] of Object.entries(tables)) {
+    expect(rows).toMatchObject(TAG_KINDS[table]?.presets.map((name) => ({ name, archived: 0, isPreset: 1 })) ?? []);
+  }
   expect(await repository.settings.get()).toEqual(settings);
 });
 
@@ -264,4 +269,13 @@ test.each([
 ])("the schema itself refuses: %s", async (sql) => {
   await repository.episodes.save(anEpisode());
   expect(() => disk.db.run(sql)).toThrow(/constraint failed/);
+});
+
+test("a strategy cannot be given a technique's name, but one that has it keeps it", async () => {
+  const { strategies } = repository;
+  await expect(strategies.add("box breathing ")).rejects.toThrow("“Box breathing” already exists.");
+  await expect(strategies.rename(await strategies.add("Walk"), "Countdown")).rejects.toThrow("already exists");
+  insertTag(disk.db, "strategies", { id: "old", name: "Reframing" });
+  await strategies.rename("old", "Reframing");
+  expect(await strategies.list()).toContainEqual(expect.objectContaining({ id: "old", name: "Reframing" }));
 });

@@ -102,7 +102,7 @@ const ACTIONS = {
     const sessions = ["pmr", "box"]
       .slice(step.pick % 3)
       .map((name) => closeSession(newSession(`${id}-${name}`, name, Date.now()), true, Date.now()));
-    const episode = anEpisode({ id, notes: step.notes, sessions, techniques: { box: "helped" } });
+    const episode = anEpisode({ id, notes: step.notes, sessions, techniques: { box: "helped", pmr: "used" } });
     await repository.episodes.save(await withNamedTag(repository, episode, step));
   },
   edit: onEpisode(async (repository, episode, step) =>

@@ -4,12 +4,18 @@ import { formatSpreadsheet } from "@/entities/reports/spreadsheet";
 import { formatSummary } from "@/entities/reports/summary";
 import { anEpisode } from "../support/episodes";
 
-const tagsWith = (name) => ({ triggers: [{ id: "t", name }], strategies: [{ id: "s", name: "Walk" }], signs: [] });
+const tagsWith = (name) => ({
+  triggers: [{ id: "t", name }],
+  strategies: [{ id: "s", name: "Walk" }],
+  signs: [],
+  reactions: [{ id: "r", name: "Shouted" }],
+});
 const episodeWith = (notes) =>
   anEpisode({
     moment: { at: Date.parse("2027-01-06T02:10Z"), offset: -210 },
     notes,
     triggerIds: ["t"],
+    reactionIds: ["r"],
     techniques: { box: "used" },
     strategies: { s: "helped" },
   });
@@ -28,6 +34,7 @@ test("a spreadsheet is marked as UTF-8, and has one episode a row on its own wal
       Triggers: "École",
       Used: "Box breathing | Walk",
       Helped: "Walk",
+      Reactions: "Shouted",
       Notes: 'Two, "lines"\nhere',
     },
   ]);
@@ -35,7 +42,7 @@ test("a spreadsheet is marked as UTF-8, and has one episode a row on its own wal
 
 test("every cell is quoted, so that no program splits one at a mark of its own choosing", () => {
   const [, row] = formatSpreadsheet([episodeWith("Missed the bus; walked home")], tagsWith("Work"), ".").split("\r\n");
-  expect(row).toMatch(/^("[^"]*",)+"Missed the bus; walked home"$/);
+  expect(row).toMatch(/^("[^"]*",)+"Missed the bus; walked home","Shouted"$/);
 });
 
 test("any text comes back as it was, and no cell can run as a formula", () => {

@@ -71,9 +71,9 @@ describe("the time rule", () => {
 
   test.each([
     ["2027-01-06T12:05:00Z", null],
-    ["2027-01-06T12:05:01Z", "That time is in the future. Choose a time up to now."],
+    ["2027-01-06T12:05:01Z", "That's in the future. Choose a time that has already passed."],
     ["2017-01-06T12:00:00Z", null],
-    ["2017-01-06T11:59:00Z", "That is more than ten years ago. Check the year."],
+    ["2017-01-06T11:59:00Z", "That's more than ten years ago. Check the year."],
   ])("%s gives %s", (iso, message) => {
     expect(timeProblem(at(iso), null, now)).toBe(message);
   });

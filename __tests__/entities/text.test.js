@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 import { notesProblem } from "@/entities/episode/episode";
-import { firstCharacters } from "@/entities/text/shorten";
-import { lengthOf, tidy } from "@/entities/text/text";
 import { matchesSearch, nameKey, nameProblem } from "@/entities/episode/tag";
+import { firstCharacters } from "@/entities/text/shorten";
+import { lengthOf, namesThatFit, tidy } from "@/entities/text/text";
 
 const anyText = fc.string({ unit: "binary" });
 
@@ -21,7 +21,7 @@ test("shortening keeps as many whole characters as fit", () => {
 
 test("1,999 characters and an emoji fit in the notes, and one more does not", () => {
   expect(notesProblem(`${"a".repeat(1999)}😤`)).toBeNull();
-  expect(notesProblem(`${"a".repeat(2000)}😤`)).toBe("The notes are 1 character over the limit of 2,000.");
+  expect(notesProblem(`${"a".repeat(2000)}😤`)).toBe("Your note is 1 character over the limit of 2,000.");
 });
 
 test("a name and its stored form have the same key", () =>
@@ -51,7 +51,7 @@ test.each([
   ["", "Type a name for the trigger."],
   [" \u200B\n", "Type a name for the trigger."],
   ["x".repeat(33), "That name is 3 characters over the limit of 30."],
-  ["old", "“Old” already exists, and is archived."],
+  ["old", "“Old” already exists, but it's archived."],
   [` ${"😤".repeat(30)} `, undefined],
 ])("the name %j gives %j", (name, message) => {
   expect(nameProblem(name, [{ name: "Old", archived: true }], "triggers")?.message).toBe(message);
@@ -60,4 +60,13 @@ test.each([
 test("a search ignores case, spaces and accents", () => {
   expect(["ecol", " ÉCO ", "x"].map((search) => matchesSearch({ name: "École" }, search))).toEqual([true, true, false]);
   expect(["İŞ", "is"].map((search) => matchesSearch({ name: "iş" }, search))).toEqual([true, true]);
+});
+
+test.each([
+  [[], ""],
+  [["Work", "Family"], "Work, Family"],
+  [["Work", "Family", "Relationships"], "Work, Family and 1 more"],
+  [["Being interrupted in meetings", "Work"], "Being interrupted in meetings and 1 more"],
+])("of %j, 24 characters hold %j", (names, text) => {
+  expect(namesThatFit(names, 24)).toBe(text);
 });

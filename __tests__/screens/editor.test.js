@@ -56,7 +56,7 @@ async function openPicker() {
 test("a log takes two taps, and Save without an intensity says so", async () => {
   await openNewLog();
   await press("Save");
-  expect(screen.getByRole("alert")).toHaveTextContent("Choose an intensity from 1 to 10.");
+  expect(screen.getByRole("alert")).toHaveTextContent("Choose how angry you were, from 1 to 10.");
   await tap("intensity-7");
   await press("Save");
   expect(rows("SELECT intensity, timing, notes FROM episodes")).toEqual([
@@ -96,12 +96,14 @@ describe("time", () => {
     expect(rows("SELECT occurredAt, utcOffsetMinutes FROM episodes")).toEqual([
       { occurredAt: "2026-07-27T19:15:00.000Z", utcOffsetMinutes: 120 },
     ]);
-    expect(screen.getByText("Saved in History under Monday 27 July 2026, 9:15 PM.")).toBeOnTheScreen();
+    expect(screen.getByText("Saved for Monday 27 July 2026, 9:15 PM.")).toBeOnTheScreen();
   });
 
   test("after a shortcut, an episode from another zone takes the picker's time as local", async () => {
     await openStoredEpisode({ moment: { at: Date.parse("2027-01-01T12:00Z"), offset: -300 } });
-    await press("Edit", "Change", "1 hour ago");
+    await press("Edit");
+    await tap("change-time");
+    await press("1 hour ago");
     await (
       await openPicker()
     )("2027-01-06T17:30");
@@ -139,7 +141,7 @@ describe("editing", () => {
     expect(trigger("Money")).toBeChecked();
     await tap("intensity-3");
     await press("Save");
-    expect(screen.getByText("Irritated, 3 of 10")).toBeOnTheScreen();
+    expect(screen.getByText("Irritated, 3 of 10 at the worst")).toBeOnTheScreen();
     expect(rows("SELECT * FROM episodeTriggers")).toHaveLength(1);
   });
 
@@ -290,5 +292,6 @@ describe("drafts", () => {
     await tap("intensity-2");
     await press("Save");
     expect([notes(), rows("SELECT id FROM episodes").length]).toEqual(["Changed", 2]);
+    expect(screen.getByText(/^The new episode is saved\./)).toBeOnTheScreen();
   });
 });

@@ -47,7 +47,7 @@ describe("an edit that was abandoned with its note cleared", () => {
   });
 
   test("can be discarded, which keeps the saved note", async () => {
-    await press("Discard the draft");
+    await press("Discard them");
     await tap("intensity-9");
     await press("Save");
     expect([rows("SELECT intensity, notes FROM episodes"), draftNotes()]).toEqual([
@@ -58,7 +58,7 @@ describe("an edit that was abandoned with its note cleared", () => {
   });
 
   test("can be taken up", async () => {
-    await press("Use the draft");
+    await press("Continue with them");
     expect(notes()).toBe("");
   });
 
@@ -75,7 +75,7 @@ test.each([
   await typeInNewLog("Typed");
   failWrites(true);
   await settle();
-  expect(screen.getByRole("alert")).toHaveTextContent(/draft could not be stored/);
+  expect(screen.getByRole("alert")).toHaveTextContent(/Couldn't save a draft/);
   failWrites(false);
   await happen();
   expect([draftNotes(), screen.queryByRole("alert")]).toEqual([["Typed"], null]);
@@ -87,7 +87,7 @@ test("a Discard that fails says so, and never stores the discarded text", async 
   failWrites(true);
   await type("notes", "Discarded");
   await tap("back", "confirm");
-  expect(screen.getByText("The stored draft could not be removed.")).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't delete the draft.")).toBeOnTheScreen();
   failWrites(false);
   await wait(5000);
   await emit("change", "background");

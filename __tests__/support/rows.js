@@ -26,6 +26,7 @@ function insertEpisode(
     intensity = 5,
     triggers = [],
     signs = [],
+    reactions = [],
     techniques = {},
     strategies = {},
     notes = null,
@@ -47,6 +48,8 @@ function insertEpisode(
   for (const name of triggers)
     db.run("INSERT INTO episodeTriggers SELECT ?, id FROM triggers WHERE name = ?", [id, name]);
   for (const name of signs) db.run("INSERT INTO episodeSigns SELECT ?, id FROM signs WHERE name = ?", [id, name]);
+  for (const name of reactions)
+    db.run("INSERT INTO episodeReactions SELECT ?, id FROM reactions WHERE name = ?", [id, name]);
   for (const [strategyId, use] of Object.entries(strategies)) {
     insert(db, "episodeStrategies", { episodeId: id, strategyId, helped: Number(use === "helped") });
   }
@@ -61,8 +64,16 @@ function insertSession(db, { at, techniqueId, feelingAfter = null, completed = 1
 }
 
 function insertDraft(db, { at, id = randomUUID(), ...fields }) {
-  const choices = { intensity: null, triggerIds: [], signIds: [], techniques: {}, strategies: {}, sessions: [] };
-  const texts = { notes: "Half a thought", triggerName: "", strategyName: "", signName: "" };
+  const choices = {
+    intensity: null,
+    triggerIds: [],
+    signIds: [],
+    reactionIds: [],
+    techniques: {},
+    strategies: {},
+    sessions: [],
+  };
+  const texts = { notes: "Half a thought", triggerName: "", strategyName: "", signName: "", reactionName: "" };
   const body = JSON.stringify({ id, moment: { at, offset: 60 }, timing: "after", ...choices, ...texts, ...fields });
   insert(db, "drafts", { id, updatedAt: new Date(at).toISOString(), body });
 }

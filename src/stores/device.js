@@ -49,6 +49,10 @@ export const isScreenReaderOn = () => useDevice.getState().isScreenReaderOn;
 
 export const readClock = () => useDevice.setState({ clock: clockReading() });
 
+// Calls back whenever the wall clock shows another minute, until the function that it returns is called.
+export const watchMinutes = (onChange) =>
+  useDevice.subscribe(({ clock }, before) => clock?.wallTime !== before.clock?.wallTime && onChange());
+
 // Where Intl gives no offset, times stay in the zone of the launch, and only a restart moves them.
 function watchStaleZone() {
   if (presentZoneOffsets([Date.now()])[0] !== null) return () => {};

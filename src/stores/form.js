@@ -1,26 +1,30 @@
 import { v4 as newId } from "react-native-uuid/dist/v4";
 import { createStore } from "zustand";
 import { withExercises } from "@/entities/episode/draft";
-import { draftToKeep, LOADING, needsAutosave, newForm, storedForm, withoutDraft } from "@/entities/episode/form";
+import {
+  draftToKeep,
+  isBlank,
+  LOADING,
+  needsAutosave,
+  newForm,
+  storedForm,
+  withoutDraft,
+} from "@/entities/episode/form";
 import { explainFailure, withCause } from "@/entities/errors/fault";
 import { momentAt } from "@/entities/time/moment";
 import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
 import { watchLeaving } from "@/services/presence";
+import { watchMinutes } from "./device";
 
 const AUTOSAVE_DELAY_MS = 250;
 const RETRY_DELAY_MS = 2000;
-const AUTOSAVE_FAILED = "The draft could not be stored. What you entered is still here.";
-
-function firstState({ id, exercises }) {
-  if (id) return LOADING;
-  return newForm(newId(), exercises?.[0].session.started ?? momentAt(Date.now()), exercises ? "during" : "after");
-}
+const AUTOSAVE_FAILED = "Couldn't save a draft. Your text is still here.";
 
 // The one owner of an open form (entities/episode/form.js). Its editor alone holds it, so nothing outlives the screen.
-// With no `id` it is a new log, which `exercises` may have led to.
+// With no `id` it is a new log.
 export function createForm(source) {
-  const store = createStore(() => firstState(source));
+  const store = createStore(() => (source.id ? LOADING : newForm(newId(), momentAt(Date.now()))));
   const { getState, setState } = store;
   let nextAutosave = null;
 
@@ -55,10 +59,18 @@ export function createForm(source) {
     setState(storedForm({ ...found, isDraftWanted: source.isDraftWanted }, momentAt(Date.now())));
   }
 
+  // Until something is entered, the time stays "now".
+  function keepTimeFresh() {
+    const form = getState();
+    if (!isBlank(form) || form.isFromDraft) return;
+    const moment = momentAt(Date.now());
+    setState({ baseline: { ...form.baseline, moment }, draft: { ...form.draft, moment } });
+  }
+
   // Loads the form and keeps its draft stored, until the function that it returns is called.
   function start() {
     if (getState().status === "loading") load().catch((loadError) => setState({ loadError }));
-    const stops = [store.subscribe(scheduleAutosave), watchLeaving(autosave)];
+    const stops = [store.subscribe(scheduleAutosave), watchLeaving(autosave), watchMinutes(keepTimeFresh)];
     scheduleAutosave(getState());
     return () => {
       stops.forEach((stop) => stop());
@@ -73,6 +85,9 @@ export function createForm(source) {
   }
 
   function addExercises(exercises) {
+    const form = getState();
+    if (isBlank(form))
+      setState({ ...newForm(form.draft.id, exercises[0].session.started, "during"), storedDraft: form.storedDraft });
     change((draft) => withExercises(draft, exercises));
     autosave();
   }

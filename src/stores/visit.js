@@ -2,8 +2,8 @@ import { create } from "zustand";
 import { repository } from "@/services/database/repository";
 import { setIsMuted } from "./cues";
 
-// The exercises done since SOS was pressed, each as `{ session, answers }`. A session and its answers live only here
-// until they are logged.
+// The exercises done since SOS was pressed, each as `{ session, answers }`. The answers live only here until
+// they are logged.
 export const useVisit = create(() => ({ exercises: [] }));
 
 export const latestExercise = (state = useVisit.getState()) => state.exercises.at(-1);
@@ -29,7 +29,7 @@ export const setAnswer = (stepIndex, answer) =>
 export async function recordSession(change) {
   const session = { ...latestExercise().session, ...change };
   changeLatest({ session });
-  await repository.sessions.save(session);
+  await repository.sessions.save(session, useVisit.getState().exercises[0].session.id);
 }
 
 // With `select`, a component follows only one fact about the answer, and does not render at each keystroke.

@@ -122,7 +122,8 @@ const LEGS = {
     await app.tap("use-box", "use-box", "use-countdown10", "intensity-7");
     await app.tap("change-time", "add-strategy");
     await app.id("strategy-name").fill(LONGEST_NAME);
-    await app.tap("confirm-strategy", "open-signs");
+    await app.tap("confirm-strategy", "open-signs", "open-reactions");
+    await app.role("checkbox", "Hurt someone").click();
     await app.role("checkbox", "Tight jaw").click();
     await visit("editor-full");
     await app.tap("back");
@@ -154,8 +155,12 @@ const LEGS = {
     await app.tap("all-drafts");
     await app.id("drafts").waitFor();
     await visit("drafts");
+    await app.tap("back");
     await app.startExercise("box");
-    await app.press("End", "Log this episode");
+    await app.press("End", "Close");
+    await app.id("unlogged-exercise").waitFor();
+    await visit("home-unlogged");
+    await app.tap("unlogged-exercise");
     await app.id("use-box").waitFor();
     await visit("editor-after-exercise");
   },

@@ -167,7 +167,8 @@ export const OTHER_LEGS = {
     await type("notes", "Cut off twice in the review.");
     await tap("use-box", "use-box", "use-countdown10", "intensity-10", "add-strategy");
     await type("strategy-name", LONGEST_NAME);
-    await tap("confirm-strategy", "open-signs");
+    await tap("confirm-strategy", "open-signs", "open-reactions");
+    await press("Hurt someone");
     failWrites(true);
     await press("Save");
     await visit("editor-unsaved");
@@ -198,8 +199,12 @@ export const OTHER_LEGS = {
     await visit("home-drafts");
     await tap("all-drafts");
     await visit("drafts");
-    await tap("sos", "technique-box");
-    await press("End", "Log this episode");
+    await tap("back", "sos", "technique-box");
+    await press("End");
+    await tap("feeling-9");
+    await press("Close");
+    await visit("home-unlogged");
+    await tap("unlogged-exercise");
     await visit("editor-after-exercise");
   },
 

@@ -1,7 +1,9 @@
 import { Children } from "react";
 import { View } from "react-native";
 import { CARD } from "./Card";
+import { Icon } from "./Icon";
 import { Hint, Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 // A card of rows, with a line between each two.
 export const RowCard = ({ children, ...props }) => (
@@ -27,4 +29,24 @@ export const OptionRow = ({ children, ...label }) => (
     <RowLabel {...label} />
     {children}
   </View>
+);
+
+// A row that opens a page, or with `isExpanded` set, one that unfolds. `value` is a word or two about what it holds.
+export const LinkRow = ({ label, value, isExpanded, ...props }) => (
+  <Touchable
+    aria-label={[label, value].filter(Boolean).join(", ")}
+    aria-expanded={isExpanded}
+    className="min-h-14 flex-row items-center gap-2 py-1.5"
+    {...props}
+  >
+    <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+      <RowLabel label={label} />
+      {Boolean(value) && (
+        <Text size="compact" tone="muted" className="shrink">
+          {value}
+        </Text>
+      )}
+    </View>
+    <Icon name={{ true: "up", false: "down" }[isExpanded] ?? "forward"} tone="muted" size={18} />
+  </Touchable>
 );

@@ -13,12 +13,11 @@ const SIZES = {
   cue: "text-cue",
   header: "text-header",
   pinned: "text-pinned",
-  badge: "text-badge",
   caption: "text-caption",
 };
 
 // These stay as they are in a browser, and grow only a little on a phone, because they must fit where they stand.
-const PINNED_SIZES = ["cue", "header", "pinned", "caption", "badge"];
+const PINNED_SIZES = ["cue", "header", "pinned", "caption"];
 const MOST_PINNED_GROWTH = 1.3;
 
 // Android applies maxFontSizeMultiplier to the letters but not to a set line height, which would leave wide gaps.

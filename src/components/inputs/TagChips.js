@@ -8,7 +8,7 @@ import { TextField } from "./TextField";
 const SHOWN_AT_FIRST = 12;
 
 // Shows the first dozen tags of a kind, with the rest behind a search. One that is chosen always shows.
-// `children(shown)` draws them.
+// `children(shown, search)` draws them.
 export function FewTags({ kind, tags, selectedIds, children }) {
   const [search, setSearch] = useState(null);
   // A chip that is unticked stays where it is, or the next one would slide under the thumb.
@@ -24,10 +24,10 @@ export function FewTags({ kind, tags, selectedIds, children }) {
   return (
     <>
       {isExpanded && (
-        <TextField label={`Find a ${noun}`} placeholder={`Find a ${noun}`} value={search} onChangeText={setSearch} />
+        <TextField label={`Search ${noun}s`} placeholder={`Search ${noun}s`} value={search} onChangeText={setSearch} />
       )}
-      {isExpanded && !tags.some(isWanted) && <Hint>{`No ${noun} has that in its name.`}</Hint>}
-      {children(shown)}
+      {isExpanded && !tags.some(isWanted) && <Hint>{`None of your ${noun}s match.`}</Hint>}
+      {children(shown, search ?? "")}
       {(isExpanded || shown.length < tags.length) && (
         <Button
           label={isExpanded ? "Show fewer" : `Search all ${tags.length}`}
@@ -44,25 +44,24 @@ export function FewTags({ kind, tags, selectedIds, children }) {
 const TagChip = memo(function TagChip({ tag: { id, name, archived }, isChecked, onToggle }) {
   return (
     <Chip
-      role="checkbox"
-      label={name}
+      label={archived ? `${name} (archived)` : name}
       aria-label={name}
-      badge={archived ? "archived" : undefined}
-      aria-checked={isChecked}
-      look={isChecked ? "on" : "off"}
+      isChecked={isChecked}
       onPress={() => onToggle(id)}
     />
   );
 });
 
 // `onToggle` should keep its identity, so that a tap draws one chip again and not all of them.
-export const TagChips = ({ onToggle, ...props }) => (
+// `lastChip(search)` draws what follows the tags.
+export const TagChips = ({ onToggle, lastChip, ...props }) => (
   <FewTags {...props}>
-    {(shown) => (
+    {(shown, search) => (
       <ChipRow role="group" aria-label={TAG_KINDS[props.kind].title}>
         {shown.map((tag) => (
           <TagChip key={tag.id} tag={tag} isChecked={props.selectedIds.includes(tag.id)} onToggle={onToggle} />
         ))}
+        {lastChip?.(search)}
       </ChipRow>
     )}
   </FewTags>

@@ -2,15 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 import { CardLink } from "@/components/base/Card";
 import { Icon } from "@/components/base/Icon";
 import { Hint, Text } from "@/components/base/Text";
+import { namesThatFit } from "@/entities/text/text";
 import { Routes } from "@/routes";
 import { IntensityChip } from "./IntensityChip";
+
+// About what a row's second line holds on a narrow phone.
+export const ROW_CHARACTERS = 28;
 
 // Shows that there is a note, and of its text only what a search found, since a row can be read over a shoulder.
 export function EpisodeRow({ episode, when }) {
   const navigation = useNavigation();
-  const { id, intensity, firstTrigger, triggerCount, hasNote, match } = episode;
-  const triggers = triggerCount > 1 ? `${firstTrigger} and ${triggerCount - 1} more` : firstTrigger;
-  const found = match && match !== firstTrigger && `“${match}”`;
+  const { id, intensity, hasNote, match } = episode;
+  const triggers = namesThatFit(episode.triggers, ROW_CHARACTERS) || null;
+  const found = match && !triggers?.includes(match) && `“${match}”`;
   return (
     <CardLink
       testID="episode-row"

@@ -1,19 +1,20 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, KeyboardController, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scrollerProps } from "@/components/base/keyboardProps";
 import { useIsMotionReduced } from "@/stores/device";
 import { COLUMN } from "./column";
 import { Footer } from "./Footer";
 import { MoreBelow, useMoreBelow } from "./MoreBelow";
+import { RevealContext } from "./Revealed";
 
 // Room for a counter or a message under the line being typed.
 const CURSOR_CLEARANCE = 56;
 const REVEAL_MARGIN = 16;
 
 // Scrolling content over a pinned footer. Both the cursor and the footer stay above the keyboard.
-// Its ref has `scrollToTop()`, and `reveal(view)`, which brings a view into sight, or its end if it is too tall.
+// Its ref has `scrollToTop()`.
 export function ScrollBody({
   ref,
   footer,
@@ -34,14 +35,19 @@ export function ScrollBody({
 
   useImperativeHandle(ref, () => ({
     scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
-    reveal: (view) =>
-      view?.measureLayout(content.current, (_x, top, _width, height) => {
-        const showingEnd = top + height + REVEAL_MARGIN - sizes.current.view;
-        if (top >= sizes.current.offset && showingEnd - REVEAL_MARGIN <= sizes.current.offset) return;
-        const y = Math.max(0, top - REVEAL_MARGIN, showingEnd);
-        scroller.current?.scrollTo({ y, animated: !isMotionReduced });
-      }),
   }));
+
+  const reveal = (view, shouldKeepTop) =>
+    view?.measureLayout(content.current, (_x, top, _width, height) => {
+      const { offset } = sizes.current;
+      const keyboardOverlap = KeyboardController.isVisible() ? KeyboardController.state().height - inset : 0;
+      const room = sizes.current.view - keyboardOverlap;
+      if (top >= offset && top + height <= offset + room) return;
+      const [showingTop, showingEnd] = [top - REVEAL_MARGIN, top + height + REVEAL_MARGIN - room];
+      const isTooTall = showingEnd > showingTop;
+      const y = (isTooTall ? shouldKeepTop : top < offset) ? showingTop : showingEnd;
+      scroller.current?.scrollTo({ y: Math.max(0, y), animated: !isMotionReduced });
+    });
 
   return (
     <>
@@ -56,7 +62,7 @@ export function ScrollBody({
           {...scrollerProps}
         >
           <View ref={content} collapsable={false} className={`${COLUMN} grow ${className}`} style={{ paddingBottom }}>
-            {children}
+            <RevealContext value={reveal}>{children}</RevealContext>
           </View>
         </KeyboardAwareScrollView>
         <MoreBelow hasMore={hasMore} isAtTop={isAtTop} isSpelledOut={isMoreSpelledOut} scroller={scroller} />

@@ -20,10 +20,12 @@ const UNREADABLE_CHARACTER = "\uFFFD";
 const UPGRADES = [
   (file) => ({
     ...file,
+    reactions: [],
     episodes: file.episodes?.map?.((episode) => ({
       ...episode,
       notesEditedAt: episode?.notes ? episode.updatedAt : null,
       earlierSessionIds: [],
+      reactionIds: [],
     })),
   }),
 ];
@@ -98,7 +100,7 @@ export async function parseBackup(fileText, onProgress) {
 
   const index = newIndex();
   await eachRecord(outline, onProgress, (list, unchecked, position) => {
-    const place = `${TAG_KINDS[list]?.noun ?? list.slice(0, -1)} ${formatCount(position + 1)}`;
+    const place = `${TAG_KINDS[list]?.singular ?? list.slice(0, -1)} ${formatCount(position + 1)}`;
     const shape = RECORD_SHAPES[list];
     const record = shape.safeParse(unchecked).data ?? checked(shape, withTimesInUtc(unchecked), place);
     if (index[list].has(record.id)) refuseAt(place, "its id is used twice");

@@ -19,7 +19,8 @@ const NOUNS = {
   drafts: "draft",
   sessions: "exercise",
   techniques: "technique",
-  ...Object.fromEntries(KINDS.map((kind) => [kind, TAG_KINDS[kind].spokenNoun])),
+  ...Object.fromEntries(KINDS.map((kind) => [kind, TAG_KINDS[kind].noun])),
+  strategies: "custom technique",
   details: "episode detail",
 };
 

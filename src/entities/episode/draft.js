@@ -17,6 +17,7 @@ export const blankDraft = (id, moment, timing = "after") =>
     intensity: null,
     triggerIds: [],
     signIds: [],
+    reactionIds: [],
     techniques: {},
     strategies: {},
     notes: "",
@@ -40,11 +41,11 @@ export function cycleUse(uses, id) {
   return use === "helped" ? others : { ...others, [id]: use ? "helped" : "used" };
 }
 
-// `field` is "techniques" or "strategies". An exercise whose technique was not used cannot stay linked.
-export function withNextUse(draft, field, id) {
-  const uses = cycleUse(draft[field], id);
-  return { [field]: uses, sessions: draft.sessions.filter(({ techniqueId }) => techniqueId !== id || uses[id]) };
-}
+// At Save, an exercise whose technique is "not used" stops belonging to the episode.
+export const withUsedExercisesOnly = (episode) => ({
+  ...episode,
+  sessions: episode.sessions.filter(({ techniqueId }) => episode.techniques[techniqueId]),
+});
 
 const choicesIn = (episode) =>
   String(
@@ -62,5 +63,8 @@ export const hasSameDetails = (a, b) =>
   isSameMoment(a.moment, b.moment) &&
   choicesIn(a) === choicesIn(b);
 
+const isSameText = (a, b) => a === b || (a + b).trim() === "";
+
 export const isChanged = (draft, baseline) =>
-  ["notes", ...NAME_FIELDS].some((field) => draft[field] !== baseline[field]) || !hasSameDetails(draft, baseline);
+  ["notes", ...NAME_FIELDS].some((field) => !isSameText(draft[field], baseline[field])) ||
+  !hasSameDetails(draft, baseline);

@@ -5,20 +5,21 @@ import { excessMessage, lengthOf, withoutNul } from "../text/text";
 import { dayOf, isSameMoment, MINUTE_MS, momentAt, timeOfDay, yesterdayAt } from "../time/moment";
 import { LEVELS } from "./intensity";
 
-export const NOTES_LIMIT = { subject: "The notes are", most: 2000 };
+export const NOTES_LIMIT = { subject: "Your note is", most: 2000 };
 const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
 const YEARS_BACK = 10;
 
+// `meaning` explains the choice in the form, and `told` is how an episode's page puts it.
 export const TIMINGS = {
-  before: { name: "Before", meaning: "I feel it building", notesHint: "What is building, and what might help?" },
-  during: { name: "During", meaning: "I am in it now", notesHint: "What is going on right now?" },
-  after: { name: "After", meaning: "It has passed", notesHint: "What happened, and what did you do?" },
+  before: { name: "Before", meaning: "I feel the anger building", told: "Logged while it was building" },
+  during: { name: "During", meaning: "It's happening now", told: "Logged while it was happening" },
+  after: { name: "After", meaning: "The anger has passed", told: "Logged after it had passed" },
 };
 
 const shapes = {
   intensity: z
     .any()
-    .refine((level) => level != null, "Choose an intensity from 1 to 10.")
+    .refine((level) => level != null, "Choose how angry you were, from 1 to 10.")
     .refine((level) => LEVELS.includes(level), "Intensity must be a whole number from 1 to 10."),
   timing: z.enum(Object.keys(TIMINGS), { message: "Timing must be before, during or after." }),
   moment: z.custom(
@@ -38,10 +39,10 @@ const isTooFarAhead = (moment, now) => moment.at > now + FUTURE_ALLOWANCE_MS;
 export function timeProblem(moment, storedMoment, now) {
   const shapeProblem = problemWith(shapes.moment, moment);
   if (shapeProblem || isSameMoment(moment, storedMoment)) return shapeProblem;
-  if (isTooFarAhead(moment, now)) return "That time is in the future. Choose a time up to now.";
+  if (isTooFarAhead(moment, now)) return "That's in the future. Choose a time that has already passed.";
   const earliest = new Date(now);
   earliest.setUTCFullYear(earliest.getUTCFullYear() - YEARS_BACK);
-  return moment.at < earliest.getTime() ? "That is more than ten years ago. Check the year." : null;
+  return moment.at < earliest.getTime() ? "That's more than ten years ago. Check the year." : null;
 }
 
 // Someone who picks 23:30 at ten past midnight means yesterday.

@@ -23,9 +23,15 @@ const opened = (baseline, isNew, storedDraft) => ({
 
 export const newForm = (id, moment, timing) => opened(blankDraft(id, moment, timing), true, null);
 
+// A draft is empty once all that was entered is gone, whatever its time. But if a time is all that it holds, that counts.
+function emptied(draft, now) {
+  const atItsTime = blankDraft(draft.id, draft.moment, draft.timing);
+  return isChanged(draft, atItsTime) ? atItsTime : blankDraft(draft.id, now);
+}
+
 // A form on a stored episode, a stored draft, or both. A draft that was not asked for is never used unasked.
 export function storedForm({ episode, draft, isDraftWanted }, moment) {
-  if (!episode) return draft ? opened(blankDraft(draft.id, moment), true, draft) : { status: "closed" };
+  if (!episode) return draft ? opened(emptied(draft, moment), true, draft) : { status: "closed" };
   const form = opened(draftOf(episode), false, draft);
   return draft && !isDraftWanted ? { ...form, status: "choosing" } : form;
 }
@@ -33,6 +39,8 @@ export function storedForm({ episode, draft, isDraftWanted }, moment) {
 export const withoutDraft = (form) => ({ ...form, status: "editing", draft: form.baseline, isFromDraft: false });
 
 export const isDirty = (form) => form.draft !== undefined && isChanged(form.draft, form.baseline);
+
+export const isBlank = (form) => form.status === "editing" && form.isNew && !isDirty(form);
 
 // What the database should hold for this form: its draft, or null when there is nothing to keep.
 export const draftToKeep = (form) => (isDirty(form) ? form.draft : null);

@@ -1,29 +1,32 @@
-import { techniques } from "../exercise/technique";
+import { findTechnique, techniques } from "../exercise/technique";
 import { excessMessage, fold, lengthOf, tidy, withoutAccents } from "../text/text";
+
+const HARMFUL_REACTIONS = ["Threw or broke something", "Hurt someone"];
 
 // A tag is a name that episodes are marked with. `field` is where an episode holds those of a kind: as a list of ids,
 // or as a map from id to "used" or "helped". `nameField` is where a draft holds one that is typed but not yet added.
+// `noun` and `title` are the words on screen, and `singular` is the word in testIDs.
 export const TAG_KINDS = {
   triggers: {
+    singular: "trigger",
     noun: "trigger",
-    spokenNoun: "trigger",
     title: "Triggers",
     field: "triggerIds",
     nameField: "triggerName",
     presets: ["Work", "Family", "Traffic", "Money", "Health", "Relationships"],
   },
   strategies: {
-    noun: "strategy",
-    spokenNoun: "custom technique",
-    title: "Own strategies",
+    singular: "strategy",
+    noun: "technique",
+    title: "Your techniques",
     field: "strategies",
     nameField: "strategyName",
     hasUses: true,
     presets: [],
   },
   signs: {
-    noun: "sign",
-    spokenNoun: "early sign",
+    singular: "sign",
+    noun: "early sign",
     title: "Early signs",
     field: "signIds",
     nameField: "signName",
@@ -38,6 +41,14 @@ export const TAG_KINDS = {
       "Replaying it",
       "Wanting payback",
     ],
+  },
+  reactions: {
+    singular: "reaction",
+    noun: "reaction",
+    title: "Reactions",
+    field: "reactionIds",
+    nameField: "reactionName",
+    presets: ["Walked away", "Spoke calmly", "Held it in", "Shouted", "Said something hurtful", ...HARMFUL_REACTIONS],
   },
 };
 
@@ -57,9 +68,13 @@ export function usesIn(episode, tags) {
   return [...techniques, ...tags.strategies].flatMap(({ id, name }) => (uses[id] ? { id, name, use: uses[id] } : []));
 }
 
-// The field that changes when a tag is chosen. A strategy starts as used.
+export const hasHarmfulReaction = (reactionIds, reactions) =>
+  reactions.some(({ id, name }) => HARMFUL_REACTIONS.includes(name) && reactionIds.includes(id));
+
+// The field that changes when a tag is chosen, or a built-in technique in a strategy's place. Either starts as used.
 export function withTag(episode, kind, id) {
-  const { field, hasUses } = TAG_KINDS[kind];
+  const { hasUses } = TAG_KINDS[kind];
+  const field = hasUses && findTechnique(id) ? "techniques" : TAG_KINDS[kind].field;
   return { [field]: hasUses ? { [id]: "used", ...episode[field] } : [...new Set([...episode[field], id])] };
 }
 
@@ -70,15 +85,20 @@ export const nameKey = fold;
 
 export const isValidName = (name) => nameKey(name) !== "" && lengthOf(tidy(name)) <= NAME_LIMIT.most;
 
-// What is wrong with a name, as `{ message, duplicate }`, where `duplicate` is the tag that has it.
+// What is wrong with a name, as `{ message, duplicate }`, where `duplicate` is the tag or the technique that has it.
 export function nameProblem(name, otherTags, kind) {
   const key = nameKey(name);
   if (key === "") return { message: `Type a name for the ${TAG_KINDS[kind].noun}.` };
   const excess = excessMessage(NAME_LIMIT, lengthOf(tidy(name)));
   if (excess) return { message: excess };
-  const duplicate = otherTags.find((tag) => nameKey(tag.name) === key);
+  const duplicate = [...(kind === "strategies" ? techniques : []), ...otherTags].find(
+    (tag) => nameKey(tag.name) === key,
+  );
   if (!duplicate) return null;
-  return { message: `“${duplicate.name}” already exists${duplicate.archived ? ", and is archived" : ""}.`, duplicate };
+  return {
+    message: `“${duplicate.name}” already exists${duplicate.archived ? ", but it's archived" : ""}.`,
+    duplicate,
+  };
 }
 
 export const matchesSearch = (tag, search) => withoutAccents(tag.name).includes(withoutAccents(search));

@@ -29,5 +29,10 @@ export const sessionProblem = (session) =>
     session,
   );
 
-export const describeSession = ({ techniqueId, completed }) =>
-  `${findTechnique(techniqueId).name}, ${completed ? "finished" : "ended early"}`;
+// "8, then 4 after Box breathing", or null if no exercise was rated.
+export function describeCourse({ intensity, sessions }) {
+  const ratings = sessions
+    .filter(({ feelingAfter }) => feelingAfter)
+    .map(({ feelingAfter, techniqueId }) => `${feelingAfter} after ${findTechnique(techniqueId).name}`);
+  return ratings.length > 0 ? [intensity, ...ratings].join(", then ") : null;
+}

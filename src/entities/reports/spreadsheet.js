@@ -30,6 +30,7 @@ const COLUMNS = {
   "Linked exercise": ({ sessions }) => findTechnique(sessions.at(-1)?.techniqueId)?.name,
   "Feeling after": ({ sessions }) => sessions.at(-1)?.feelingAfter,
   Notes: ({ notes }) => notes,
+  Reactions: (episode, tags) => namesOf(chosenTags(episode, tags, "reactions")),
 };
 
 // One episode a row. Where the decimal mark is a comma, Excel expects semicolons between the cells.

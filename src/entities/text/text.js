@@ -58,3 +58,12 @@ export function excessMessage({ subject, most }, length) {
 export const listInWords = (items) => [items.slice(0, -1).join(", "), items.at(-1)].filter(Boolean).join(" and ");
 
 export const withCapital = (text) => text[0].toUpperCase() + text.slice(1);
+
+// "Work, Family and 2 more": the first name, and as many more as fit in `room` characters.
+export function namesThatFit(names, room) {
+  const upTo = (count) =>
+    names.slice(0, count).join(", ") + (count < names.length ? ` and ${names.length - count} more` : "");
+  let count = Math.min(names.length, room);
+  while (count > 1 && lengthOf(upTo(count)) > room) count--;
+  return upTo(count);
+}

@@ -13,3 +13,6 @@ export function timeWords({ today, uses24Hours }) {
 
   return { formatTime, nameMoment: (moment) => `${nameDay(dayOf(moment), today)}, ${formatTime(moment)}` };
 }
+
+// A day's or a moment's name, for the middle of a sentence.
+export const midSentence = (name) => name.replace(/^(Today|Yesterday)/, (word) => word.toLowerCase());

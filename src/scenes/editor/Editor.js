@@ -1,11 +1,11 @@
-import { useEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import { useStore } from "zustand";
 import { Screen } from "@/components/screen/Screen";
 import { useClose } from "@/hooks/useClose";
 import { createForm } from "@/stores/form";
 import { Form } from "./Form";
+import { useDraftChoice, useLeaveQuestion } from "./useDialogs";
 import { FormContext } from "./useField";
-import { useDraftChoice, useLeaveQuestion } from "./useQuestions";
 
 // Opens `{ id }`, an episode, or `{ id, isDraftWanted }`, a draft. With no id it is a new log.
 // Done passes `exercises`, to a new log or to the one that is already open.
@@ -17,7 +17,7 @@ export function Editor({ navigation, route: { params = {} } }) {
   const loadError = useStore(form, (state) => state.loadError);
 
   useEffect(() => form.start(), [form]);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!params.exercises || status !== "editing") return;
     form.addExercises(params.exercises);
     navigation.setParams({ exercises: undefined });

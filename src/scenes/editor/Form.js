@@ -2,14 +2,16 @@ import { memo, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { DeleteEpisodeButton } from "@/components/records/DeleteEpisodeButton";
+import { Revealed } from "@/components/screen/Revealed";
 import { Screen } from "@/components/screen/Screen";
-import { useLastPresent } from "@/hooks/useLastPresent";
 import { repository } from "@/services/database/repository";
-import { ExerciseField } from "./ExerciseField";
+import { ExerciseCard } from "./ExerciseCard";
+import { FoldedFields } from "./FoldedFields";
 import { IntensityField } from "./IntensityField";
 import { NotesCounter, NotesField } from "./NotesField";
+import { Question } from "./Question";
 import { RepairOffer } from "./RepairOffer";
-import { SignField, TagField } from "./TagField";
+import { TagField } from "./TagField";
 import { TechniqueField } from "./TechniqueField";
 import { TimeField } from "./TimeField";
 import { TimingField } from "./TimingField";
@@ -30,6 +32,7 @@ function Fields(props) {
   return (
     <View
       collapsable={false}
+      className="gap-6"
 
       style={useFormValue(isWriting) && { opacity: 0.6, pointerEvents: "none" }}
       {...props}
@@ -43,37 +46,21 @@ export const Form = memo(function Form() {
   const isNew = useFormValue((form) => form.isNew);
   const isFromDraft = useFormValue((form) => form.isFromDraft);
   const failure = useFormValue((form) => form.failure ?? form.autosaveFailure);
-  // Its technique stays at the top once the exercise is unlinked, or it would move from under the thumb.
-  const session = useLastPresent(useFormValue((form) => form.draft.sessions.at(-1)));
+  const session = useFormValue((form) => form.draft.sessions.at(-1));
   const body = useRef(null);
-  const anchors = useRef({});
   const entry = useTagEntry();
   const { save, refusal } = useSave(entry.addIfTyped);
 
-  // After the render, so that the message is part of what is brought into view.
-  useEffect(() => {
-    if (refusal) body.current?.reveal(anchors.current[refusal.field]);
-  }, [refusal]);
+  const refusalOf = (field) => refusal?.field === field && refusal;
 
   useEffect(() => {
     if (session) body.current?.scrollToTop();
   }, [session]);
 
-  const fields = {
-    session: session && <ExerciseField techniqueId={session.techniqueId} />,
-    intensity: <IntensityField refusalCount={refusal?.count} />,
-    timing: <TimingField />,
-    moment: <TimeField />,
-    triggers: <TagField kind="triggers" entry={entry} />,
-    strategies: <TechniqueField entry={entry} featuredId={session?.techniqueId} />,
-    signs: <SignField entry={entry} />,
-    notes: <NotesField />,
-  };
-
   return (
     <Screen
       testID="editor"
-      title={isNew ? "New log" : "Edit episode"}
+      title={isNew ? "New episode" : "Edit episode"}
       subtitle={isFromDraft ? "From your draft" : undefined}
       hasBack
       isDense
@@ -88,16 +75,21 @@ export const Form = memo(function Form() {
       footer={<SaveButton isAdding={entry.isWorking} onPress={save} />}
     >
       <Fields>
-        {Object.entries(fields).map(([name, field]) => (
-          <View
-            key={name}
-            collapsable={false}
-
-            ref={(view) => void (anchors.current[name] = view)}
-          >
-            {field}
-          </View>
-        ))}
+        <View className="gap-3">
+          {session && <ExerciseCard session={session} />}
+          <Revealed when={refusalOf("moment")}>
+            <TimeField beside={<TimingField />} />
+          </Revealed>
+          <Revealed when={refusalOf("intensity")} className="-mb-4">
+            <IntensityField refusalCount={refusal?.count} />
+          </Revealed>
+        </View>
+        <TagField kind="triggers" entry={entry} heading={<Question field="triggers" />} />
+        <Revealed when={refusalOf("notes")}>
+          <NotesField />
+        </Revealed>
+        <TechniqueField entry={entry} />
+        <FoldedFields entry={entry} />
       </Fields>
       {!isNew && (
         <DeleteEpisodeButton

@@ -10,6 +10,8 @@ export function IntensitySlider({ level, onChange }) {
   // The slider also reports values that nobody chose, such as its own at mount.
   const hold = useRef(null);
   const [resets, setResets] = useState(0);
+  // A hidden thumb leaves a gap in the track, so until there is a value a plain line stands in for both.
+  const onceSet = (color) => (level ? color : "transparent");
   const stepBy = (steps) => onChange(Math.min(MAX_LEVEL, Math.max(MIN_LEVEL, (level ?? 0) + steps)));
 
   // In a browser, a finger that came down on the slider has turned out to be scrolling the page.
@@ -31,6 +33,7 @@ export function IntensitySlider({ level, onChange }) {
     >
       {/* A browser must leave a sideways drag to the slider. */}
       <View aria-hidden className="h-11 web:touch-pan-y" onPointerCancel={undoHold}>
+        {!level && <View className="absolute inset-x-0 top-5 h-1 rounded-full bg-line" />}
         <Slider
           key={resets}
           testID="intensity-track"
@@ -40,9 +43,9 @@ export function IntensitySlider({ level, onChange }) {
           step={1}
           tapToSeek
           value={level ?? MIN_LEVEL}
-          thumbTintColor={level ? colors.action : colors.outline}
-          minimumTrackTintColor={colors.action}
-          maximumTrackTintColor={colors.outline}
+          thumbTintColor={onceSet(colors.action)}
+          minimumTrackTintColor={onceSet(colors.action)}
+          maximumTrackTintColor={onceSet(colors.outline)}
           onSlidingStart={() => (hold.current = { levelBefore: level })}
           onValueChange={(value) => hold.current && onChange(Math.round(value))}
           onSlidingComplete={(value) => {

@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { Heading } from "@/components/base/Text";
 import { LengthCounter, lengthWorthShowing, LongTextField } from "@/components/inputs/LongTextField";
-import { NOTES_LIMIT, TIMINGS } from "@/entities/episode/episode";
+import { NOTES_LIMIT } from "@/entities/episode/episode";
+import { Question, useQuestion } from "./Question";
 import { useField, useFormValue } from "./useField";
 
 export const NotesCounter = () => (
@@ -13,12 +13,11 @@ export const NotesCounter = () => (
 
 function NotesText() {
   const [notes, setNotes] = useField("notes");
-  const [timing] = useField("timing");
   return (
     <LongTextField
       testID="notes"
-      label="Notes"
-      placeholder={TIMINGS[timing].notesHint}
+      label={`Notes. ${useQuestion("notes")}`}
+      placeholder="A line is enough"
       value={notes}
       limit={NOTES_LIMIT}
       onChangeText={setNotes}
@@ -27,8 +26,8 @@ function NotesText() {
 }
 
 export const NotesField = () => (
-  <View className="gap-1.5 pt-2">
-    <Heading size="body">Notes</Heading>
+  <View className="gap-2">
+    <Question field="notes" />
     <NotesText />
   </View>
 );

@@ -1,6 +1,8 @@
 import { View } from "react-native";
+import { Hint } from "@/components/base/Text";
 import { Segments } from "@/components/inputs/Segments";
 import { TIMINGS } from "@/entities/episode/episode";
+import { useCellStyle } from "@/hooks/useCellStyle";
 import { useField } from "./useField";
 
 const OPTIONS = Object.entries(TIMINGS).map(([value, { name, meaning }]) => ({
@@ -13,8 +15,13 @@ const OPTIONS = Object.entries(TIMINGS).map(([value, { name, meaning }]) => ({
 export function TimingField() {
   const [timing, setTiming] = useField("timing");
   return (
-    <View className="flex-row">
-      <Segments label="Timing" isFullWidth options={OPTIONS} value={timing} onChange={setTiming} />
+    <View className="max-w-full shrink" style={useCellStyle(192)}>
+      <View className="flex-row">
+        <Segments label="When you're logging this" isFullWidth options={OPTIONS} value={timing} onChange={setTiming} />
+      </View>
+      <Hint aria-hidden testID="timing-meaning" className="pt-0.5 text-center">
+        {TIMINGS[timing].meaning}
+      </Hint>
     </View>
   );
 }

@@ -3,11 +3,12 @@ import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Problem } from "@/components/base/Problem";
 import { TextField } from "@/components/inputs/TextField";
+import { Revealed } from "@/components/screen/Revealed";
 import { TAG_KINDS } from "@/entities/episode/tag";
 import { useField, useForm } from "./useField";
 
 function NameField({ kind, entry, focusRequests }) {
-  const { noun, nameField } = TAG_KINDS[kind];
+  const { singular, noun, nameField } = TAG_KINDS[kind];
   const [name, setName] = useField(nameField);
   const field = useRef(null);
   const problem = entry.problems[kind]?.name === name ? entry.problems[kind] : null;
@@ -23,11 +24,11 @@ function NameField({ kind, entry, focusRequests }) {
   }
 
   return (
-    <View className="gap-2">
+    <Revealed when={problem} className="gap-2">
       <View className="flex-row gap-2">
         <TextField
           ref={field}
-          testID={`${noun}-name`}
+          testID={`${singular}-name`}
           label={`Name of the new ${noun}`}
           placeholder={`New ${noun}`}
           className="flex-1"
@@ -39,7 +40,7 @@ function NameField({ kind, entry, focusRequests }) {
           blurOnSubmit={false}
           returnKeyType="done"
         />
-        <Button testID={`confirm-${noun}`} label="Add" shouldGuardNextTap onPress={add} />
+        <Button testID={`confirm-${singular}`} label="Add" shouldGuardNextTap onPress={add} />
       </View>
       <Problem message={problem?.message} />
       {duplicate && (
@@ -50,17 +51,34 @@ function NameField({ kind, entry, focusRequests }) {
           onPress={() => entry.adoptDuplicate(kind)}
         />
       )}
-    </View>
+    </Revealed>
   );
 }
 
-// The field for a new name, which is there once `open()` has been called, or if the draft came with one half typed.
+// "+ Custom", and the field for a new name. The field is there once the button has been tapped, or if the draft came
+// with a name half typed. `button(search)` starts the name with what was searched for.
 export function useNameField(kind, entry) {
+  const { singular, noun, nameField } = TAG_KINDS[kind];
   const form = useForm();
-  const [wasTyped] = useState(() => form.getState().draft[TAG_KINDS[kind].nameField] !== "");
+  const [wasTyped] = useState(() => form.getState().draft[nameField] !== "");
   const [focusRequests, setFocusRequests] = useState(0);
+
+  function open(search) {
+    form.change((draft) => ({ [nameField]: draft[nameField] || search }));
+    setFocusRequests(focusRequests + 1);
+  }
+
   return {
-    open: () => setFocusRequests(focusRequests + 1),
+    button: (search) => (
+      <Button
+        testID={`add-${singular}`}
+        label="+ Custom"
+        accessibilityHint={`Adds your own ${noun}`}
+        variant="text"
+        isSmall
+        onPress={() => open(search)}
+      />
+    ),
     field: (wasTyped || focusRequests > 0) && <NameField kind={kind} entry={entry} focusRequests={focusRequests} />,
   };
 }

@@ -1,9 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { KeyboardController } from "react-native-keyboard-controller";
 import { firstProblemIn } from "@/entities/episode/episode";
 import { isDirty, storedMomentOf } from "@/entities/episode/form";
 import { KINDS } from "@/entities/episode/tag";
 import { dayOf, isSameMoment, MINUTE_MS, momentAt } from "@/entities/time/moment";
+import { midSentence } from "@/entities/time/timeWords";
+import { Routes } from "@/routes";
 import { repository } from "@/services/database/repository";
 import { readClock, readTimeWords } from "@/stores/device";
 import { confirm } from "@/stores/dialog";
@@ -12,13 +15,14 @@ import { useForm } from "./useField";
 
 const BACKDATED_FROM_MS = 30 * MINUTE_MS;
 
-// A back-dated episode may not be among Home's three, and would seem to have vanished.
-function savedMessage(state) {
+function savedMessage(state, isOverAnEdit) {
+  if (isOverAnEdit) return "The new episode is saved. You're back in the one you were editing.";
   const { moment } = state.draft;
   const now = momentAt(Date.now());
   const isBackdated = now.at - moment.at > BACKDATED_FROM_MS || dayOf(moment) !== dayOf(now);
   const hasMoved = isBackdated && !isSameMoment(moment, storedMomentOf(state));
-  return hasMoved ? `Saved in History under ${readTimeWords().nameMoment(moment)}.` : "Saved.";
+  // A back-dated episode may not be among Home's three, and would seem to have vanished.
+  return hasMoved ? `Saved for ${midSentence(readTimeWords().nameMoment(moment))}.` : "Saved.";
 }
 
 const OUTDATED = {
@@ -35,6 +39,7 @@ const write = (state) =>
 // `refusal` names the field that stopped the last Save, and is a new object each time.
 export function useSave(addIfTyped) {
   const form = useForm();
+  const navigation = useNavigation();
   const [refusal, setRefusal] = useState(null);
 
   async function save() {
@@ -49,8 +54,9 @@ export function useSave(addIfTyped) {
     const problem = firstProblemIn(state.draft, storedMomentOf(state), Date.now());
     if (problem) return refuse(problem.field);
     if (state.draft.isOutdated && !state.isNew && !(await confirm(OUTDATED))) return;
-    for (const kind of KINDS) if (!(await addIfTyped(kind))) return refuse(kind);
-    if (await form.finish(write)) showToast(savedMessage(state));
+    for (const kind of KINDS) if (!(await addIfTyped(kind, keyboardClosing))) return;
+    const isOverAnEdit = navigation.getState().routes.at(-2)?.name === Routes.editor;
+    if (await form.finish(write)) showToast(savedMessage(state, isOverAnEdit));
   }
 
   return { save, refusal };

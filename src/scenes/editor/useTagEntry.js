@@ -43,7 +43,8 @@ export function useTagEntry() {
       setProblems((others) => ({ ...others, [kind]: null }));
     });
 
-  const addIfTyped = (kind) => typedName(kind).trim() === "" || add(kind);
+  // A problem scrolls into view as it appears, so this waits for a keyboard that is closing.
+  const addIfTyped = (kind, keyboardClosing) => typedName(kind).trim() === "" || keyboardClosing.then(() => add(kind));
 
   return { problems, failure, isWorking, add, addIfTyped, adoptDuplicate };
 }

@@ -1,77 +1,17 @@
 import { useCallback } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
-import { Card } from "@/components/base/Card";
-import { Heading, Hint, Text } from "@/components/base/Text";
-import { ChipRow } from "@/components/inputs/Chip";
+import { Hint, Text } from "@/components/base/Text";
 import { DeleteEpisodeButton } from "@/components/records/DeleteEpisodeButton";
-import { IntensityChip } from "@/components/records/IntensityChip";
-import { LinkedSession } from "@/components/records/LinkedSession";
 import { Screen } from "@/components/screen/Screen";
-import { TIMINGS } from "@/entities/episode/episode";
-import { outOfTen, wordFor } from "@/entities/episode/intensity";
-import { chosenTags, TAG_KINDS, usesIn } from "@/entities/episode/tag";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useClose } from "@/hooks/useClose";
 import { useQuery } from "@/hooks/useQuery";
 import { Routes } from "@/routes";
 import { repository } from "@/services/database/repository";
-import { useTimeWords } from "@/stores/device";
-import { useAllTags } from "@/stores/tags";
-import { NoteText } from "./NoteText";
+import { Story } from "./Story";
 
 const TOPICS = ["episodes", "drafts"];
-
-function TagCard({ kind, episode, tags }) {
-  const chosen = chosenTags(episode, tags, kind);
-  if (chosen.length === 0) return null;
-  return (
-    <Card title={TAG_KINDS[kind].title}>
-      <ChipRow>
-        {chosen.map(({ id, name }) => (
-          <View key={id} className="max-w-full rounded-control bg-tint px-3 py-1.5">
-            <Text>{name}</Text>
-          </View>
-        ))}
-      </ChipRow>
-    </Card>
-  );
-}
-
-function Facts({ episode, tags }) {
-  const { moment, intensity, timing, notes } = episode;
-  const session = episode.sessions.at(-1);
-  const uses = usesIn(episode, tags);
-  return (
-    <View className="gap-3">
-      <Card>
-        <Heading>{useTimeWords().nameMoment(moment)}</Heading>
-        <View className="flex-row items-center gap-3">
-          <IntensityChip level={intensity} />
-          <View className="flex-1">
-            <Text isStrong>{`${wordFor(intensity)}, ${outOfTen(intensity)}`}</Text>
-            <Text tone="muted">{`Timing: ${TIMINGS[timing].name.toLowerCase()}`}</Text>
-          </View>
-        </View>
-      </Card>
-      <TagCard kind="triggers" episode={episode} tags={tags} />
-      <TagCard kind="signs" episode={episode} tags={tags} />
-      {(uses.length > 0 || session) && (
-        <Card title="Techniques">
-          {uses.map(({ id, name, use }) => (
-            <Text key={id}>{`${name}, ${use}`}</Text>
-          ))}
-          {session && <LinkedSession session={session} />}
-        </Card>
-      )}
-      {notes !== "" && (
-        <Card title="Notes">
-          <NoteText>{notes}</NoteText>
-        </Card>
-      )}
-    </View>
-  );
-}
 
 export function EpisodeDetail({ navigation, route }) {
   const { id } = route.params;
@@ -83,7 +23,6 @@ export function EpisodeDetail({ navigation, route }) {
     [id],
   );
   const { episode, hasDraft } = useQuery(TOPICS, load) ?? {};
-  const tags = useAllTags();
   const { attempt, failure } = useAttempt();
 
   const remove = () => attempt(() => repository.episodes.remove(id));
@@ -103,10 +42,10 @@ export function EpisodeDetail({ navigation, route }) {
           {hasDraft && (
             <View testID="has-draft" className="rounded-card bg-tint px-4 py-3">
               <Text isStrong>This episode has unsaved changes</Text>
-              <Hint>Edit lets you go on with them, or discard them.</Hint>
+              <Hint>Tap Edit to finish them.</Hint>
             </View>
           )}
-          <Facts episode={episode} tags={tags} />
+          <Story episode={episode} />
           <DeleteEpisodeButton onConfirm={remove} />
         </>
       )}

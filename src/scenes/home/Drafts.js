@@ -4,7 +4,7 @@ import { Screen } from "@/components/screen/Screen";
 import { useClose } from "@/hooks/useClose";
 import { useQuery } from "@/hooks/useQuery";
 import { repository } from "@/services/database/repository";
-import { DraftRow } from "./DraftRow";
+import { DraftRows } from "./DraftRows";
 
 const TOPICS = ["drafts"];
 
@@ -14,11 +14,7 @@ export function Drafts() {
   return (
     // A pinned action docks SOS beside it, clear of each row's Discard.
     <Screen testID="drafts" title="Drafts" hasBack footer={<LogButton />}>
-      <Section>
-        {drafts?.map((draft) => (
-          <DraftRow key={draft.id} draft={draft} />
-        ))}
-      </Section>
+      <Section>{drafts && <DraftRows drafts={drafts} />}</Section>
     </Screen>
   );
 }

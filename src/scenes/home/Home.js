@@ -11,31 +11,33 @@ import { useQuery } from "@/hooks/useQuery";
 import { Routes } from "@/routes";
 import { repository } from "@/services/database/repository";
 import { useHour, useTimeWords } from "@/stores/device";
-import { DraftRow } from "./DraftRow";
+import { DraftRows } from "./DraftRows";
+import { OFFERED_FOR_MS, UnloggedExercise } from "./UnloggedExercise";
 
 const DRAFTS_SHOWN = 2;
-const TOPICS = ["episodes", "triggers", "drafts"];
+const TOPICS = ["episodes", "triggers", "drafts", "sessions"];
 
 const loadHome = async () => ({
   episodes: await repository.episodes.list({ limit: 3 }),
   drafts: await repository.drafts.list(),
+  unlogged: await repository.sessions.unlogged(Date.now() - OFFERED_FOR_MS),
 });
 
 function greetingAt(hour) {
-  if (hour < 5 || hour >= 18) return "Good evening";
+  if (hour < 5) return "Hello";
+  if (hour >= 18) return "Good evening";
   return hour < 12 ? "Good morning" : "Good afternoon";
 }
 
-function HomeContent({ episodes, drafts, onSeeDrafts }) {
+function HomeContent({ episodes, drafts, unlogged, onSeeDrafts }) {
   const { nameMoment } = useTimeWords();
   const [tip] = useState(randomTip);
   return (
     <>
       <Section>
         <LogButton />
-        {drafts.slice(0, DRAFTS_SHOWN).map((draft) => (
-          <DraftRow key={draft.id} draft={draft} />
-        ))}
+        <UnloggedExercise unlogged={unlogged} />
+        <DraftRows drafts={drafts} limit={DRAFTS_SHOWN} />
         {drafts.length > DRAFTS_SHOWN && (
           <Button testID="all-drafts" label={`See all ${drafts.length} drafts`} variant="text" onPress={onSeeDrafts} />
         )}

@@ -12,6 +12,7 @@ import { ScrollBody } from "@/components/screen/ScrollBody";
 import { findTechnique } from "@/entities/exercise/technique";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLastPresent } from "@/hooks/useLastPresent";
+import { useOpenLog } from "@/hooks/useOpenLog";
 import { useStartExercise } from "@/hooks/useStartExercise";
 import { Routes } from "@/routes";
 import { useDatabase } from "@/stores/database";
@@ -29,16 +30,14 @@ export function Done({ navigation }) {
   const status = useDatabase((state) => state.status);
   const { attempt, failure } = useAttempt();
   const start = useStartExercise();
+  const openLog = useOpenLog();
   const insets = useSafeAreaInsets();
   useVisitExit();
 
   function logEpisode() {
     const { exercises } = useVisit.getState();
-    const beneath = navigation.getState().routes.at(-2);
-    const isNewLogBeneath = beneath.name === Routes.editor && !beneath.params?.isEdit;
     clearVisit();
-    if (isNewLogBeneath) navigation.popTo(Routes.editor, { exercises }, { merge: true });
-    else navigation.replace(Routes.editor, { exercises });
+    openLog(exercises);
   }
 
   const rate = (feelingAfter) => attempt(() => recordSession({ feelingAfter }));

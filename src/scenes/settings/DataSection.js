@@ -33,10 +33,9 @@ function SummaryCard() {
       <Segments label="Range of the summary" options={SUMMARY_RANGES} value={weekCount} onChange={setWeekCount} />
       <Chip
         testID="summary-notes"
-        role="checkbox"
+
         label="Include my notes"
-        aria-checked={hasNotes}
-        look={hasNotes ? "on" : "off"}
+        isChecked={hasNotes}
         onPress={() => setHasNotes(!hasNotes)}
       />
       <TaskButton

@@ -69,7 +69,7 @@ export function TagRow({ kind, tag, isFirst }) {
 
   return (
     <View
-      testID={`${TAG_KINDS[kind].noun}-row`}
+      testID={`${TAG_KINDS[kind].singular}-row`}
       className={`border-line py-0.5 ${isFirst ? "border-t-0" : "border-t"}`}
     >
       {isRenaming ? (

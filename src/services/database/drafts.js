@@ -15,11 +15,19 @@ export const createDrafts = ({ read, write }) => ({
   list: () =>
     read(async (db) => {
       const rows = await db.getAllAsync(
-        `SELECT id, body ->> 'intensity' AS intensity, body -> 'moment' AS moment,
+        `SELECT id, updatedAt, body ->> 'intensity' AS intensity, body -> 'moment' AS moment,
+           body -> 'triggerIds' AS triggerIds, body ->> 'notes' <> '' AS hasNote,
            EXISTS (SELECT 1 FROM episodes WHERE episodes.id = drafts.id) AS isEdit
          FROM drafts ORDER BY updatedAt DESC`,
       );
-      return rows.map((row) => ({ ...row, moment: JSON.parse(row.moment), isEdit: row.isEdit === 1 }));
+      return rows.map(({ updatedAt, ...row }) => ({
+        ...row,
+        changedAt: Date.parse(updatedAt) || null,
+        moment: JSON.parse(row.moment),
+        triggerIds: JSON.parse(row.triggerIds) ?? [],
+        hasNote: row.hasNote === 1,
+        isEdit: row.isEdit === 1,
+      }));
     }),
 
   find: (id) =>

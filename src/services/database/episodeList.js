@@ -26,11 +26,10 @@ const FOUND_NAME = `coalesce(${KINDS.map((kind) => {
     WHERE episodeId = episodes.id AND ${column} ${isAmong("?7")} ORDER BY sortOrder)`;
 })})`;
 
-// Of its triggers, a row names the first that the filter or the search asks for, or else the first.
+// Those of a row's triggers that the filter or the search asks for come first.
 const ROW = `id, occurredAt, utcOffsetMinutes, intensity, notes NOT NULL AS hasNote, iif(?6 = '', NULL, notes) AS notes,
-  (SELECT count(*) FROM episodeTriggers WHERE episodeId = episodes.id) AS triggerCount,
-  (SELECT name FROM episodeTriggers CROSS JOIN triggers ON triggers.id = triggerId WHERE episodeId = episodes.id
-   ORDER BY triggerId ${isAmong("?5")} DESC, triggerId ${isAmong("?7")} DESC, sortOrder) AS firstTrigger,
+  (SELECT json_group_array(name ORDER BY triggerId ${isAmong("?5")} DESC, triggerId ${isAmong("?7")} DESC, sortOrder)
+   FROM episodeTriggers CROSS JOIN triggers ON triggers.id = triggerId WHERE episodeId = episodes.id) AS triggers,
   (SELECT techniqueId FROM episodeTechniques WHERE episodeId = episodes.id AND techniqueId ${isAmong("?7")}) AS foundUse,
   ${FOUND_NAME} AS foundName`;
 
@@ -58,6 +57,7 @@ export async function listEpisodes(db, { limit, ...filter }) {
   ]);
   return rows.map(({ occurredAt, utcOffsetMinutes, hasNote, notes, foundName, foundUse, ...row }) => ({
     ...row,
+    triggers: JSON.parse(row.triggers),
     moment: momentFrom(occurredAt, utcOffsetMinutes),
     hasNote: hasNote === 1,
     match: (notes && matchingWords(notes, parameters[5])) ?? foundName ?? findTechnique(foundUse)?.name ?? null,

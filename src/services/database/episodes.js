@@ -1,4 +1,4 @@
-import { hasSameDetails } from "@/entities/episode/draft";
+import { hasSameDetails, withUsedExercisesOnly } from "@/entities/episode/draft";
 import { firstProblemIn, storedNotes } from "@/entities/episode/episode";
 import { refuseIf } from "@/entities/errors/refusal";
 import { editTimeAfter, toIso } from "./columns";
@@ -6,7 +6,7 @@ import { deleteDraft } from "./drafts";
 import { countEpisodes, listEpisodes } from "./episodeList";
 import { EPISODE_FIELDS, episodeFrom, episodeRecordFrom, sessionIdsIn, writeEpisodeRecords } from "./episodeRecords";
 import { noteDeletedText } from "./scrub";
-import { findSessions, saveSessions } from "./sessions";
+import { dismissSessions, findSessions, saveSessions } from "./sessions";
 
 // Resolves to `{ record, episode }`, or to null.
 async function findStored(db, id) {
@@ -34,14 +34,19 @@ function timesFor(episode, stored, now) {
 }
 
 // An upsert under the id that the editor chose, so saving twice gives one episode.
-async function saveEpisode(db, episode) {
+async function saveEpisode(db, draft) {
+  const episode = withUsedExercisesOnly(draft);
   const { id, moment, notes, sessions } = episode;
   const now = Date.now();
   const stored = await findStored(db, id);
   refuseIf(firstProblemIn(episode, stored?.episode.moment, now)?.message);
 
   if (stored && !notes.includes(stored.episode.notes)) await noteDeletedText(db);
-  await saveSessions(db, sessions);
+  await saveSessions(db, draft.sessions);
+  await dismissSessions(
+    db,
+    draft.sessions.filter((session) => !sessions.includes(session)),
+  );
   const record = {
     ...episode,
     ...timesFor(episode, stored, now),

@@ -7,6 +7,7 @@ export const LINK_TABLES = {
   triggers: { links: "episodeTriggers", column: "triggerId" },
   strategies: { links: "episodeStrategies", column: "strategyId" },
   signs: { links: "episodeSigns", column: "signId" },
+  reactions: { links: "episodeReactions", column: "reactionId" },
   techniques: { links: "episodeTechniques", column: "techniqueId" },
   sessions: { links: "episodeEarlierSessions", column: "sessionId" },
 };

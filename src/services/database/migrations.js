@@ -120,5 +120,22 @@ export const migrations = [
     )`,
     `UPDATE drafts SET body = json_set(body, '$.isOutdated', json('true'))
       WHERE updatedAt < (SELECT updatedAt FROM episodes WHERE episodes.id = drafts.id)`,
+    `CREATE TABLE reactions (
+      id TEXT PRIMARY KEY,
+      name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 30),
+      nameKey TEXT NOT NULL UNIQUE,
+      isPreset INTEGER NOT NULL CHECK (isPreset IN (0, 1)),
+      archived INTEGER NOT NULL DEFAULT 0 CHECK (archived IN (0, 1)),
+      sortOrder INTEGER NOT NULL
+    ) STRICT`,
+    `CREATE TABLE episodeReactions (
+      episodeId TEXT NOT NULL REFERENCES episodes (id) ON DELETE CASCADE,
+      reactionId TEXT NOT NULL REFERENCES reactions (id) ON DELETE CASCADE,
+      PRIMARY KEY (episodeId, reactionId)
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE INDEX episodeReactionsByTag ON episodeReactions (reactionId)`,
+    `UPDATE drafts SET body = json_insert(body, '$.reactionIds', json('[]'), '$.reactionName', '')`,
+    `ALTER TABLE sessions ADD COLUMN visitId TEXT`,
+    `ALTER TABLE sessions ADD COLUMN isDismissed INTEGER NOT NULL DEFAULT 0 CHECK (isDismissed IN (0, 1))`,
   ],
 ];

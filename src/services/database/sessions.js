@@ -1,3 +1,4 @@
+import { RECORD_SHAPES } from "@/entities/backup/records";
 import { StorageFault } from "@/entities/errors/fault";
 import { refuseIf } from "@/entities/errors/refusal";
 import { sessionProblem } from "@/entities/exercise/session";
@@ -46,6 +47,38 @@ export async function saveSessions(db, sessions) {
   await writeSessionRecords(db, records);
 }
 
-export const createSessions = ({ write }) => ({
-  save: (session) => write(["sessions"], (db) => saveSessions(db, [session])),
+// Home no longer offers to log these.
+export const dismissSessions = (db, sessions) =>
+  db.runAsync(
+    `UPDATE sessions SET isDismissed = 1 WHERE id ${isAmong("?")}`,
+    JSON.stringify(sessions.map(({ id }) => id)),
+  );
+
+// The test of localDate lets SQLite use its index, so years of exercises cost nothing.
+const UNLOGGED = `SELECT ${SESSION_COLUMNS}, coalesce(visitId, id) AS visitId FROM sessions
+  WHERE localDate >= date(?1, '-1 day') AND startedAt BETWEEN ?1 AND ?2 AND NOT isDismissed
+    AND NOT EXISTS (SELECT 1 FROM episodes WHERE exerciseSessionId = sessions.id)
+    AND NOT EXISTS (SELECT 1 FROM episodeEarlierSessions WHERE sessionId = sessions.id)
+    AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(body -> 'sessions', json_quote(sessions.id)))
+  ORDER BY startedAt`;
+
+async function listUnlogged(db, since) {
+  const rows = await db.getAllAsync(UNLOGGED, [toIso(since), toIso(Date.now())]);
+  // A garbled row is passed over, because an offer is not worth the error screen.
+  return rows
+    .map(({ visitId, ...row }) => ({ visitId, record: sessionRecordFrom(row) }))
+    .filter(({ record }) => RECORD_SHAPES.sessions.safeParse(record).success)
+    .map(({ visitId, record }) => ({ visitId, session: sessionFrom(record), answers: {} }));
+}
+
+export const createSessions = ({ read, write }) => ({
+  // The exercises that follow one press of SOS share a `visitId`.
+  save: (session, visitId = null) =>
+    write(["sessions"], async (db) => {
+      await saveSessions(db, [session]);
+      await db.runAsync("UPDATE sessions SET visitId = ? WHERE id = ?", [visitId, session.id]);
+    }),
+  // Resolves to the exercises that belong to no episode or draft, oldest first, each `{ visitId, session, answers }`.
+  unlogged: (since) => read((db) => listUnlogged(db, since)),
+  dismiss: (sessions) => write(["sessions"], (db) => dismissSessions(db, sessions)),
 });

@@ -60,7 +60,10 @@ export function createTags({ read, write }, kind) {
   const { links, column } = LINK_TABLES[kind];
 
   async function refuseBadName(db, name, ownId) {
-    const others = (await listTags(db, kind)).filter((tag) => tag.id !== ownId);
+    const tags = await listTags(db, kind);
+    // A name from before a rule was added may stay as it is.
+    if (tags.some((tag) => tag.id === ownId && tag.name === tidy(name))) return;
+    const others = tags.filter((tag) => tag.id !== ownId);
     refuseIf(nameProblem(name, others, kind)?.message);
   }
 

@@ -7,15 +7,15 @@ import { ask } from "@/stores/dialog";
 import { showToast } from "@/stores/toast";
 
 const WHICH_TO_USE = {
-  title: "Use your unsaved changes?",
-  message: "This episode has a draft from an earlier edit. You can go on with it, or start from what is saved.",
-  confirmLabel: "Discard the draft",
-  alternativeLabel: "Use the draft",
+  title: "Continue with your changes?",
+  message: "You didn't save your last changes to this episode.",
+  confirmLabel: "Discard them",
+  alternativeLabel: "Continue with them",
 };
 
 const LEAVING = {
   title: "Leave without saving?",
-  message: "You can discard what you entered, or keep it as a draft on Home.",
+  message: "You can keep a draft and finish it later.",
   confirmLabel: "Discard",
   alternativeLabel: "Keep as a draft",
   cancelLabel: "Keep editing",
@@ -30,7 +30,7 @@ export function useDraftChoice(form, isChoosing) {
   }, [form, shouldAsk]);
 }
 
-const sayDraftStays = (error) => showToast(withCause("The stored draft could not be removed.", error));
+const sayDraftStays = (error) => showToast(withCause("Couldn't delete the draft.", error));
 
 // Either answer closes the form, and the screen follows. A write that is under way does that too, or shows its failure.
 export function useLeaveQuestion(form) {
