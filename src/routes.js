@@ -7,6 +7,8 @@ export const Routes = {
   sos: "Sos",
   player: "Player",
   done: "Done",
+  break: "Break",
+  plan: "Plan",
   editor: "Editor",
   drafts: "Drafts",
   episode: "Episode",

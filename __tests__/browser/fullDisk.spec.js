@@ -131,3 +131,19 @@ test("a first launch that was killed while making its files is finished by the n
   await expect(app.id("episode-row")).toHaveCount(1);
   expect(await readPool(page)).toHaveLength(6);
 });
+
+test("with a full disk a break still starts, and the plan stays in its field until there is room", async ({
+  startBrowser,
+}) => {
+  const { app } = await startBrowser();
+  await app.launch();
+  const lift = await leaveRoom(app, 0);
+  await app.tap("open-plan");
+  await app.id("plan-text").fill("Step outside");
+  await expect(app.alert()).toContainText("no free space");
+  await app.tap("sos", "take-break", "end-break");
+  await app.press("Close");
+  await expect(app.id("plan-text")).toHaveValue("Step outside");
+  await lift();
+  await app.expectRows("SELECT plan FROM settings", [{ plan: "Step outside" }]);
+});

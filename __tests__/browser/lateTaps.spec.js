@@ -36,6 +36,8 @@ const PATHS = [
   { steps: [...start("reframe"), answer, "End", "Log this episode"], shows: ANSWER },
   { steps: [...start("box"), "End", "Again"], shows: "Holds are skipped" },
   { steps: [...start("box"), "End", "Try another"], shows: /^(Guided|End)$/ },
+  { steps: ["sos", "take-break"], shows: /^(19|20) min left/ },
+  { steps: ["sos", "take-break", "end-break"], shows: /^(19|20) min left/ },
   { steps: ["open-settings", ...start("box"), "End", "Close"], shows: /./ },
 ];
 
@@ -47,7 +49,9 @@ async function tapCalmly({ page }, control) {
 }
 
 async function goHome(app) {
-  const waysOut = ["confirm", "leave-eyes-closed", "End", "Close", "back"].map((name) => controlFor(app, name));
+  const waysOut = ["confirm", "leave-eyes-closed", "End", "Close", "end-break", "back"].map((name) =>
+    controlFor(app, name),
+  );
   await app.page.clock.fastForward(1000);
   while (!(await app.id("open-settings").isVisible())) {
     for (const way of waysOut) if (await way.isVisible()) await tapCalmly(app, way);

@@ -96,7 +96,12 @@ test.each([
     notesEditedAt: episode.notes && episode.updatedAt,
   }));
   expect(await contentsOf(repository)).toMatchObject(
-    withNames({ ...held, episodes, reactions: TAG_KINDS.reactions.presets.map((name) => ({ name })) }),
+    withNames({
+      ...held,
+      episodes,
+      strategies: [{ name: "Taking a break" }, ...held.strategies],
+      reactions: TAG_KINDS.reactions.presets.map((name) => ({ name })),
+    }),
   );
   expect(await repository.episodes.count({ search: "outside" })).toBe(1);
 });
@@ -133,7 +138,7 @@ test("a tag that was deleted comes back to its episodes", async () => {
   const repository = await openMemoryRepository();
   await restore(repository, BACKUP_1);
   const before = await contentsOf(repository);
-  await repository.strategies.remove((await repository.strategies.list())[0].id);
+  await repository.strategies.remove((await repository.strategies.list()).at(-1).id);
   await restore(repository, BACKUP_1);
   expect(await contentsOf(repository)).toEqual(before);
 });

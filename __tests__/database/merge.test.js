@@ -1,5 +1,6 @@
 // Two phones that began with the same episode.
 import { describeMerge } from "@/entities/backup/describeMerge";
+import { newBreak } from "@/entities/break/break";
 import { closeSession, newSession } from "@/entities/exercise/session";
 import { openMemoryRepository } from "@/services/database/repository";
 import { anEpisode, triggerIdsByName } from "../support/episodes";
@@ -114,4 +115,19 @@ test("what is logged while the question waits is part of the restore", async () 
   await other.triggers.add("queues");
   await other.backups.restore(plan, () => {});
   expect(await ownTriggersOn(other)).toEqual(["Boss", "Noise", "queues"]);
+});
+
+test("the later plan is kept on any phone, and a break stays on its own", async () => {
+  await one.settings.update({ plan: "First", currentBreak: newBreak(Date.now()) });
+  const first = await backUp(one);
+  expect(describeMerge(await restore(other, first))).toBe("Your plan will be added.");
+  await other.settings.update({ plan: "Second" });
+  await one.settings.update({ theme: "dark" });
+  expect(describeMerge(await restore(other, await backUp(one)))).toBe("");
+  expect(describeMerge(await restore(one, await backUp(other)))).toBe("Your plan will be replaced by a later one.");
+  expect([(await one.settings.get()).plan, (await other.settings.get()).currentBreak]).toEqual(["Second", null]);
+
+  await one.eraseAll();
+  await restore(one, first);
+  expect((await one.settings.get()).plan).toBe("First");
 });

@@ -39,7 +39,10 @@ test("a format 2 database opens whole", async () => {
   disk.putFile(fixture("format-2.db"));
   const repository = await openRepository();
   const { app: _app, format: _format, madeAt: _madeAt, ...held } = JSON.parse(fixture("copy-1.json"));
-  expect(await historyOf(repository)).toMatchObject(held);
+  expect(await historyOf(repository)).toMatchObject({
+    ...held,
+    strategies: [...held.strategies, { name: "Taking a break", isPreset: true }],
+  });
   expect(await repository.drafts.find("format-2-draft")).toMatchObject({
     notes: "Half a thought",
     strategyName: "Time-o",

@@ -76,7 +76,7 @@ test.each([
   [["episodeTechniques"], ["techniques logged with 20 episodes"]],
   [["sessions"], [expect.stringMatching(/^\d+ exercises$/)]],
   [["triggers"], ["9 triggers", expect.stringMatching(/^triggers logged with \d+ episodes$/)]],
-  [["settings"], ["your settings, including “Skip breath holds”"]],
+  [["settings"], ["your plan and your settings, including “Skip breath holds”"]],
 ])("with the first page of %j zeroed, the loss is told as %j", async (names, lost) => {
   await loseRootsOf(names);
   expect(await repairFile()).toEqual({ episodeCount: 20, lost });

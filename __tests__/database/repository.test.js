@@ -27,6 +27,9 @@ test("a new database has the six presets and safe defaults", async () => {
     noHolds: false,
     routines: {},
     lastCopyAt: null,
+    plan: null,
+    planEditedAt: null,
+    currentBreak: null,
     disclaimerAcknowledged: false,
   });
 });

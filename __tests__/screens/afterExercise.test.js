@@ -1,7 +1,7 @@
 // From an exercise to its episode: at once, or later from Home.
 import { screen } from "@testing-library/react-native";
 import { DAY_MS, HOUR_MS } from "@/entities/time/moment";
-import { emit, killAndRestart, launch, NOW, press, rows, settle, tap } from "../support/phone";
+import { comeBackAt, killAndRestart, launch, NOW, press, rows, tap } from "../support/phone";
 import { travelTo } from "../support/timeZone";
 
 beforeEach(() => {
@@ -19,13 +19,6 @@ async function exercise(techniqueId, feeling) {
 async function save() {
   await tap("intensity-8");
   await press("Save");
-}
-
-async function comeBackAfter(ms) {
-  await emit("change", "background");
-  jest.setSystemTime(NOW + ms);
-  await emit("change", "active");
-  await settle();
 }
 
 const links = () =>
@@ -71,7 +64,7 @@ test("after a chain the card asks about the last, and deleting the episode takes
 
 test("a log that was left empty for two days takes the exercise's time", async () => {
   await press("Log an episode");
-  await comeBackAfter(2 * DAY_MS);
+  await comeBackAt(NOW + 2 * DAY_MS);
   await exercise("box", 4);
   await press("Log this episode");
   await save();
@@ -112,9 +105,9 @@ describe("Home's offer", () => {
   });
 
   test("lasts twelve hours", async () => {
-    await comeBackAfter(11.9 * HOUR_MS);
+    await comeBackAt(NOW + 11.9 * HOUR_MS);
     expect(offer()).toBeOnTheScreen();
-    await comeBackAfter(12.1 * HOUR_MS);
+    await comeBackAt(NOW + 12.1 * HOUR_MS);
     expect(offer()).toBeNull();
   });
 });

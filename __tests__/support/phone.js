@@ -33,6 +33,13 @@ export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export const settle = () => wait(DOUBLE_TAP_MS);
 
+export async function comeBackAt(instant) {
+  await emit("change", "background");
+  jest.setSystemTime(instant);
+  await emit("change", "active");
+  await settle();
+}
+
 export async function pressBack() {
   await act(async () =>
     listenersOf("hardwareBackPress")

@@ -1,11 +1,14 @@
 import { z } from "zod";
+import { PLAN_LIMIT } from "./break/plan";
+import { storedNotes } from "./episode/episode";
 import { problemWith } from "./errors/refusal";
+import { lengthOf } from "./text/text";
 
 export const THEME_NAMES = { system: "System", light: "Light", dark: "Dark" };
 
 export const SOUND_NAMES = { off: "Off", tones: "Tones", voice: "Voice" };
 
-// The settings that a backup carries to another phone.
+// What a backup carries to another phone.
 export const preferencesShape = () =>
   z
     .object({
@@ -13,18 +16,43 @@ export const preferencesShape = () =>
       theme: z.enum(Object.keys(THEME_NAMES), { message: "The theme must be system, light or dark." }),
       sound: z.enum(Object.keys(SOUND_NAMES), { message: "Sound must be off, tones or voice." }),
       noHolds: z.boolean(),
+      plan: z
+        .string()
+        .refine((plan) => lengthOf(plan) <= PLAN_LIMIT.most, "The plan is too long.")
+        .transform(storedNotes)
+        .nullable(),
+      planEditedAt: z
+        .string()
+        .datetime({ offset: true })
+        .transform((text) => new Date(text).toJSON())
+        .nullable(),
       // The player ignores a garbled entry, so it is not worth refusing a backup for.
       routines: z.record(z.object({ rounds: z.number().positive(), isIntroKnown: z.boolean() }).partial().catch({})),
     })
     .partial()
     .strict();
 
-export const preferencesIn = ({ disclaimerAcknowledged: _notice, lastCopyAt: _copied, ...preferences }) => preferences;
+export function breakShape() {
+  const instant = z.number().int().min(0).max(Date.UTC(2200, 0));
+  return z.object({
+    started: z.object({ at: instant, offset: z.number().int() }),
+    until: instant,
+    visitStartedAt: instant,
+  });
+}
+
+export const preferencesIn = ({
+  disclaimerAcknowledged: _notice,
+  lastCopyAt: _copied,
+  currentBreak: _break,
+  ...preferences
+}) => preferences;
 
 export const settingsProblem = (change) =>
   problemWith(
     preferencesShape().extend({
       disclaimerAcknowledged: z.boolean().optional(),
+      currentBreak: breakShape().nullish(),
       lastCopyAt: z.string().datetime().optional(),
     }),
     change,

@@ -3,16 +3,13 @@ import { Routes } from "@/routes";
 import { changeRoutes } from "@/services/changeRoutes";
 import { prepareExercise } from "@/stores/exercise";
 
-const LEADS_TO_PLAYER = [Routes.sos, Routes.done];
+export const withoutSheetAndDone = (routes) => routes.filter(({ name }) => name !== Routes.sos && name !== Routes.done);
 
 // A function that opens the player on a technique, in the place of the sheet and of Done.
 export function useStartExercise() {
   const navigation = useNavigation();
   return (techniqueId) => {
     prepareExercise(techniqueId);
-    changeRoutes(navigation, (routes) => [
-      ...routes.filter(({ name }) => !LEADS_TO_PLAYER.includes(name)),
-      { name: Routes.player },
-    ]);
+    changeRoutes(navigation, (routes) => [...withoutSheetAndDone(routes), { name: Routes.player }]);
   };
 }

@@ -61,6 +61,12 @@ export function RootStack() {
           options={quietEntrance}
         />
         <Stack.Screen
+          name={Routes.break}
+          getComponent={() => require("@/scenes/break/Break").Break}
+          options={quietEntrance}
+        />
+        <Stack.Screen name={Routes.plan} getComponent={() => require("@/scenes/plan/Plan").Plan} />
+        <Stack.Screen
           name={Routes.editor}
           getComponent={() => require("@/scenes/editor/Editor").Editor}
           options={EDGE_SWIPE}

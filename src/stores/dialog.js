@@ -19,8 +19,8 @@ export async function untilDialogIsGone() {
 }
 
 // Resolves to "confirm", "alternative" or "cancel".
-// A question is `{ title, message, confirmLabel, cancelLabel, alternativeLabel, requiredWord, isSafe }`,
-// where `isSafe` says that confirming loses nothing.
+// A question is `{ title, message, confirmLabel, cancelLabel, alternativeLabel, requiredWord, isSafe, isFinal }`,
+// where `isSafe` says that confirming loses nothing, and `isFinal` that only Cancel can be taken back.
 export function ask(question) {
   if (useDialog.getState().question) return Promise.resolve("cancel");
   return new Promise((resolve) => {

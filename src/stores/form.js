@@ -1,5 +1,6 @@
 import { v4 as newId } from "react-native-uuid/dist/v4";
 import { createStore } from "zustand";
+import { BREAK_STRATEGY } from "@/entities/break/break";
 import { withExercises } from "@/entities/episode/draft";
 import {
   draftToKeep,
@@ -10,15 +11,15 @@ import {
   storedForm,
   withoutDraft,
 } from "@/entities/episode/form";
+import { withTag } from "@/entities/episode/tag";
 import { explainFailure, withCause } from "@/entities/errors/fault";
 import { momentAt } from "@/entities/time/moment";
 import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
-import { watchLeaving } from "@/services/presence";
+import { startAutosave } from "./autosave";
 import { watchMinutes } from "./device";
+import { useAllTags } from "./tags";
 
-const AUTOSAVE_DELAY_MS = 250;
-const RETRY_DELAY_MS = 2000;
 const AUTOSAVE_FAILED = "Couldn't save a draft. Your text is still here.";
 
 // The one owner of an open form (entities/episode/form.js). Its editor alone holds it, so nothing outlives the screen.
@@ -26,7 +27,6 @@ const AUTOSAVE_FAILED = "Couldn't save a draft. Your text is still here.";
 export function createForm(source) {
   const store = createStore(() => (source.id ? LOADING : newForm(newId(), momentAt(Date.now()))));
   const { getState, setState } = store;
-  let nextAutosave = null;
 
   async function storeDraft() {
     const form = getState();
@@ -39,18 +39,6 @@ export function createForm(source) {
       setState({ storedDraft: undefined, autosaveFailure: withCause(AUTOSAVE_FAILED, error) });
       throw error;
     }
-  }
-
-  function autosave() {
-    clearTimeout(nextAutosave);
-    nextAutosave = null;
-    if (needsAutosave(getState())) storeDraft().catch(logFault);
-  }
-
-  // The timer is not restarted by later changes, so steady typing is stored as it goes.
-  function scheduleAutosave(form) {
-    if (!needsAutosave(form)) return;
-    nextAutosave ??= setTimeout(autosave, form.autosaveFailure ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
   }
 
   async function load() {
@@ -70,12 +58,8 @@ export function createForm(source) {
   // Loads the form and keeps its draft stored, until the function that it returns is called.
   function start() {
     if (getState().status === "loading") load().catch((loadError) => setState({ loadError }));
-    const stops = [store.subscribe(scheduleAutosave), watchLeaving(autosave), watchMinutes(keepTimeFresh)];
-    scheduleAutosave(getState());
-    return () => {
-      stops.forEach((stop) => stop());
-      autosave();
-    };
+    const stops = [startAutosave(store, needsAutosave, storeDraft), watchMinutes(keepTimeFresh)];
+    return () => stops.forEach((stop) => stop());
   }
 
   // `changeOf(draft)` gives the fields that change.
@@ -84,12 +68,14 @@ export function createForm(source) {
     if (status === "editing") setState({ draft: { ...draft, ...changeOf(draft) } });
   }
 
-  function addExercises(exercises) {
+  // `breakStarted` is the moment at which a break began, if one was taken.
+  function addVisit({ exercises, breakStarted }) {
     const form = getState();
-    if (isBlank(form))
-      setState({ ...newForm(form.draft.id, exercises[0].session.started, "during"), storedDraft: form.storedDraft });
+    const started = breakStarted ?? exercises[0].session.started;
+    if (isBlank(form)) setState({ ...newForm(form.draft.id, started, "during"), storedDraft: form.storedDraft });
     change((draft) => withExercises(draft, exercises));
-    autosave();
+    const preset = breakStarted && useAllTags.getState().strategies.find(({ name }) => name === BREAK_STRATEGY);
+    if (preset) change((draft) => withTag(draft, "strategies", preset.id));
   }
 
   // Runs a write that ends the form, with edits and autosaves held. If it fails, the form stays as it was and says why.
@@ -118,7 +104,7 @@ export function createForm(source) {
     ...store,
     start,
     change,
-    addExercises,
+    addVisit,
     finish,
     discard,
     keepDraft: () => finish(storeDraft),

@@ -38,3 +38,5 @@ export async function loadSettings() {
 
 // Lets the notice show while a new file is still being set up.
 export const expectFirstLaunch = () => useSettings.setState({ theme: "system", disclaimerAcknowledged: false });
+
+export const forgetPlan = () => useSettings.setState({ plan: null });

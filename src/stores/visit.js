@@ -1,6 +1,8 @@
 import { create } from "zustand";
+import { answersAsNotes } from "@/entities/exercise/answers";
 import { repository } from "@/services/database/repository";
 import { setIsMuted } from "./cues";
+import { confirm } from "./dialog";
 
 // The exercises done since SOS was pressed, each as `{ session, answers }`. The answers live only here until
 // they are logged.
@@ -12,6 +14,17 @@ export function clearVisit() {
   useVisit.setState({ exercises: [] });
   setIsMuted(false);
 }
+
+const DISCARD_ANSWERS = {
+  title: "Discard your answers?",
+  message: "Your answers won't be saved.",
+  confirmLabel: "Discard",
+  cancelLabel: "Go back",
+};
+
+// Resolves to whether the visit may end without a log.
+export const mayDiscardVisit = async () =>
+  answersAsNotes(useVisit.getState().exercises) === "" || confirm(DISCARD_ANSWERS);
 
 const changeLatest = (change) =>
   useVisit.setState(({ exercises }) => ({

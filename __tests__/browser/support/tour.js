@@ -105,6 +105,17 @@ const LEGS = {
     await visit("reframing-paused");
   },
 
+  async breakAndPlan(app, visit) {
+    await app.launch({ now: NOW, rows: richHistory });
+    await app.tap("open-plan");
+    await app.id("plan-suggestion").first().click();
+    await visit("plan");
+    await app.tap("sos", "take-break", "show-plan");
+    await visit("break");
+    await app.tap("end-break");
+    await visit("break-dialog");
+  },
+
   async editor(app, visit) {
     await app.launch({ now: NOW });
     await app.press("Log an episode");

@@ -92,6 +92,17 @@ export const SOS_LEGS = {
     await visit("eyes-closed-finished");
   },
 
+  async aBreak(visit) {
+    await launch(({ settings }) => settings.update({ plan: "Say that I need a break, and walk round the block." }));
+    await tap("sos", "take-break");
+    await visit("break");
+    await tap("show-plan");
+    await wait(22 * 60_000);
+    await visit("break-over");
+    await tap("end-break");
+    await visit("break-dialog");
+  },
+
   async untimed(visit) {
     await launch();
     await tap("sos", "technique-grounding54321", "mark-1");
@@ -230,6 +241,13 @@ export const OTHER_LEGS = {
     await visit("insights-week");
     await tap("range-all");
     await visit("insights-all");
+  },
+
+  async plan(visit) {
+    await launch(richHistory);
+    await tap("open-plan");
+    await type("plan-text", "Too long. ".repeat(101));
+    await visit("plan");
   },
 
   async learn(visit) {

@@ -10,7 +10,7 @@ export function Section({ title, hint, children, className = "", ...props }) {
     <View className={`gap-3 ${className}`} {...props}>
       {title && (
         <View>
-          <Heading>{title}</Heading>
+          <Heading size="question">{title}</Heading>
           {hint && <Hint>{hint}</Hint>}
         </View>
       )}

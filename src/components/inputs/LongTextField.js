@@ -11,7 +11,7 @@ import { useLargePaste } from "./useLargePaste";
 const COUNTER_FROM = 0.9;
 const HUGE_FROM = 2;
 
-const GROWING = { scrollEnabled: false, spellCheck: true, style: { minHeight: 76 } };
+const GROWING = { scrollEnabled: false, spellCheck: true };
 // It scrolls inside the field, so that the way to shorten it stays in sight. Checking the spelling and the direction of each
 // of its lines would take many seconds.
 const WITH_HUGE_TEXT = { scrollEnabled: true, spellCheck: false, dir: "ltr", style: { height: 200 } };
@@ -33,7 +33,7 @@ export function LengthCounter({ length, limit }) {
 }
 
 // Grows with its text, and has no maxLength: that would cut a paste, or an emoji in half, without a word.
-export function LongTextField({ value, limit, onChangeText, ...props }) {
+export function LongTextField({ value, limit, minHeight = 76, onChangeText, ...props }) {
   const length = lengthOf(value);
   const isHuge = length > limit.most * HUGE_FROM;
 
@@ -50,6 +50,7 @@ export function LongTextField({ value, limit, onChangeText, ...props }) {
         multiline
         value={value}
         hasProblem={length > limit.most}
+        style={{ minHeight }}
         {...(isHuge ? WITH_HUGE_TEXT : GROWING)}
         onChangeText={onChangeText}
         {...props}

@@ -2,6 +2,7 @@ import { memo, useState } from "react";
 import { Button } from "@/components/base/Button";
 import { Hint } from "@/components/base/Text";
 import { matchesSearch, TAG_KINDS } from "@/entities/episode/tag";
+import { useEverChosen } from "@/hooks/useEverChosen";
 import { Chip, ChipRow } from "./Chip";
 import { TextField } from "./TextField";
 
@@ -12,9 +13,7 @@ const SHOWN_AT_FIRST = 12;
 export function FewTags({ kind, tags, selectedIds, children }) {
   const [search, setSearch] = useState(null);
   // A chip that is unticked stays where it is, or the next one would slide under the thumb.
-  const [keptIds, setKeptIds] = useState(selectedIds);
-  const newIds = selectedIds.filter((id) => !keptIds.includes(id));
-  if (newIds.length > 0) setKeptIds([...keptIds, ...newIds]);
+  const keptIds = useEverChosen(selectedIds);
 
   const isExpanded = search !== null;
   const isWanted = (tag, index) => (isExpanded ? search === "" || matchesSearch(tag, search) : index < SHOWN_AT_FIRST);

@@ -20,6 +20,7 @@ function Question({
   alternativeLabel,
   requiredWord,
   isSafe,
+  isFinal,
   answer,
 }) {
   const [typed, setTyped] = useState("");
@@ -44,7 +45,7 @@ function Question({
         </View>
       )}
       <View className="gap-2 pt-1">
-        <TapGuard stopsLateTaps={!isSafe}>
+        <TapGuard stopsLateTaps={isFinal || !isSafe}>
           <Button
             testID="confirm"
             label={confirmLabel}
@@ -55,7 +56,9 @@ function Question({
           />
         </TapGuard>
         {alternativeLabel && (
-          <Button label={alternativeLabel} variant="outline" isLarge onPress={() => answer("alternative")} />
+          <TapGuard stopsLateTaps={isFinal}>
+            <Button label={alternativeLabel} variant="outline" isLarge onPress={() => answer("alternative")} />
+          </TapGuard>
         )}
         <Button
           testID="cancel"

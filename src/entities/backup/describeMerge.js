@@ -1,7 +1,11 @@
 import { countOf, listInWords } from "../text/text";
 
 // What a plan of planMerge will add and replace. It is empty when the plan changes nothing.
-export function describeMerge({ counts, settings: { noHolds, ...otherSettings } }) {
+export function describeMerge({
+  counts,
+  hadPlan,
+  settings: { noHolds, plan, planEditedAt: _edited, ...otherSettings },
+}) {
   const counted = (count, noun, outcome = "") => count > 0 && `${countOf(count, noun)}${outcome}`;
   const additions = [
     counted(counts.addedEpisodes, "episode"),
@@ -15,6 +19,8 @@ export function describeMerge({ counts, settings: { noHolds, ...otherSettings } 
     counted(counts.updatedSessions, "exercise", " will be updated."),
     counted(counts.renamedTags, "tag", " will be renamed."),
     counted(counts.archivedTags, "tag", " will be archived."),
+    plan && (hadPlan ? "Your plan will be replaced by a later one." : "Your plan will be added."),
+    plan === null && "Your plan will be cleared.",
     Object.keys(otherSettings).length > 0 && "Your settings will be replaced.",
     noHolds && "“Skip breath holds” will be turned on.",
   ]

@@ -33,6 +33,6 @@ export function describeLosses({ rows, links }) {
         rows[name] && (rows[name] === Infinity ? `an unknown number of ${noun}s` : countOf(rows[name], noun)),
     ),
     ...nouns.map(([name, noun]) => links[name] && `${noun}s logged with ${countOf(links[name].size, "episode")}`),
-    rows.settings && "your settings, including “Skip breath holds”",
+    rows.settings && "your plan and your settings, including “Skip breath holds”",
   ].filter(Boolean);
 }

@@ -59,8 +59,14 @@ function changesTo(present, backedUp, merge) {
 }
 
 // Someone may skip the holds for their health, so that choice comes to any phone, and a backup never turns it off.
-function preferenceChanges(present, { noHolds, ...others }, isNewPhone) {
-  const wanted = withChange(present, { ...(isNewPhone && others), ...(noHolds && { noHolds }) });
+// The plan goes by its own edit time, like a note.
+function preferenceChanges(present, { noHolds, plan = null, planEditedAt, ...others }, isNewPhone) {
+  const isPlanLater = plan !== present.plan && Boolean(planEditedAt) && planEditedAt >= (present.planEditedAt ?? "");
+  const wanted = withChange(present, {
+    ...(isNewPhone && others),
+    ...(noHolds && { noHolds }),
+    ...(isPlanLater && { plan, planEditedAt }),
+  });
   const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(present[name]);
   return Object.fromEntries(Object.entries(wanted).filter(isChanged));
 }
@@ -79,6 +85,7 @@ export function planMerge(backup, present) {
   return {
     tags,
     settings,
+    hadPlan: present.settings.plan !== null,
     sessions: [...sessions.added, ...sessions.updated],
     episodes: [...episodes.added, ...episodes.updated],
     counts: {

@@ -1,3 +1,4 @@
+import { BREAK_STRATEGY } from "../break/break";
 import { findTechnique, techniques } from "../exercise/technique";
 import { excessMessage, fold, lengthOf, tidy, withoutAccents } from "../text/text";
 
@@ -22,7 +23,7 @@ export const TAG_KINDS = {
     field: "strategies",
     nameField: "strategyName",
     hasUses: true,
-    presets: [],
+    presets: [BREAK_STRATEGY],
   },
   signs: {
     singular: "sign",

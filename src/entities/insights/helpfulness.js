@@ -1,3 +1,4 @@
+import { countOf, formatCount } from "../text/text";
 import { averageOf, percentOf } from "./figures";
 
 const MIN_USES = 2;
@@ -12,3 +13,5 @@ export function rankByHelpfulness(candidates, uses, feelings = []) {
   });
   return rows.sort((a, b) => b.helped * a.used - a.helped * b.used || b.used - a.used);
 }
+
+export const describeHelp = ({ helped, used }) => `Helped ${formatCount(helped)} of ${countOf(used, "time")}`;

@@ -65,26 +65,32 @@ function gridOf(times) {
   return grid;
 }
 
+const rankByCount = (tags, episodeCount) =>
+  [...tags]
+    .sort((a, b) => b.count - a.count || compareNames(a, b))
+    .map((tag) => ({ ...tag, percent: percentOf(tag.count, episodeCount) }));
+
+// The early signs and what helped, which the plan shares with Insights.
+export const rankHabits = ({ episodeCount, signs, strategies, uses, feelings }) => ({
+  signs: rankByCount(signs, episodeCount),
+  effects: rankByHelpfulness(
+    [...techniques, ...[...strategies].sort(compareNames)],
+    [...uses, ...strategies],
+    feelings,
+  ),
+});
+
 // Turns the repository's tallies for a range into the figures on the screen.
 export function buildInsights(tallies, range, today) {
-  const { days, daysBefore, times, triggers, signs, strategies, uses, feelings, enoughSince } = tallies;
+  const { days, daysBefore, times, triggers, enoughSince } = tallies;
   const episodeCount = totalOf(days).count;
-  const ranked = (tags) =>
-    [...tags]
-      .sort((a, b) => b.count - a.count || compareNames(a, b))
-      .map((tag) => ({ ...tag, percent: percentOf(tag.count, episodeCount) }));
   return {
     episodeCount,
     weeks: weeksOf(days, range, today),
     comparison: comparisonOf(days, daysBefore, today),
     when: gridOf(times),
-    topTriggers: ranked(triggers).slice(0, TOP_TRIGGER_COUNT),
-    signs: ranked(signs),
-    effects: rankByHelpfulness(
-      [...techniques, ...[...strategies].sort(compareNames)],
-      [...uses, ...strategies],
-      feelings,
-    ),
+    topTriggers: rankByCount(triggers, episodeCount).slice(0, TOP_TRIGGER_COUNT),
+    ...rankHabits({ ...tallies, episodeCount }),
     // The narrowest range that has enough episodes.
     fullRange: RANGES.find(({ value }) => enoughSince && rangeOf(value, today).from <= enoughSince),
   };

@@ -8,7 +8,7 @@ import { useDraftChoice, useLeaveQuestion } from "./useDialogs";
 import { FormContext } from "./useField";
 
 // Opens `{ id }`, an episode, or `{ id, isDraftWanted }`, a draft. With no id it is a new log.
-// Done passes `exercises`, to a new log or to the one that is already open.
+// A `visit` is `{ exercises, breakStarted }`, for a new log or for the one that is already open.
 export function Editor({ navigation, route: { params = {} } }) {
   const [form] = useState(() => createForm(params));
   const status = useStore(form, (state) => state.status);
@@ -18,10 +18,10 @@ export function Editor({ navigation, route: { params = {} } }) {
 
   useEffect(() => form.start(), [form]);
   useLayoutEffect(() => {
-    if (!params.exercises || status !== "editing") return;
-    form.addExercises(params.exercises);
-    navigation.setParams({ exercises: undefined });
-  }, [form, navigation, params.exercises, status]);
+    if (!params.visit || status !== "editing") return;
+    form.addVisit(params.visit);
+    navigation.setParams({ visit: undefined });
+  }, [form, navigation, params.visit, status]);
   useDraftChoice(form, status === "choosing");
   useLeaveQuestion(form);
   useClose(status === "closed");

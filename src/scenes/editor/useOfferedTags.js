@@ -1,12 +1,13 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
 import { tagIdsIn } from "@/entities/episode/tag";
+import { useEverChosen } from "@/hooks/useEverChosen";
 import { useTags } from "@/stores/tags";
-import { useForm } from "./useField";
+import { useFormValue } from "./useField";
 
-// An archived tag that the form opened with stays on offer, so unticking it can be undone.
+// An archived tag that the form has held stays on offer, so unticking it can be undone.
 export function useOfferedTags(kind) {
-  const form = useForm();
   const tags = useTags(kind);
-  const [openedWithIds] = useState(() => tagIdsIn(form.getState().draft, kind));
-  return useMemo(() => tags.filter((tag) => !tag.archived || openedWithIds.includes(tag.id)), [tags, openedWithIds]);
+  const heldIds = useEverChosen(useFormValue(useShallow(({ draft }) => tagIdsIn(draft, kind))));
+  return useMemo(() => tags.filter((tag) => !tag.archived || heldIds.includes(tag.id)), [tags, heldIds]);
 }

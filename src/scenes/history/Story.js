@@ -3,13 +3,13 @@ import { Card } from "@/components/base/Card";
 import { Heading, Hint, Text } from "@/components/base/Text";
 import { HelpLink } from "@/components/records/HelpLink";
 import { IntensityChip } from "@/components/records/IntensityChip";
+import { NoteText } from "@/components/records/NoteText";
 import { TIMINGS } from "@/entities/episode/episode";
 import { outOfTen, wordFor } from "@/entities/episode/intensity";
 import { chosenTags, usesIn } from "@/entities/episode/tag";
 import { describeCourse } from "@/entities/exercise/session";
 import { useTimeWords } from "@/stores/device";
 import { useAllTags } from "@/stores/tags";
-import { NoteText } from "./NoteText";
 
 function Details({ episode }) {
   const tags = useAllTags();

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "@/components/base/Button";
 import { Section } from "@/components/base/Card";
 import { EmptyCard } from "@/components/base/EmptyCard";
+import { LinkRow, RowCard } from "@/components/base/Rows";
 import { ArticleRow } from "@/components/records/ArticleRow";
 import { EpisodeRow } from "@/components/records/EpisodeRow";
 import { LogButton } from "@/components/records/LogButton";
@@ -29,7 +31,8 @@ function greetingAt(hour) {
   return hour < 12 ? "Good morning" : "Good afternoon";
 }
 
-function HomeContent({ episodes, drafts, unlogged, onSeeDrafts }) {
+function HomeContent({ episodes, drafts, unlogged }) {
+  const navigation = useNavigation();
   const { nameMoment } = useTimeWords();
   const [tip] = useState(randomTip);
   return (
@@ -39,7 +42,12 @@ function HomeContent({ episodes, drafts, unlogged, onSeeDrafts }) {
         <UnloggedExercise unlogged={unlogged} />
         <DraftRows drafts={drafts} limit={DRAFTS_SHOWN} />
         {drafts.length > DRAFTS_SHOWN && (
-          <Button testID="all-drafts" label={`See all ${drafts.length} drafts`} variant="text" onPress={onSeeDrafts} />
+          <Button
+            testID="all-drafts"
+            label={`See all ${drafts.length} drafts`}
+            variant="text"
+            onPress={() => navigation.navigate(Routes.drafts)}
+          />
         )}
       </Section>
       <Section title="Recent episodes">
@@ -50,6 +58,9 @@ function HomeContent({ episodes, drafts, unlogged, onSeeDrafts }) {
           <EmptyCard plant="seedling" message="No episodes yet. Log one whenever you're ready." />
         )}
       </Section>
+      <RowCard>
+        <LinkRow testID="open-plan" label="My plan" onPress={() => navigation.navigate(Routes.plan)} />
+      </RowCard>
       <Section title="A quick tip">
         <ArticleRow testID="quick-tip" article={tip} />
       </Section>
@@ -72,7 +83,7 @@ export function Home({ navigation }) {
 
   return (
     <Screen title={greeting} headerButton={data && settingsButton}>
-      {data && <HomeContent {...data} onSeeDrafts={() => navigation.navigate(Routes.drafts)} />}
+      {data && <HomeContent {...data} />}
     </Screen>
   );
 }

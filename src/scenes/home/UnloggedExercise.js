@@ -37,7 +37,7 @@ export function UnloggedExercise({ unlogged }) {
         shouldGuardNextTap: true,
         onPress: dismiss,
       }}
-      onOpen={() => navigation.navigate(Routes.editor, { exercises })}
+      onOpen={() => navigation.navigate(Routes.editor, { visit: { exercises } })}
     />
   );
 }

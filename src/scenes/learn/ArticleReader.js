@@ -9,6 +9,7 @@ import { Screen } from "@/components/screen/Screen";
 import { findArticle } from "@/entities/article";
 import { findTechnique } from "@/entities/exercise/technique";
 import { useStartExercise } from "@/hooks/useStartExercise";
+import { Routes } from "@/routes";
 
 const block = (className) =>
   function Block(node, children) {
@@ -44,7 +45,7 @@ const RULES = {
   text: (node) => node.content,
 };
 
-export function ArticleReader({ route }) {
+export function ArticleReader({ navigation, route }) {
   const article = findArticle(route.params.id);
   const technique = findTechnique(article.techniqueId);
   const start = useStartExercise();
@@ -63,6 +64,17 @@ export function ArticleReader({ route }) {
         <Hint className="text-center">{readTimeOf(article)}</Hint>
       </View>
       <Markdown rules={RULES}>{article.body}</Markdown>
+      {article.leadsToPlan && (
+        <Button
+          testID="write-plan"
+          label="Write my plan"
+          icon="pencil"
+          variant="outline"
+          isLarge
+          className="-mb-3"
+          onPress={() => navigation.navigate(Routes.plan)}
+        />
+      )}
       {technique && (
         <Button
           testID="start-exercise"

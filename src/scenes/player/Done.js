@@ -37,7 +37,7 @@ export function Done({ navigation }) {
   function logEpisode() {
     const { exercises } = useVisit.getState();
     clearVisit();
-    openLog(exercises);
+    openLog({ exercises });
   }
 
   const rate = (feelingAfter) => attempt(() => recordSession({ feelingAfter }));

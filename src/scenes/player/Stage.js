@@ -1,9 +1,8 @@
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Heading, Text } from "@/components/base/Text";
-import { COLUMN } from "@/components/screen/column";
 import { PageStatusBar } from "@/components/screen/PageStatusBar";
+import { CornerText, QuietHeader } from "@/components/screen/QuietHeader";
 import { ScrollBody } from "@/components/screen/ScrollBody";
 import { isTimed } from "@/entities/exercise/technique";
 import { formatClock } from "@/entities/time/duration";
@@ -27,16 +26,14 @@ const GUIDES = {
   prompts: PromptGuide,
 };
 
-const CORNER = { size: "pinned", tone: "muted", isStrong: true };
-
 const TimeLeft = () => (
-  <Text testID="time-left" role="timer" style={{ fontVariant: ["tabular-nums"] }} {...CORNER}>
+  <CornerText testID="time-left" role="timer">
     {formatClock(useReading("secondsLeft"))}
-  </Text>
+  </CornerText>
 );
 
 const StepCount = ({ timeline }) => (
-  <Text {...CORNER}>{`${useReading("step").index + 1} of ${timeline.steps.length}`}</Text>
+  <CornerText>{`${useReading("step").index + 1} of ${timeline.steps.length}`}</CornerText>
 );
 
 // The player with the eyes open: name and time, the technique's guide, and the controls.
@@ -57,12 +54,9 @@ export function Stage({ run, onCloseEyes }) {
     <View className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
       <PageStatusBar />
       {technique.guide === "countdown" && <CountdownFade total={timeline.total} position={position} />}
-      <View className={`${COLUMN} flex-row items-center gap-3 pt-3`}>
-        <Heading level={1} size="pinned" className="flex-1">
-          {technique.name}
-        </Heading>
+      <QuietHeader title={technique.name}>
         {isTimed(technique) ? <TimeLeft /> : <StepCount timeline={timeline} />}
-      </View>
+      </QuietHeader>
       <ScrollBody
         ref={body}
         className="gap-2 pt-2"

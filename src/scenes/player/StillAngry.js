@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { Text } from "@/components/base/Text";
+import { BreakButton } from "@/components/records/BreakButton";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 const ADVICE = "Still angry? Wait before you reply or drive.";
@@ -14,9 +15,10 @@ export function StillAngry({ isShown }) {
         aria-hidden={!isShown}
         className={`min-h-20 flex-row items-center gap-2 rounded-card bg-tint py-3 pl-4 pr-3 ${isShown ? "opacity-100" : "opacity-0 web:invisible"}`}
       >
-        <Text size="pinned" className="flex-1">
+        <Text size="caption" className="flex-1">
           {ADVICE}
         </Text>
+        <BreakButton disabled={!isShown} />
       </View>
     </View>
   );

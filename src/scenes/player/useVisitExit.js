@@ -1,21 +1,13 @@
-import { answersAsNotes } from "@/entities/exercise/answers";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
-import { confirm } from "@/stores/dialog";
-import { clearVisit, useVisit } from "@/stores/visit";
+import { currentBreak } from "@/stores/break";
+import { clearVisit, mayDiscardVisit, useVisit } from "@/stores/visit";
 
-const DISCARD_ANSWERS = {
-  title: "Discard your answers?",
-  message: "Your answers won't be saved.",
-  confirmLabel: "Discard",
-  cancelLabel: "Go back",
-};
-
-// Going back from Done ends the visit. Going on to another exercise does not.
+// Going back from Done ends the visit. Going on to another exercise, or back to a break, does not.
 export function useVisitExit() {
   useLeaveGuard(
-    (action) => action.type === "GO_BACK" && useVisit.getState().exercises.length > 0,
+    (action) => action.type === "GO_BACK" && useVisit.getState().exercises.length > 0 && !currentBreak(),
     async (leave) => {
-      if (answersAsNotes(useVisit.getState().exercises) !== "" && !(await confirm(DISCARD_ANSWERS))) return;
+      if (!(await mayDiscardVisit())) return;
       clearVisit();
       leave();
     },

@@ -8,6 +8,7 @@ import { repository } from "@/services/database/repository";
 import { removeTemporaryFiles } from "@/services/files";
 import { forgetData } from "@/stores/database";
 import { confirm } from "@/stores/dialog";
+import { forgetPlan } from "@/stores/settings";
 import { showToast } from "@/stores/toast";
 
 const QUESTION = {
@@ -23,6 +24,7 @@ const TRACES_REMAIN = "Your data is erased, but its text is still in the app's f
 async function eraseAll() {
   const scrubError = await repository.eraseAll();
   forgetData();
+  forgetPlan();
   removeTemporaryFiles();
   refuseIf(scrubError && withCause(TRACES_REMAIN, scrubError));
   showToast("All data has been erased.");

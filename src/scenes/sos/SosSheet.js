@@ -4,6 +4,7 @@ import { Button } from "@/components/base/Button";
 import { TapGuard } from "@/components/base/TapGuard";
 import { Heading, Hint } from "@/components/base/Text";
 import { ChipRow } from "@/components/inputs/Chip";
+import { BreakButton } from "@/components/records/BreakButton";
 import { ScrollWithMoreBelow } from "@/components/screen/MoreBelow";
 import { findTechnique, techniques } from "@/entities/exercise/technique";
 import { useStartExercise } from "@/hooks/useStartExercise";
@@ -58,6 +59,9 @@ export function SosSheet({ navigation }) {
         <View className="gap-2 px-4" style={{ paddingBottom: insets.bottom + 12 }}>
           <EasyStartTile {...propsFor(EASY_START)} />
           <View className="min-h-14 flex-row items-center gap-3">
+            <TapGuard>
+              <BreakButton />
+            </TapGuard>
             <Hint size="caption" className="flex-1">
               {"Driving? Pull over first.\nChest pain? Call emergency services."}
             </Hint>

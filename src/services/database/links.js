@@ -13,9 +13,11 @@ export const LINK_TABLES = {
 };
 
 // Result columns for a query on `episodes`, which `readLinks` turns into those fields.
+// The second test drops a row with a garbled key, which a search of the index would take for its neighbour's.
 export const LINKED_FIELDS = LINKS.map(({ field, hasUses, list }) => {
   const { links, column } = LINK_TABLES[list];
-  return `(SELECT group_concat(${hasUses ? "helped || " : ""}${column}) FROM ${links} WHERE episodeId = episodes.id) AS ${field}`;
+  return `(SELECT group_concat(${hasUses ? "helped || " : ""}${column}) FROM ${links}
+    WHERE episodeId = episodes.id AND +episodeId = episodes.id) AS ${field}`;
 }).join();
 
 // Not JSON, which one garbled byte would make unreadable as a whole. No id has a comma.

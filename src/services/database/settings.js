@@ -1,5 +1,11 @@
 import { refuseIf } from "@/entities/errors/refusal";
-import { settingsProblem, withChange } from "@/entities/settings";
+import { breakShape, settingsProblem, withChange } from "@/entities/settings";
+import { editTimeAfter } from "./columns";
+import { noteDeletedText } from "./scrub";
+
+// A garbled value is dropped, because it would crash a screen or spoil a backup.
+const readableTime = (text) => text && new Date(text).toJSON();
+const readableBreak = (stored) => stored && (breakShape().safeParse(stored).data ?? null);
 
 export async function readSettings(db) {
   const row = await db.getFirstAsync("SELECT * FROM settings");
@@ -9,16 +15,27 @@ export async function readSettings(db) {
     sound: row.sound,
     noHolds: row.noHolds === 1,
     routines: JSON.parse(row.routines),
-    // A garbled time here would crash the screen that makes backups.
-    lastCopyAt: Date.parse(row.lastCopyAt) ? row.lastCopyAt : null,
+    plan: row.plan,
+    planEditedAt: readableTime(row.planEditedAt),
+    lastCopyAt: readableTime(row.lastCopyAt),
+    currentBreak: readableBreak(JSON.parse(row.currentBreak)),
     disclaimerAcknowledged: row.disclaimerAcknowledged === 1,
   };
 }
 
 export async function updateSettings(db, change) {
   refuseIf(settingsProblem(change));
-  const settings = withChange(await readSettings(db), change);
-  const row = { ...settings, routines: JSON.stringify(settings.routines) };
+  const before = await readSettings(db);
+  const settings = withChange(before, change);
+  // Only a restore brings an edit time of its own.
+  if (settings.plan !== before.plan)
+    settings.planEditedAt = change.planEditedAt ?? editTimeAfter(before.planEditedAt, Date.now());
+  if (before.plan && !settings.plan?.includes(before.plan)) await noteDeletedText(db);
+  const row = {
+    ...settings,
+    routines: JSON.stringify(settings.routines),
+    currentBreak: JSON.stringify(settings.currentBreak),
+  };
   await db.runAsync(`UPDATE settings SET ${Object.keys(row).map((column) => `${column} = ?`)}`, Object.values(row));
   return settings;
 }

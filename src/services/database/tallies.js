@@ -38,14 +38,18 @@ const queriesFor = (range) => ({
     FROM sessions WHERE localDate BETWEEN ? AND ? AND completed GROUP BY techniqueId`,
 });
 
+async function runAll(db, queries, { from, to }) {
+  const tallies = {};
+  for (const [name, sql] of Object.entries(queries)) tallies[name] = await db.getAllAsync(sql, [from, to]);
+  return tallies;
+}
+
 const hasGarbledTime = ({ days, times }) =>
   !days.every(({ day }) => isPlausibleDay(day)) || times.some(({ weekday }) => weekday === null);
 
 // `enoughSince` is the latest day from which there are enough episodes for Insights.
 export async function tallyRange(db, range) {
-  const tallies = {};
-  for (const [name, sql] of Object.entries(queriesFor(range)))
-    tallies[name] = await db.getAllAsync(sql, [range.from, range.to]);
+  const tallies = await runAll(db, queriesFor(range), range);
   if (hasGarbledTime(tallies)) throw new StorageFault("damaged");
   const daysBefore = range.before ? await db.getAllAsync(DAYS, [range.before.from, range.before.to]) : [];
   const enough = await db.getFirstAsync(
@@ -57,3 +61,10 @@ export async function tallyRange(db, range) {
 
 // All time, without the rest of Insights.
 export const tallyTechniques = (db) => db.getAllAsync(techniqueTally(ALL_TIME), [ALL_TIME.from, ALL_TIME.to]);
+
+// All time, with only what `rankHabits` needs.
+export async function tallyHabits(db) {
+  const { signs, strategies, uses } = queriesFor(ALL_TIME);
+  const total = await db.getFirstAsync("SELECT count(*) AS episodeCount FROM episodes");
+  return { ...total, ...(await runAll(db, { signs, strategies, uses }, ALL_TIME)) };
+}

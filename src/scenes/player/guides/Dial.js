@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { TimeRing } from "./TimeRing";
+import { TimeRing } from "@/components/base/TimeRing";
 
 const SMALLEST = 88;
 const LARGEST = 380;
@@ -25,7 +25,7 @@ export function Dial({ timeline, position, isPaused, children }) {
     >
       <View className="absolute inset-0 items-center justify-center" style={{ opacity: isPaused ? pausedOpacity : 1 }}>
         <View className="items-center justify-center" style={{ width: size, height: size }}>
-          <TimeRing size={size} timeline={timeline} position={position} />
+          <TimeRing size={size} total={timeline.total} position={position} />
           {children(size)}
         </View>
       </View>

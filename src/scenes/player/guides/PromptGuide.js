@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { Icon } from "@/components/base/Icon";
 import { Hint } from "@/components/base/Text";
+import { TimeRing } from "@/components/base/TimeRing";
 import { LengthCounter, lengthWorthShowing, LongTextField } from "@/components/inputs/LongTextField";
 import { ANSWER_LIMIT } from "@/entities/exercise/answers";
 import { useDatabase } from "@/stores/database";
@@ -8,7 +9,6 @@ import { useReading } from "@/stores/exercise";
 import { setAnswer, useAnswer } from "@/stores/visit";
 import { PhaseWords } from "../PhaseWords";
 import { Dial } from "./Dial";
-import { TimeRing } from "./TimeRing";
 
 const RING_SIZE = 72;
 
@@ -31,7 +31,7 @@ export function PromptGuide({ timeline, position, isPaused }) {
   return (
     <View className="gap-4 py-3">
       <View className="items-center justify-center" style={{ width: RING_SIZE, height: RING_SIZE }}>
-        <TimeRing size={RING_SIZE} timeline={timeline} position={position} />
+        <TimeRing size={RING_SIZE} total={timeline.total} position={position} />
         <Icon name="speech" tone="action" size={30} strokeWidth={1.6} />
       </View>
       <PhaseWords step={step} size="title" isCentered={false} />

@@ -26,10 +26,10 @@ function Half({ size, stroke, radius, degrees, isLeft }) {
   );
 }
 
-// What is left of the exercise: its time, or its steps if it is untimed.
+// What is left of `total` at `position`, a shared value.
 // It moves by transforms alone, because Android draws a new bitmap whenever an SVG shape changes.
 // A guide may render at each step, which the ring need not follow.
-export const TimeRing = memo(function TimeRing({ size, timeline: { total }, position }) {
+export const TimeRing = memo(function TimeRing({ size, total, position }) {
   const { colors } = useTheme();
   const degrees = useDerivedValue(
     () => Math.round((1 - position.get() / total) * 360 * STEPS_PER_DEGREE) / STEPS_PER_DEGREE,

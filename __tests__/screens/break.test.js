@@ -1,0 +1,164 @@
+import { rendersDuring } from "../support/renders";
+import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform } from "react-native";
+import { MINUTE_MS } from "@/entities/time/moment";
+import nativeKeepAwake from "../../node_modules/expo-keep-awake/src/ExpoKeepAwake";
+import {
+  button,
+  comeBackAt,
+  failWrites,
+  killAndRestart,
+  launch,
+  NOW,
+  press,
+  pressBack,
+  settle,
+  stallDisk,
+  start,
+  tap,
+  type,
+  wait,
+} from "../support/phone";
+import { disk } from "../support/sqliteNative";
+import { travelTo } from "../support/timeZone";
+
+beforeEach(() => travelTo("Europe/Berlin"));
+
+const returnTime = () => screen.queryByTestId("break-until")?.props.children;
+const after = (minutes) => NOW + minutes * MINUTE_MS;
+
+async function takeBreak(prepare) {
+  await launch(prepare);
+  await tap("sos", "take-break");
+}
+
+test("the promised time holds through a kill, a locked phone and a second Take a break", async () => {
+  await takeBreak();
+  expect(screen.getByTestId("break")).toHaveTextContent(/20 min leftI need a break.I'll be back at7:01 PM/);
+  await tap("extend-break");
+  await killAndRestart();
+  await comeBackAt(after(21));
+  await tap("sos", "take-break");
+  expect([returnTime(), screen.getByRole("timer").props.children]).toEqual(["7:11 PM", "10 min left"]);
+  expect(nativeKeepAwake.activate).not.toHaveBeenCalled();
+});
+
+test.each([
+  ["midnight", "2027-01-06T23:50+01:00", "12:11 AM"],
+  ["the clocks going forward", "2027-03-28T01:50+01:00", "3:11 AM"],
+  ["the clocks going back", "2027-10-31T02:50+02:00", "2:11 AM"],
+])("across %s, the time is what the wall clock will show", async (_, at, time) => {
+  jest.setSystemTime(Date.parse(at));
+  await takeBreak();
+  const promised = returnTime();
+  await comeBackAt(Date.parse(at) + 16 * MINUTE_MS);
+  expect([promised, returnTime(), screen.getByRole("timer").props.children]).toEqual([time, time, "5 min left"]);
+});
+
+test("when the time is up it says so, and more time counts from now", async () => {
+  await takeBreak();
+  await comeBackAt(after(50));
+  expect(screen.getByText("Go back now, or tell them that you need longer.")).toBeOnTheScreen();
+  await tap("extend-break");
+  expect(returnTime()).toBe("7:41 PM");
+});
+
+test.each([
+  ["a return to the app", comeBackAt],
+  ["a launch", (at) => Promise.resolve(jest.setSystemTime(at)).then(killAndRestart)],
+])("two hours after its time, %s finds no break", async (_, openAt) => {
+  await takeBreak();
+  await openAt(after(140));
+  expect(returnTime()).toBe("7:01 PM");
+  await openAt(after(141));
+  await settle();
+  expect([returnTime(), button("Log an episode") !== null]).toEqual([undefined, true]);
+});
+
+test("Android's back asks, and only an answer ends the break", async () => {
+  await takeBreak();
+  await pressBack();
+  await tap("cancel");
+  expect(returnTime()).toBe("7:01 PM");
+  await press("I'm back", "Close");
+  await killAndRestart();
+  expect(returnTime()).toBeUndefined();
+});
+
+test("its log has its start, its strategy, and the exercises from before and after a kill", async () => {
+  await launch();
+  await tap("sos", "technique-box");
+  await press("End");
+  await tap("feeling-6");
+  expect(screen.queryByTestId("take-break")).toBeNull();
+  await tap("feeling-9");
+  await comeBackAt(after(2));
+  await tap("take-break");
+  await killAndRestart();
+  await comeBackAt(after(9));
+  await tap("sos", "technique-reframe");
+  await type("answer", "He left");
+  await press("End", "Close", "I'm back", "Log this episode");
+  await tap("intensity-9");
+  await press("Save");
+  await tap("episode-row");
+  expect(screen.getByTestId("episode-detail")).toHaveTextContent(
+    /6:42 PM.*9 after Box breathing.*He left.*TriedBox breathing, Reframing, Taking a break/,
+  );
+});
+
+test("logging an exercise does not end the break, even over an open log", async () => {
+  await launch();
+  await press("Log an episode");
+  await tap("sos", "take-break", "sos", "technique-box");
+  await press("End", "Log this episode");
+  await tap("intensity-5");
+  await press("Save");
+  expect(returnTime()).toBe("7:01 PM");
+});
+
+test("it waits beneath an exercise that was started before the database opened", async () => {
+  await takeBreak();
+  disk.shutDown();
+  screen.unmount();
+  const release = stallDisk();
+  await start();
+  await tap("sos", "technique-box");
+  release();
+  await settle();
+  await press("End", "Close");
+  expect(returnTime()).toBe("7:01 PM");
+});
+
+test.each([
+  ["a broken database", () => Promise.resolve(disk.putFile(Buffer.from("Dear diary ".repeat(900)))).then(start)],
+  ["a disk that takes no writes", () => launch().then(() => failWrites(true))],
+])("with %s it starts, grows and ends", async (_, open) => {
+  await open();
+  await tap("sos", "take-break", "extend-break");
+  expect([returnTime(), screen.queryByRole("alert")]).toEqual(["7:11 PM", null]);
+  await press("I'm back", "Close");
+  await settle();
+  expect(returnTime()).toBeUndefined();
+});
+
+test("it renders once a minute, and a screen reader hears the sentence once", async () => {
+  await takeBreak();
+  await wait(1000);
+  const commits = await rendersDuring(async () => {
+    for (let step = 0; step < 36; step++) await wait(5000);
+  });
+  expect(commits.filter(({ roots }) => roots.includes("Break"))).toHaveLength(3);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(
+    Platform.OS === "ios" ? ["I need a break. I'll be back at 7:01 PM."] : [],
+  );
+});
+
+test("the plan is folded until it is asked for, and again after the phone was locked", async () => {
+  await takeBreak(({ settings }) => settings.update({ plan: "Walk the dog" }));
+  expect(screen.queryByText("Walk the dog")).toBeNull();
+  await tap("show-plan");
+  expect(screen.getByText("Walk the dog")).toBeOnTheScreen();
+  await comeBackAt(after(1));
+  expect(screen.queryByText("Walk the dog")).toBeNull();
+});

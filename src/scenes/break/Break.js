@@ -1,0 +1,75 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/base/Button";
+import { Hint, Text } from "@/components/base/Text";
+import { PageStatusBar } from "@/components/screen/PageStatusBar";
+import { CornerText, QuietHeader } from "@/components/screen/QuietHeader";
+import { ScrollBody } from "@/components/screen/ScrollBody";
+import { SosButton } from "@/components/screen/SosButton";
+import { Toast } from "@/components/screen/Toast";
+import { canExtend, isForgotten, minutesLeft } from "@/entities/break/break";
+import { momentAt } from "@/entities/time/moment";
+import { useLastPresent } from "@/hooks/useLastPresent";
+import { extendBreak } from "@/stores/break";
+import { useNow, useTimeWords } from "@/stores/device";
+import { useSettings } from "@/stores/settings";
+import { FoldedPlan } from "./FoldedPlan";
+import { ReturnPromise } from "./ReturnPromise";
+import { useBreakExit } from "./useBreakExit";
+
+const MEANWHILE =
+  "Make sure any children are safe. Then calm down, without replaying the argument. Don't drive or drink.";
+const TIME_IS_UP = "Go back now, or tell them that you need longer.";
+
+export function Break() {
+  const taken = useLastPresent(useSettings((settings) => settings.currentBreak));
+  const now = useNow();
+  const { formatTime } = useTimeWords();
+  const askToEnd = useBreakExit(taken, isForgotten(taken, now));
+  const left = minutesLeft(taken, now);
+
+  return (
+    <View testID="break" className="flex-1 bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <PageStatusBar />
+      <QuietHeader title="Taking a break">
+        <CornerText role="timer">{left > 0 ? `${left} min left` : "Time's up"}</CornerText>
+      </QuietHeader>
+      <ScrollBody
+        className="gap-3 pt-2"
+        paddingBottom={0}
+        isMoreSpelledOut
+        footer={
+          <View>
+            <Toast />
+            <View className="flex-row items-center gap-4">
+              <Button testID="end-break" label="I'm back" isLarge isPinned className="flex-1" onPress={askToEnd} />
+              <SosButton />
+            </View>
+          </View>
+        }
+      >
+        <View className="-mb-3 grow items-center justify-center">
+          <ReturnPromise
+            time={formatTime(momentAt(taken.until))}
+            left={left}
+            total={minutesLeft(taken, taken.started.at)}
+          />
+          <Button
+            testID="extend-break"
+            label="+ 10 min"
+            variant="text"
+            isLarge
+            shouldGuardNextTap
+            disabled={!canExtend(taken, now)}
+            onPress={extendBreak}
+          />
+        </View>
+        <Text size="compact" className="text-center">
+          {left > 0 ? MEANWHILE : TIME_IS_UP}
+        </Text>
+        <Hint className="text-center">You can lock your phone. No alarm will ring.</Hint>
+        <FoldedPlan />
+      </ScrollBody>
+    </View>
+  );
+}
