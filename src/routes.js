@@ -14,4 +14,8 @@ export const Routes = {
   episode: "Episode",
   article: "Article",
   settings: "Settings",
+  lists: "Lists",
+  backup: "Backup",
+  summary: "Summary",
+  about: "About",
 };

@@ -120,7 +120,7 @@ test('6. "work " is refused as a duplicate of Work', async ({ app }) => {
 test("7. Intensities 4, 6 and 8 in one week show 3 and 6.0", async ({ app }) => {
   await app.launch(withEpisodes([{ intensity: 4 }, { intensity: 6 }, { intensity: 8 }]));
   await app.tap("tab-insights");
-  await expect(app.id("week-2027-01-04")).toHaveAccessibleName(/3 episodes, average 6\.0$/);
+  await expect(app.id("week-2027-01-04")).toHaveAccessibleName(/3 episodes, average 6\.0, highest 8$/);
   await expect(app.id("week-2026-12-14")).toHaveAccessibleName(/: 0 episodes$/);
   for (const figure of [/^3$/, /^6\.0$/]) await expect(app.text(figure).first()).toBeVisible();
 });
@@ -129,7 +129,7 @@ test("8. Helped three times of four shows 75%, and a single use has no row", asy
   const uses = [{ box: "helped" }, { box: "helped" }, { box: "helped", pmr: "helped" }, { box: "used" }];
   await app.launch(withEpisodes(uses.map((techniques) => ({ techniques }))));
   await app.tap("tab-insights");
-  await expect(app.id("effect-box")).toContainText("3 of 4, 75%");
+  await expect(app.id("effect-box")).toContainText("75%Helped 3 of 4 times");
   await expect(app.id("effect-pmr")).toHaveCount(0);
 });
 
@@ -176,10 +176,10 @@ test("11. Typing ERASE empties History and leaves the six presets", async ({ app
   await app.id("erase-word").fill("ERAS");
   await expect(app.id("confirm")).toBeDisabled();
   await app.id("erase-word").fill("ERASE");
-  await app.tap("confirm");
+  await app.tap("confirm", "open-lists");
   await expect(app.id("trigger-row")).toContainText(["Work", "Family", "Traffic", "Money", "Health", "Relationships"]);
   await expect(app.id("trigger-row")).toHaveCount(6);
-  await app.tap("back", "tab-history");
+  await app.tap("back", "back", "tab-history");
   await expect(app.text("Nothing here yet")).toBeVisible();
   expect(await app.storedText()).not.toMatch(/landlord|Nobody may read/i);
 });
@@ -193,7 +193,7 @@ test("12. An edit shows at once, and a deleted episode leaves History and Insigh
   await app.press("Save");
   await expect(app.id("episode-detail")).toContainText("3 of 10");
   await app.tap("back", "tab-insights");
-  await expect(app.id("week-2027-01-04")).toHaveAccessibleName(/3 episodes, average 5\.0$/);
+  await expect(app.id("week-2027-01-04")).toHaveAccessibleName(/3 episodes, average 5\.0, highest 6$/);
 
   await app.tap("tab-history");
   await app.id("episode-row").first().click();

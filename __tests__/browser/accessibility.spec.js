@@ -58,7 +58,7 @@ function layoutFaults() {
     control.scrollIntoView({ block: "center", behavior: "instant" });
     const { x, y, width, height } = control.getBoundingClientRect();
     // A bar of a gauge or a chart may be narrow, if it is tall.
-    const isBar = /^(intensity|feeling|week)-/.test(control.dataset.testid);
+    const isBar = /^(intensity|feeling|week|lowest|highest)-/.test(control.dataset.testid);
     if (isBar ? width < 24 || height < 56 : Math.min(width, height) < 44) faults.push(`small: ${control.ariaLabel}`);
     if (!control.contains(document.elementFromPoint(x + width / 2, y + height / 2)))
       faults.push(`covered: ${control.ariaLabel}`);

@@ -21,11 +21,12 @@ test("a break and its plan outlast a killed browser, and the plan moves in a bac
   await expect(app.button("Taking a break, used")).toBeVisible();
   await app.tap("intensity-8");
   await app.press("Save", "Settings");
+  await app.tap("open-backup");
   const { text } = await app.download("save-copy");
 
   const { app: next } = await startBrowser("new");
   await next.launch();
-  await next.tap("open-settings");
+  await next.tap("open-settings", "open-backup");
   await next.pickBackup(text);
   await next.tap("confirm");
   await expect(next.role("status")).toHaveText("Your backup has been restored.");

@@ -34,13 +34,13 @@ test("a history made through the screens moves whole to another browser in anoth
   expect(before).toMatch(
     /27 March 2026, 00:15[^]*7, then 3 after Box[^]*😤[^]*École[^]*Pacing[^]*Shouted\sTried\sWalk\sHelped\sBox breathing/,
   );
-  await app.tap("back", "open-settings");
+  await app.tap("back", "open-settings", "open-backup");
   const { name, text } = await app.download("save-copy");
   expect(name).toMatch(/^sage-copy-[\d-]+\.json$/);
 
   const { app: next } = await startBrowser("new", { timezoneId: "America/Los_Angeles" });
   await next.launch();
-  await next.tap("open-settings");
+  await next.tap("open-settings", "open-backup");
   await next.pickBackup("%PDF-1.7", "summary.pdf");
   await expect(next.alert()).toContainText("isn't a Sage backup");
   await next.pickBackup(text.slice(0, -40));
@@ -48,19 +48,19 @@ test("a history made through the screens moves whole to another browser in anoth
   await next.pickBackup(`\uFEFF${text.replaceAll("\n", "\r\n")}`, "renamed (1).txt");
   await next.tap("confirm");
   await expect(next.role("status")).toHaveText("Your backup has been restored.");
-  await next.tap("back");
+  await next.tap("back", "back");
   expect(await detailText(next)).toBe(before);
 });
 
 test("a kill during a restore leaves all of it or none", async ({ app, startBrowser }) => {
   test.skip(process.platform === "win32", "Windows has no process groups to kill");
   await app.launch({ rows: (db) => fillHistory(db, { count: 4000 }) });
-  await app.tap("open-settings");
+  await app.tap("open-settings", "open-backup");
   const { text } = await app.download("save-copy");
 
   const killed = await startBrowser();
   await killed.app.launch();
-  await killed.app.tap("open-settings");
+  await killed.app.tap("open-settings", "open-backup");
   await killed.app.pickBackup(text);
   await killed.app.tap("confirm");
   await killed.app.page.waitForFunction(() =>
@@ -84,11 +84,12 @@ test("the summary goes to the print dialog as a page of its own, and the spreads
     () => (window.print = () => (window.top.printed = document.body.innerText || document.body.textContent)),
   );
   await app.launch({ file: () => fixture("format-2.db"), now: "2027-01-06T18:40:00+01:00" });
-  await app.tap("open-settings", "summary-all", "summary-notes", "share-summary");
+  await app.tap("open-settings", "open-summary", "summary-all", "summary-notes", "share-summary");
   await expect
     .poll(() => page.evaluate(() => window.printed))
-    .toMatch(/4 episodes[^]*Week by week[^]*Top triggers[^]*<b>markup<\/b>/);
+    .toMatch(/The highest episode[^]*Triggers[^]*Week by week[^]*<b>markup<\/b>/);
 
+  await app.tap("back");
   const { name, text } = await app.download("export-csv");
   expect([name, text.match(/^"\d{4}-\d\d-\d\d",/gm).length]).toEqual(["sage-table-2027-01-06.csv", 4]);
 });

@@ -4,7 +4,7 @@ const { fillHistory } = require("../support/sampleHistory");
 const { readPool, writePool } = require("./support/storage");
 const { expect, test } = require("./support/test");
 
-const NO_ROOM = "Couldn't save. Please try again. There is no free space left on this device.";
+const NO_ROOM = "Couldn't save. Please try again. There's no free space left on this device.";
 
 // Chromium grants room to a file a mebibyte at a time.
 const ONE_GRANT = 1_100_000;

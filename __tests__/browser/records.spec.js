@@ -34,10 +34,10 @@ test.describe("with a few episodes", () => {
     await app.press("Filter");
     await app.role("checkbox", "Old flat").click();
     await expect(app.id("episode-row")).toHaveText([/^9/, /^2/]);
-    await app.press("Increase lowest intensity", "Increase lowest intensity");
+    await app.tap("lowest-3");
     await expect(app.id("episode-row")).toHaveText([/^9/]);
-    await app.press("Decrease highest intensity", "Decrease highest intensity");
-    await expect(app.text("No episodes match these filters.")).toBeVisible();
+    await app.tap("highest-8");
+    await expect(app.text("No episodes match.")).toBeVisible();
     await app.press("Clear filters");
     await expect(app.id("episode-row")).toHaveCount(4);
   });
@@ -54,7 +54,7 @@ test.describe("with a few episodes", () => {
 
   test("a week and a top trigger lead to their episodes", async ({ app }) => {
     await app.tap("tab-insights", "week-2027-01-04");
-    await expect(app.id("chosen-week")).toHaveText("Week of 4 January 2027 4 episodes, average 6.3");
+    await expect(app.id("chosen-week")).toHaveText("Week of 4 January 2027 4 episodes, average 6.3, highest 9");
     await app.press("See its episodes");
     await expect(app.text("4 Jan to 10 Jan 2027")).toBeVisible();
     await expect(app.id("match-count")).toHaveText("4 episodes");
@@ -65,8 +65,12 @@ test.describe("with a few episodes", () => {
 
   test("Insights ranks triggers, shows the feeling after, and moves on with the week", async ({ app, page }) => {
     await app.tap("tab-insights");
-    await expect(app.id("top-trigger")).toHaveText(["Old flat2 of 4, 50%", "Queues2 of 4, 50%", "Work1 of 4, 25%"]);
-    await expect(app.id("effect-box")).toContainText("3.5. Lower is calmer.");
+    await expect(app.id("top-trigger")).toHaveText([
+      "Old flat2 episodes, 50%Average 5.5, highest 9",
+      "Queues2 episodes, 50%Average 9.0, highest 9",
+      "Work1 episode, 25%Average 9.0, highest 9",
+    ]);
+    await expect(app.id("effect-box")).toContainText("Anger afterwards: 3.5 out of 10");
     await app.setVisibility("hidden");
     await page.clock.setSystemTime(new Date("2027-01-11T08:00+01:00"));
     await app.setVisibility("visible");
@@ -75,7 +79,7 @@ test.describe("with a few episodes", () => {
   });
 
   test("a trigger can be renamed, archived, restored and deleted", async ({ app }) => {
-    await app.tap("open-settings");
+    await app.tap("open-settings", "open-lists");
     await expect(app.button("Delete Work")).toHaveCount(0);
     await app.press("Rename Queues");
     await app.role("textbox").fill("FAMILY");
@@ -84,7 +88,7 @@ test.describe("with a few episodes", () => {
     await app.role("textbox").fill("Waiting");
     await app.press("Save", "Archive Work", "Restore Old flat", "Delete Waiting");
     await expect(app.role("dialog")).toContainText("removed from 2 episodes");
-    await app.tap("confirm", "back");
+    await app.tap("confirm", "back", "back");
     await expect(app.id("episode-row")).toContainText(["Old flat", "Old flat", "Work"]);
     await app.press("Log an episode");
     await expect(app.role("checkbox")).toHaveText([
@@ -107,6 +111,7 @@ test.describe("with a few episodes", () => {
     await app.relaunch();
     await app.tap("open-settings");
     await expect(app.id("settings")).toHaveCSS("background-color", light);
+    await app.tap("open-disclaimer");
     await expect(app.text("not therapy, and not crisis care")).toBeVisible();
   });
 });
@@ -140,7 +145,7 @@ test("History reaches its oldest episode a page at a time, and SOS does not cove
   await expect(app.id("day-heading").first()).toBeInViewport();
 });
 
-test("All time covers ten years, opens on the latest weeks, and its two charts scroll as one", async ({
+test("All time covers ten years, opens on this week whatever a wrong clock has left, and its two charts scroll as one", async ({
   app,
   page,
 }) => {
@@ -149,6 +154,7 @@ test("All time covers ten years, opens on the latest weeks, and its two charts s
     rows(db) {
       fillHistory(db, { count: 1000, now: Date.parse(NOW) });
       insertEpisode(db, { at: Date.parse("2017-01-11T09:00+01:00"), intensity: 4 });
+      insertEpisode(db, { at: Date.parse("2028-01-11T09:00+01:00") });
     },
   });
   await app.tap("tab-insights", "range-all");
@@ -159,7 +165,7 @@ test("All time covers ten years, opens on the latest weeks, and its two charts s
   await expect.poll(positions).toEqual([5000, 5000]);
   expect(await page.locator('[data-testid^="week-"]').count()).toBeLessThan(50);
   await charts.last().evaluate((node) => (node.scrollLeft = 0));
-  await expect(app.id("week-2017-01-09")).toHaveAccessibleName(/1 episode, average 4\.0$/);
+  await expect(app.id("week-2017-01-09")).toHaveAccessibleName(/1 episode, average 4\.0, highest 4$/);
   await expect(app.id("week-2017-01-09")).toBeInViewport();
 });
 
@@ -169,6 +175,7 @@ test("at 320 px every range shows its figures, no two labels touch, and SOS cove
   await app.tap("tab-insights");
   for (const range of ["range-4", "range-12", "range-all"]) {
     await app.tap(range);
+    await app.id("chart").first().scrollIntoViewIfNeeded();
     await expect(app.id("week-2027-01-04")).toBeInViewport();
     await expect(app.text(/^4 Jan$/).first()).toBeVisible();
     const touching = await page.evaluate(() =>
@@ -182,4 +189,29 @@ test("at 320 px every range shows its figures, no two labels touch, and SOS cove
   }
   const [ranges, sos] = [await app.role("radiogroup", "Range").boundingBox(), await app.id("sos").boundingBox()];
   expect(sos.y + sos.height / 2).toBeCloseTo(ranges.y + ranges.height / 2);
+});
+
+test("a change of range keeps the place on the page", async ({ app }) => {
+  await app.launch({ now: NOW, rows: (db) => fillHistory(db, { count: 160, now: Date.parse(NOW) }) });
+  await app.tap("tab-insights");
+  const heading = app.role("heading", "What helped");
+  await heading.evaluate((node) => node.scrollIntoView({ block: "center" }));
+  for (const range of ["range-12", "range-all"]) {
+    await app.tap(range);
+    await expect(heading).toBeInViewport();
+  }
+});
+
+test("with the filters left open far above, a search and Clear both show the newest first", async ({ app, page }) => {
+  await app.launch({ now: NOW, rows: (db) => fillHistory(db, { count: 160, now: Date.parse(NOW) }) });
+  await app.tap("tab-history");
+  for (const change of [() => app.id("search").fill("wanted longer"), () => app.press("Clear filters")]) {
+    await app.press("Filter");
+    await app.id("lowest-1").hover();
+    await page.mouse.wheel(0, 3000);
+    await expect(app.id("lowest-1")).not.toBeInViewport();
+    await change();
+    await expect(app.id("day-heading").first()).toHaveText(/Today|Yesterday|January/);
+    await expect(app.id("day-heading").first()).toBeInViewport();
+  }
 });

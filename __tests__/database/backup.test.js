@@ -5,7 +5,7 @@ import { explainFailure } from "@/entities/errors/fault";
 import { closeSession, newSession } from "@/entities/exercise/session";
 import { techniques } from "@/entities/exercise/technique";
 import { buildInsights } from "@/entities/insights/insights";
-import { ALL_TIME } from "@/entities/time/calendar";
+import { rangeOf } from "@/entities/insights/range";
 import { DAY_MS } from "@/entities/time/moment";
 import { openMemoryRepository } from "@/services/database/repository";
 import { anEpisode } from "../support/episodes";
@@ -158,8 +158,9 @@ test("an episode dated 1900 restores, and All time counts it on its own weekday"
     repository,
     edited((copy) => (copy.episodes = [{ ...copy.episodes[0], occurredAt: "1900-01-03T19:00:00.000Z" }])),
   );
-  const { weeks, when } = buildInsights(await repository.tally(ALL_TIME), ALL_TIME, "2027-01-06");
-  expect([weeks[0], when[2]]).toMatchObject([{ monday: "1900-01-01", count: 1 }, [0, 0, 0, 1]]);
+  const range = rangeOf("all", "2027-01-06");
+  const { weeks, when } = buildInsights(await repository.tally(range), range);
+  expect([weeks[0], when[2]]).toMatchObject([{ start: "1900-01-01", count: 1 }, [0, 0, 0, 1]]);
 });
 
 const edited = (change) => {

@@ -67,7 +67,7 @@ test("on a full disk a save is refused whole, what was stored stays, and it work
   const before = dumpTables(disk.db);
 
   expect(await episodes.save(large).catch(explainFailure)).toBe(
-    "Couldn't save. Please try again. There is no free space left on this device.",
+    "Couldn't save. Please try again. There's no free space left on this device.",
   );
   expect(dumpTables(disk.db)).toEqual(before);
 

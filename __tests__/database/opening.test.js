@@ -30,7 +30,7 @@ test("a format 1 database opens whole", async () => {
   expect(await triggers.list()).toMatchObject(expected.triggers);
   expect(await findAll(episodes, { limit: 100 })).toMatchObject(expected.episodes.map(withSessionList));
   expect(await findAll(drafts)).toMatchObject(expected.drafts.map(withSessionList));
-  expect(await episodes.list({ limit: 9, search: "OUTSIDE" })).toMatchObject([{ match: "outside" }]);
+  expect(await episodes.list({ limit: 9, search: "OUTSIDE" })).toMatchObject([{ matches: ["outside"] }]);
   expect(select(disk.db, "SELECT * FROM sessions ORDER BY startedAt")).toMatchObject(expected.sessions);
   expect(inconsistenciesIn(disk.db)).toEqual([]);
 });

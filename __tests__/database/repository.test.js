@@ -146,7 +146,7 @@ describe("episodes", () => {
     await repository.episodes.save(anEpisode({ triggerIds: [ids.Work, ids.Traffic], notes: "Private" }));
     await repository.episodes.save(anEpisode({ id: "other", triggerIds: [ids.Family] }));
     expect(await repository.episodes.list({ limit: 9, triggerIds: [ids.Traffic, ids.Money] })).toMatchObject([
-      { triggers: ["Traffic", "Work"], hasNote: true, match: null },
+      { triggers: ["Traffic", "Work"], hasNote: true, matches: [] },
     ]);
     expect(await repository.episodes.count({ triggerIds: [ids.Traffic, ids.Family] })).toBe(2);
   });

@@ -4,7 +4,8 @@ import { describeRhythms, rhythmOf } from "@/entities/exercise/rhythm";
 import { findTechnique, techniques } from "@/entities/exercise/technique";
 
 const articles = [...articlesOfKind("tip"), ...articlesOfKind("deep")];
-const wordsIn = ({ body }) => body.match(/[\p{L}\d]\S*/gu).length;
+const textOf = ({ body, footnote = "" }) => `${body} ${footnote}`;
+const wordsIn = (article) => textOf(article).match(/[\p{L}\d]\S*/gu).length;
 const WORDS_PER_MINUTE = 200;
 
 test("there are four tips and four deep dives", () => {
@@ -13,7 +14,11 @@ test("there are four tips and four deep dives", () => {
 
 test.each(articles)("$id takes its stated time to read, and names a source", (article) => {
   expect(Math.abs(wordsIn(article) / WORDS_PER_MINUTE / article.readMinutes - 1)).toBeLessThanOrEqual(0.1);
-  expect(article.body).toMatch(/\([^)]+, (19|20)\d\d\)/);
+  expect(textOf(article)).toMatch(/\([^)]+, (19|20)\d\d\)/);
+});
+
+test.each(articlesOfKind("tip"))("$id keeps its studies at the foot", ({ body, footnote }) => {
+  expect([body, footnote].map((text) => /20\d\d/.test(text))).toEqual([false, true]);
 });
 
 test("the article on seeking help ends with local emergency services", () => {

@@ -25,6 +25,7 @@ const PAIRS = [
   ...pairs(["onBand", "onBandMuted"], ["band", "bar"], 4.5),
   ...pairs(["onBand"], ["pill"], 4.5),
   ...pairs(["onAction"], ["action"], 4.5),
+  ...pairs(["ink"], ["shade"], 4.5),
   ...pairs(["page"], ["ink"], 4.5),
   ...pairs(["onWarm"], ["warm"], 4.5),
   ...pairs(["onNight"], ["night", "nightFill"], 4.5),

@@ -46,9 +46,9 @@ function offer(text, size = text.length) {
 
 const leftBehind = () => ["Outgoing", "Print"].filter((name) => new Directory(Paths.cache, name).exists);
 
-async function openSettings() {
+async function openSettings(page = "open-backup") {
   await launch(({ episodes }) => episodes.save(anEpisode({ notes: "Private" })));
-  await tap("open-settings");
+  await tap("open-settings", page);
 }
 
 beforeEach(() => {
@@ -74,7 +74,7 @@ test.each([
 
 test("the clearing after a launch spares a file that is being shared", async () => {
   sharer.shareAsync.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 9000)));
-  await openSettings();
+  await openSettings("open-summary");
   await tap("share-summary");
   await wait(10_000);
   expect(new File(sharer.shareAsync.mock.lastCall[0]).exists).toBe(true);
@@ -89,14 +89,14 @@ test("a backup warns first, goes to the share sheet under a neutral name, and is
   await tap("confirm");
   expect(shared).toMatchObject([{ name: "sage-copy-2027-01-06.json", mimeType: "application/json" }]);
   expect([JSON.parse(shared[0].text).episodes[0].notes, leftBehind()]).toEqual(["Private", ["Outgoing"]]);
-  expect(screen.getByText(/Last made: Today, 6:40 PM/)).toBeOnTheScreen();
+  expect(screen.getByText(/Last backup: today, 6:40 PM/)).toBeOnTheScreen();
   await wait(300_000);
   expect(leftBehind()).toEqual([]);
 });
 
 test("the summary and the spreadsheet are shared as what they are", async () => {
-  await openSettings();
-  await tap("share-summary", "summary-notes", "share-summary", "export-csv", "confirm");
+  await openSettings("open-summary");
+  await tap("share-summary", "summary-notes", "share-summary", "back", "export-csv", "confirm");
   expect(shared.map(({ name, mimeType, text }) => [name, mimeType, text.includes("Private")])).toEqual([
     ["sage-summary-2027-01-06.pdf", "application/pdf", false],
     ["sage-summary-2027-01-06.pdf", "application/pdf", true],
@@ -131,8 +131,8 @@ test("a share that fails says so, leaves nothing, and is not counted as a backup
 });
 
 test("Erase removes the files that were exported", async () => {
-  await openSettings();
-  await tap("share-summary", "save-copy", "confirm");
+  await openSettings("open-summary");
+  await tap("share-summary", "back", "open-backup", "save-copy", "confirm", "back");
   expect(new Directory(Paths.cache, "Outgoing").list()).toHaveLength(2);
   await press("Erase all data");
   await type("erase-word", "ERASE");
@@ -146,7 +146,7 @@ test.each([
 ])("the PDF has the paper size of region %s, whatever the phone's text size", async (regionCode, paper) => {
   const locales = [{ ...localization.getLocales()[0], regionCode }];
   const getLocales = jest.spyOn(localization, "getLocales").mockReturnValue(locales);
-  await openSettings();
+  await openSettings("open-summary");
   await tap("share-summary");
   getLocales.mockRestore();
   expect(printer.printToFileAsync.mock.lastCall[0]).toMatchObject({ ...paper, textZoom: 100 });
@@ -305,9 +305,9 @@ test("saving a draft over an edit that was restored since asks first", async () 
     await drafts.save(anEpisode({ id, intensity: 2 }));
   });
   offer(BACKUP_1);
-  await tap("open-settings", "restore-copy");
+  await tap("open-settings", "open-backup", "restore-copy");
   await settle();
-  await tap("confirm", "back", "draft-row");
+  await tap("confirm", "back", "back", "draft-row");
   const stored = () => rows(`SELECT intensity FROM episodes WHERE id = '${id}'`);
   await press("Save");
   expect(screen.getByText("This episode has changed")).toBeOnTheScreen();

@@ -30,15 +30,12 @@ test("a strategy and a sign are added in place, and reach the detail view, Insig
   expect(screen.getByTestId("episode-detail")).toHaveTextContent(/Tight jaw, Cold hands.*TriedWalk/);
 
   await tap("back", "tab-insights");
-  expect(screen.getByTestId(/^effect-/)).toHaveTextContent("Walk2 of 3, 67%");
-  expect(
-    screen.getAllByTestId("early-sign").map((row) => row.findAllByType("Text").map(({ props }) => props.children)),
-  ).toEqual([
-    ["Tight jaw", "3 times"],
-    ["Cold hands", "1 time"],
-  ]);
+  expect(screen.getByTestId(/^effect-/)).toHaveTextContent("Walk67%Helped 2 of 3 times");
+  const [first, second] = screen.getAllByTestId("early-sign");
+  expect(first).toHaveTextContent("Tight jaw3 times");
+  expect(second).toHaveTextContent("Cold hands1 time");
 
-  await tap("tab-home", "open-settings");
+  await tap("tab-home", "open-settings", "open-lists");
   await press("Archive Tight jaw", "Delete Walk");
   expect(screen.getByText(/removed from 3 episodes/)).toBeOnTheScreen();
 });
@@ -90,7 +87,7 @@ test("each line of a note runs its own way", async () => {
 
 test("a rename's error clears as it is mended, and a delete counts the drafts", async () => {
   await launch(async ({ triggers, drafts }) => drafts.save(anEpisode({ triggerIds: [await triggers.add("Queues")] })));
-  await tap("open-settings");
+  await tap("open-settings", "open-lists");
   await press("Rename Queues");
   await type("new-name", "x".repeat(31));
   await press("Save");

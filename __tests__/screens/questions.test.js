@@ -32,7 +32,7 @@ const openEpisode = opening(withEpisode, "episode-row");
 const inSettings = (row) => async () => {
   await launch((repository) => Promise.all([withEpisode(repository), repository.triggers.add("Boss")]));
   await tap("open-settings");
-  if (row && screen.queryByTestId(row)) await tap(row);
+  if (row) await tap(row);
 };
 
 const writingNotes = (text) => async () => {
@@ -96,12 +96,21 @@ const QUESTIONS = [
     atStake: () => screen.queryAllByTestId("done").length,
   },
   { name: "deleting a tag", arrive: inSettings("open-lists"), ask: () => press("Delete Boss") },
+  {
+    name: "leaving a typed rename",
+    arrive: () =>
+      inSettings("open-lists")()
+        .then(() => press("Rename Boss"))
+        .then(() => type("new-name", "Old boss")),
+    ask: () => tap("back"),
+    atStake: () => screen.queryByTestId("new-name")?.props.value,
+  },
   { name: "erasing all data", arrive: inSettings(), ask: () => press("Erase all data") },
   { name: "restoring a backup", arrive: inSettings("open-backup"), ask: pickBackup },
   { name: "sharing a backup", arrive: inSettings("open-backup"), ask: () => tap("save-copy"), atStake: shareCount },
   {
     name: "sharing a spreadsheet",
-    arrive: inSettings("open-backup"),
+    arrive: inSettings(),
     ask: () => tap("export-csv"),
     atStake: shareCount,
   },

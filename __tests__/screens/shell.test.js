@@ -183,7 +183,7 @@ test("an article that teaches an exercise starts it, and Close returns there", a
   await tap("tab-learn");
   await press("When to seek professional help, 5 min read");
   expect(screen.queryByTestId("start-exercise")).toBeNull();
-  await press("Back", "Why counting to 10 works, 30 sec read", "Start: Countdown");
+  await press("Back", "Why counting to 10 works, 30 sec read", "Try the countdown");
   expect(screen.getByTestId("phase-label")).toHaveTextContent("10");
   await press("End", "Close");
   expect(screen.getByTestId("article")).toBeOnTheScreen();
@@ -200,13 +200,15 @@ test("every tab and an article render on this platform", async () => {
   expect(screen.getByRole("heading", { name: "Where to step in" })).toBeOnTheScreen();
 });
 
+const LISTS = "Triggers and other lists";
+
 test.each([
   ["haptics", () => tap("haptics")],
   ["the sound", () => tap("sound-tones")],
   ["the theme", () => tap("theme-dark")],
-  ["archiving", () => press("Archive Work")],
-  ["renaming", () => press("Rename Queues", "Save")],
-  ["deleting", () => press("Delete Queues").then(() => tap("confirm"))],
+  ["archiving", () => press(LISTS, "Archive Work")],
+  ["renaming", () => press(LISTS, "Rename Queues", "Save")],
+  ["deleting", () => press(LISTS, "Delete Queues").then(() => tap("confirm"))],
   [
     "erasing",
     () =>
@@ -222,6 +224,19 @@ test.each([
   await change();
   expect(screen.getByRole("alert")).toHaveTextContent("Couldn't save. Please try again.");
   expect(dumpTables(disk.db)).toEqual(before);
+  if (screen.queryByTestId("lists")) await tap("back");
   expect(screen.getByTestId("haptics")).toBeChecked();
   expect(screen.getByTestId("theme-system")).toBeChecked();
+});
+
+test("a name can be added to a list, and an old error goes with the next change", async () => {
+  await launch();
+  await tap("open-settings", "open-lists");
+  failWrites(true);
+  await press("Archive Work");
+  failWrites(false);
+  await tap("add-reaction");
+  await type("reaction-name", " Sulked ");
+  await tap("confirm-reaction");
+  expect([button("Rename Sulked") !== null, screen.queryByRole("alert")]).toEqual([true, null]);
 });

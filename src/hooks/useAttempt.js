@@ -1,9 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
+import { createStore } from "zustand";
 import { explainFailure } from "@/entities/errors/fault";
 import { logFault } from "@/services/logFault";
 
 const AT_REST = { isWorking: false, failure: null };
+
+const attempts = createStore(() => ({ count: 0 }));
 
 // Runs a write. `attempt(write)` resolves to whether it succeeded, and `failure` is the message to show if it did not.
 export function useAttempt() {
@@ -11,10 +14,12 @@ export function useAttempt() {
   const [state, setState] = useState(AT_REST);
   const dismiss = useCallback(() => setState((last) => (last.failure ? AT_REST : last)), []);
 
-  // By the time that the user comes back to this screen, the message may no longer be true.
+  // Once the user has left this screen, or tried something else, the message may no longer be true.
   useEffect(() => navigation.addListener("blur", dismiss), [navigation, dismiss]);
+  useEffect(() => attempts.subscribe(dismiss), [dismiss]);
 
   async function attempt(write) {
+    attempts.setState(({ count }) => ({ count: count + 1 }));
     setState({ isWorking: true, failure: null });
     try {
       await write();

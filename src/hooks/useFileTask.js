@@ -23,7 +23,7 @@ export const useIsAnyTaskRunning = () => useRunningJobs(({ count }) => count > 0
 // - `untilInView()` is useUntilInView's, and `confirm(question)` waits for it by itself.
 export function useFileTask() {
   const untilInView = useUntilInView();
-  const { attempt, failure } = useAttempt();
+  const { attempt, failure, dismiss } = useAttempt();
   const [progress, setProgress] = useState(null);
   const isRunning = progress !== null;
   useLeaveGuard(
@@ -53,5 +53,5 @@ export function useFileTask() {
     setProgress(null);
   }
 
-  return { run, failure, progress };
+  return { run, failure, dismiss, progress };
 }

@@ -81,6 +81,10 @@ export function RootStack() {
           getComponent={() => require("@/scenes/learn/ArticleReader").ArticleReader}
         />
         <Stack.Screen name={Routes.settings} getComponent={() => require("@/scenes/settings/Settings").Settings} />
+        <Stack.Screen name={Routes.lists} getComponent={() => require("@/scenes/settings/Lists").Lists} />
+        <Stack.Screen name={Routes.backup} getComponent={() => require("@/scenes/settings/Backup").Backup} />
+        <Stack.Screen name={Routes.summary} getComponent={() => require("@/scenes/settings/Summary").Summary} />
+        <Stack.Screen name={Routes.about} getComponent={() => require("@/scenes/settings/About").About} />
       </Stack.Navigator>
     </NavigationContainer>
   );

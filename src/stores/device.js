@@ -25,9 +25,9 @@ export const useNow = () => useClock((clock) => clock.now);
 
 export const useToday = () => useClock((clock) => clock.wallTime.slice(0, 10));
 
-const wordsOn = (today, uses24Hours) => ({ today, ...timeWords({ today, uses24Hours }) });
+const wordsOn = (today, uses24Hours) => ({ today, uses24Hours, ...timeWords({ today, uses24Hours }) });
 
-// `{ today, formatTime, nameMoment }`
+// `{ today, uses24Hours, formatTime, nameMoment }`
 export const useTimeWords = () =>
   wordsOn(
     useToday(),

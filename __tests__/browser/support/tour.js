@@ -209,10 +209,13 @@ const LEGS = {
     await app.tap("back", "tab-home", "open-settings");
     await app.button("Erase all data").waitFor();
     await visit("settings");
-    await app.id("share-summary").scrollIntoViewIfNeeded();
-    await visit("settings-data");
-    await app.tap("save-copy");
-    await visit("copy-dialog");
+    for (const page of ["lists", "summary", "disclaimer", "backup"]) {
+      await app.tap(`open-${page}`);
+      await visit(page);
+      await app.tap("back");
+    }
+    await app.tap("export-csv");
+    await visit("export-dialog");
     await app.tap("cancel");
     await app.press("Erase all data");
     await visit("erase-dialog");

@@ -48,7 +48,7 @@ function middleOf({ x, y, width, height, scroller }) {
 function* controlFaults(box, controlsAbove, safeArea, leastTarget) {
   const name = quote(nameOf(box));
   // A bar of a gauge or a chart may be narrow, if it is tall.
-  const isBar = /^(intensity|feeling|week)-\d/.test(box.props.testID);
+  const isBar = /^(intensity|feeling|week|lowest|highest)-\d/.test(box.props.testID);
   const [leastWidth, leastHeight] = isBar ? [24, 56] : [leastTarget, leastTarget];
   if (box.width < leastWidth || box.height < leastHeight) yield `small: ${name}, ${box.width} x ${box.height}`;
   if (box.scroller?.props.horizontal) return;

@@ -265,12 +265,19 @@ export const OTHER_LEGS = {
     await launch(richHistory);
     await tap("open-settings");
     await visit("settings");
+    for (const page of ["summary", "disclaimer", "backup"]) {
+      await tap(`open-${page}`);
+      await visit(page);
+      await tap("back");
+    }
+    await tap("open-lists");
+    await visit("lists");
     await press(`Rename ${LONGEST_NAME}`);
     await type("new-name", `${LONGEST_NAME}W`);
     await press("Save");
     await visit("settings-rename");
-    await tap("save-copy");
-    await visit("copy-dialog");
+    await tap("back", "confirm", "export-csv");
+    await visit("export-dialog");
     await tap("cancel");
     await press("Erase all data");
     await visit("erase-dialog");

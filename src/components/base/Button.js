@@ -7,8 +7,8 @@ const VARIANTS = {
   outline: { frame: "border-outline bg-card", tone: "action" },
   text: { frame: "border-transparent bg-transparent", tone: "action" },
   caution: { frame: "border-caution bg-transparent", tone: "caution" },
+  cautionText: { frame: "border-transparent bg-transparent", tone: "caution" },
   onBand: { frame: "border-pill bg-transparent", tone: "onBand" },
-  onNight: { frame: "border-onNight bg-transparent", tone: "onNight" },
 };
 
 // `isLarge` is for the SOS path, where the hand is shaking. While `isBusy` it shows `busyLabel` and takes no taps.

@@ -19,7 +19,7 @@ export function Segments({
   isPinned = false,
 }) {
   const cell = useCellStyle(NARROWEST_SEGMENT);
-  const track = { ...useCellStyle(options.length * segmentWidth), flexGrow: isFullWidth ? 1 : 0 };
+  const track = { ...useCellStyle(options.length * segmentWidth), flexGrow: isFullWidth ? 1 : 0.35 };
   return (
     <View role="radiogroup" aria-label={label} className="max-w-full shrink flex-row flex-wrap" style={track}>
       <View className={`absolute inset-x-0 rounded-sheet bg-tint ${isLarge ? "inset-y-1" : "inset-y-0"}`} />

@@ -12,9 +12,13 @@ export const ROW_CHARACTERS = 28;
 // Shows that there is a note, and of its text only what a search found, since a row can be read over a shoulder.
 export function EpisodeRow({ episode, when }) {
   const navigation = useNavigation();
-  const { id, intensity, hasNote, match } = episode;
+  const { id, intensity, hasNote, matches } = episode;
   const triggers = namesThatFit(episode.triggers, ROW_CHARACTERS) || null;
-  const found = match && !triggers?.includes(match) && `“${match}”`;
+  const found =
+    matches
+      .filter((match) => !triggers?.includes(match))
+      .map((match) => `“${match}”`)
+      .join(", ") || null;
   return (
     <CardLink
       testID="episode-row"

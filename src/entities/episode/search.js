@@ -1,7 +1,17 @@
-import { withoutAccents } from "../text/text";
+import { tidy, withoutAccents } from "../text/text";
 
-// What a text is searched by. Notes are stored in this form too, so a change here needs a migration.
-export const searchKey = withoutAccents;
+// What a text is searched by: no case, accents, apostrophes or hyphens, and one kind of quotation mark.
+// Notes are stored in this form too, so a change here needs a migration.
+export const searchKey = (text) =>
+  tidy(
+    withoutAccents(text)
+      .replace(/['ʼ]/g, "")
+      .replace(/[“”„«»]/g, '"')
+      .replace(/[-‐–—]/g, " "),
+  );
+
+// Each of these must be found, in any order.
+export const searchWords = (search) => [...new Set(searchKey(search).split(" "))].filter(Boolean);
 
 // Up to a word's length of letters, in the scripts that put spaces between their words.
 const WORD_PART = "(?:(?![\\u0E00-\\u0EFF\\u2E80-\\uD7FF])[\\p{L}\\p{M}\\p{N}]){0,24}";

@@ -1,6 +1,7 @@
 import { BREAK_STRATEGY } from "../break/break";
 import { findTechnique, techniques } from "../exercise/technique";
-import { excessMessage, fold, lengthOf, tidy, withoutAccents } from "../text/text";
+import { excessMessage, fold, lengthOf, tidy } from "../text/text";
+import { searchKey, searchWords } from "./search";
 
 const HARMFUL_REACTIONS = ["Threw or broke something", "Hurt someone"];
 
@@ -69,6 +70,18 @@ export function usesIn(episode, tags) {
   return [...techniques, ...tags.strategies].flatMap(({ id, name }) => (uses[id] ? { id, name, use: uses[id] } : []));
 }
 
+// What an episode is marked with, as `{ label, names }`, in the order in which it is told.
+export function detailsOf(episode, tags) {
+  const uses = usesIn(episode, tags);
+  return Object.entries({
+    "What set it off": chosenTags(episode, tags, "triggers"),
+    "Early signs": chosenTags(episode, tags, "signs"),
+    Reactions: chosenTags(episode, tags, "reactions"),
+    Tried: uses.filter(({ use }) => use === "used"),
+    Helped: uses.filter(({ use }) => use === "helped"),
+  }).flatMap(([label, items]) => (items.length > 0 ? { label, names: items.map(({ name }) => name).join(", ") } : []));
+}
+
 export const hasHarmfulReaction = (reactionIds, reactions) =>
   reactions.some(({ id, name }) => HARMFUL_REACTIONS.includes(name) && reactionIds.includes(id));
 
@@ -102,6 +115,6 @@ export function nameProblem(name, otherTags, kind) {
   };
 }
 
-export const matchesSearch = (tag, search) => withoutAccents(tag.name).includes(withoutAccents(search));
+export const matchesSearch = (tag, search) => searchWords(search).every((word) => searchKey(tag.name).includes(word));
 
 export const compareNames = (a, b) => nameKey(a.name).localeCompare(nameKey(b.name));

@@ -11,7 +11,7 @@ const SIGNS = {
 };
 
 const ADVICE = {
-  full: "There is no free space left on this device.",
+  full: "There's no free space left on this device.",
   damaged: "The file that holds your episodes is damaged.",
 };
 

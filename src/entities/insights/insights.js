@@ -1,61 +1,36 @@
 import { compareNames } from "../episode/tag";
 import { techniques } from "../exercise/technique";
-import { countOf } from "../text/text";
-import { ALL_TIME, mondayOf, shiftDay } from "../time/calendar";
+import { countOf, formatCount } from "../text/text";
+import { mondayOf, nameDates, shiftDay } from "../time/calendar";
 import { averageOf, formatAverage, percentOf } from "./figures";
 import { rankByHelpfulness } from "./helpfulness";
+import { RANGES } from "./range";
 
 export const MIN_EPISODES = 3;
-const TOP_TRIGGER_COUNT = 5;
-
-// By week count, narrowest first. No week count means all time.
-export const RANGES = [
-  { value: 4, label: "4 weeks" },
-  { value: 12, label: "12 weeks" },
-  { value: null, label: "All time" },
-];
 
 // Each is six hours, from midnight.
 export const DAY_PARTS = ["Night", "Morning", "Afternoon", "Evening"];
 
-// The first and last day of the present week and those before it. `before` is the same stretch, one range earlier:
-// it stops on today's weekday, because the present week is unfinished.
-export function rangeOf(weekCount, today) {
-  if (!weekCount) return ALL_TIME;
-  const from = shiftDay(mondayOf(today), -7 * (weekCount - 1));
-  const before = { from: shiftDay(from, -7 * weekCount), to: shiftDay(today, -7 * weekCount) };
-  return { from, to: shiftDay(mondayOf(today), 6), isOpen: false, before };
-}
+const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 
-function totalOf(days) {
-  const count = days.reduce((sum, day) => sum + day.count, 0);
-  return {
-    count,
-    average: averageOf(
-      days.reduce((sum, day) => sum + day.intensitySum, 0),
-      count,
-    ),
-  };
-}
+// With no episodes, the average and the highest are null.
+const figuresOf = (rows) => ({
+  count: sumOf(rows, "count"),
+  average: averageOf(sumOf(rows, "intensitySum"), sumOf(rows, "count")),
+  highest: rows.reduce((highest, row) => Math.max(highest, row.highest), null),
+});
 
-// All time begins in the week of the first of the `days` with an episode.
-function weeksOf(days, range, today) {
-  if (range.isOpen && days.length === 0) return [];
-  const lastDay = [today, days.at(-1)?.day ?? today].sort().at(-1);
-  const weeks = [];
+// The figures of each `length` days between two dates, with the `start` of those days. `days` are tallies, in order.
+export function periodsOf(days, { from, to }, length) {
+  const periods = [];
   let index = 0;
-  for (let monday = range.isOpen ? mondayOf(days[0].day) : range.from; monday <= lastDay;) {
-    const [first, nextMonday] = [index, shiftDay(monday, 7)];
-    while (days[index]?.day < nextMonday) index++;
-    weeks.push({ monday, ...totalOf(days.slice(first, index)) });
-    monday = nextMonday;
+  for (let start = from; start <= to;) {
+    const [first, next] = [index, shiftDay(start, length)];
+    while (days[index]?.day < next) index++;
+    periods.push({ start, ...figuresOf(days.slice(first, index)) });
+    start = next;
   }
-  return weeks;
-}
-
-function comparisonOf(days, daysBefore, today) {
-  const [now, before] = [days.filter(({ day }) => day <= today), daysBefore].map(totalOf);
-  return Math.min(now.count, before.count) >= MIN_EPISODES ? { now, before } : null;
+  return periods;
 }
 
 // A row for each weekday from Monday, of a count for each part of the day.
@@ -70,34 +45,62 @@ const rankByCount = (tags, episodeCount) =>
     .sort((a, b) => b.count - a.count || compareNames(a, b))
     .map((tag) => ({ ...tag, percent: percentOf(tag.count, episodeCount) }));
 
+// A reaction that has stopped stays in the list, at 0.
+function withCountsBefore(reactions, before) {
+  const countIn = (rows, id) => rows.find((row) => row.id === id)?.count ?? 0;
+  const stopped = before?.filter(({ id }) => countIn(reactions, id) === 0).map((row) => ({ ...row, count: 0 })) ?? [];
+  return [...reactions, ...stopped].map((row) => ({ ...row, countBefore: before ? countIn(before, row.id) : null }));
+}
+
 // The early signs and what helped, which the plan shares with Insights.
-export const rankHabits = ({ episodeCount, signs, strategies, uses, feelings }) => ({
+export const rankHabits = ({ episodeCount, signs, strategies, uses, ...others }) => ({
   signs: rankByCount(signs, episodeCount),
-  effects: rankByHelpfulness(
-    [...techniques, ...[...strategies].sort(compareNames)],
-    [...uses, ...strategies],
-    feelings,
-  ),
+  effects: rankByHelpfulness([...techniques, ...[...strategies].sort(compareNames)], [...uses, ...strategies], others),
 });
 
 // Turns the repository's tallies for a range into the figures on the screen.
-export function buildInsights(tallies, range, today) {
-  const { days, daysBefore, times, triggers, enoughSince } = tallies;
-  const episodeCount = totalOf(days).count;
+export function buildInsights(tallies, range) {
+  const { dates, days, before, times, triggers, reactions, exercises, rangesWithEnough } = tallies;
+  const totals = figuresOf(days);
+  const finished = techniques.flatMap(({ id, name }) =>
+    exercises.filter((row) => row.id === id).map(({ count }) => ({ name, count })),
+  );
   return {
-    episodeCount,
-    weeks: weeksOf(days, range, today),
-    comparison: comparisonOf(days, daysBefore, today),
+    range,
+    dates,
+    totals,
+    before: before && { dates: before.dates, ...figuresOf(before.days) },
+    days,
+    weeks: periodsOf(days, { ...dates, from: mondayOf(dates.from) }, 7),
     when: gridOf(times),
-    topTriggers: rankByCount(triggers, episodeCount).slice(0, TOP_TRIGGER_COUNT),
-    ...rankHabits({ ...tallies, episodeCount }),
+    triggers: rankByCount(triggers, totals.count).map((trigger) => ({ ...trigger, ...figuresOf([trigger]) })),
+    reactions: rankByCount(withCountsBefore(reactions, before?.reactions), totals.count),
+    ...rankHabits({ ...tallies, episodeCount: totals.count }),
+    finished,
+    finishedCount: sumOf(finished, "count"),
     // The narrowest range that has enough episodes.
-    fullRange: RANGES.find(({ value }) => enoughSince && rangeOf(value, today).from <= enoughSince),
+    fullRange: RANGES.find(({ value }) => rangesWithEnough.includes(value)),
   };
 }
 
-export const describeWeek = ({ count, average }) =>
-  count > 0 ? `${countOf(count, "episode")}, average ${formatAverage(average)}` : countOf(0, "episode");
+export const describeLevels = ({ average, highest }) => `average ${formatAverage(average)}, highest ${highest}`;
 
-export const describeComparison = ({ now, before }, weekCount) =>
-  `These ${weekCount} weeks so far: ${describeWeek(now)}; the ${weekCount} before, to the same day: ${describeWeek(before)}.`;
+export const describeWeek = (week) =>
+  [countOf(week.count, "episode"), week.count > 0 && describeLevels(week)].filter(Boolean).join(", ");
+
+// The three figures that open Insights and the summary, each as `{ label, now, before }`. A missing one is null.
+export function headlineFigures({ totals, before }) {
+  const texts = (figures) => [
+    figures && formatCount(figures.count),
+    figures?.average ? formatAverage(figures.average) : null,
+    figures?.highest ? String(figures.highest) : null,
+  ];
+  return ["Episodes", "Average", "Highest"].map((label, index) => ({
+    label,
+    now: texts(totals)[index],
+    before: texts(before)[index],
+  }));
+}
+
+export const describeDates = ({ dates, before }, pattern) =>
+  nameDates(dates, pattern) + (before ? `, compared with ${nameDates(before.dates, pattern)}` : "");

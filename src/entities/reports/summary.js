@@ -1,94 +1,135 @@
-// The page for a counsellor, as HTML to be printed.
+// The pages for a counsellor, as HTML to be printed.
 import { TIMINGS } from "../episode/episode";
+import { HIGH_LEVEL } from "../episode/intensity";
 import { chosenTags, usesIn } from "../episode/tag";
 import { formatAverage } from "../insights/figures";
-import { countOf } from "../text/text";
 import { formatDay } from "../time/calendar";
 import { dayOf } from "../time/moment";
+import { checkIn, columnsOf } from "./checkIn";
+import { markup } from "./markup";
 
-const escapeText = (text) => String(text).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-
-// Everything that is put into this template is escaped, unless it came out of this template itself.
-function markup(strings, ...values) {
-  const toHtml = (value) => (Array.isArray(value) ? value.map(toHtml).join("") : (value.html ?? escapeText(value)));
-  return { html: strings.reduce((html, string, index) => html + toHtml(values[index - 1] ?? "") + string) };
-}
-
+// Chromium prints the page numbers. An engine that lacks `@bottom-center` leaves them out.
 const STYLE = markup`
-  @page { margin: 16mm }
+  @page { margin: 16mm; @bottom-center { content: "Page " counter(page) " of " counter(pages); font: 9pt system-ui, sans-serif } }
   body { margin: 0; color: #1a291f; background: white; font: 10pt/1.4 system-ui, sans-serif }
   h1 { margin: 0; font-size: 18pt }
-  h2 { margin: 16pt 0 4pt; font-size: 12pt; break-after: avoid }
-  p { margin: 2pt 0 }
+  h2 { margin: 13pt 0 3pt; font-size: 12pt; break-after: avoid }
+  p { margin: 2pt 0; overflow-wrap: anywhere }
   table { width: 100%; border-collapse: collapse; table-layout: fixed }
   tbody { break-inside: avoid; border-top: 0.5pt solid #b9c7b6 }
-  th, td { padding: 2.5pt 8pt 2.5pt 0; text-align: start; vertical-align: top; overflow-wrap: anywhere }
-  th, .aside { color: #42564a; font-size: 9pt }
-  .notes { padding-bottom: 5pt; white-space: pre-wrap; unicode-bidi: plaintext }`;
+  th, td { padding: 2.5pt 6pt 2.5pt 0; text-align: start; vertical-align: top; overflow-wrap: anywhere }
+  th, .aside { color: #42564a; font-size: 9pt; break-after: avoid }
+  .notes { padding-bottom: 5pt; white-space: pre-wrap; unicode-bidi: plaintext }
+  .first { break-after: page }
+  .name { width: 60%; margin: 12pt 0; border-bottom: 0.5pt solid }
+  .figures { display: flex; gap: 40pt; margin-bottom: 4pt }
+  .figures b { display: block; font-size: 20pt; line-height: 1.15 }
+  svg { display: block; width: 100%; font-size: 11px; text-anchor: middle; fill: #1a291f }
+  .thin { stroke: #748c77 }
+  .bar { stroke: #38573f }
+  .line { fill: none; stroke: #a4552e; stroke-width: 1.5 }
+  .ring { fill: white; stroke: #a4552e }
+  .average { fill: #80401f }`;
 
-// `widths` are the columns' shares in per cent, by heading. A row is `{ cells, notes }`.
-function table(title, widths, rows) {
-  if (rows.length === 0) return "";
+// `widths` are the columns' shares in per cent, by heading. `notesOf(item)` is a text to go under a row.
+function table({ title, hint, widths, items, cellsOf, notesOf }) {
+  if (items.length === 0) return "";
   const headings = Object.entries(widths).map(([name, width]) => markup`<th style="width: ${width}%">${name}</th>`);
-  const body = rows.map(({ cells, notes }) => {
+  const body = items.map((item) => {
+    const [cells, notes] = [cellsOf(item), notesOf?.(item)];
     const notesRow = notes && markup`<tr><td></td><td class="notes" colspan="${cells.length - 1}">${notes}</td></tr>`;
     return markup`<tbody><tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>${notesRow}</tbody>`;
   });
-  return markup`<h2>${title}</h2><table><thead><tr>${headings}</tr></thead>${body}</table>`;
+  return markup`<h2>${title}</h2>${hint && markup`<p class="aside">${hint}</p>`}
+    <table><thead><tr>${headings}</tr></thead>${body}</table>`;
 }
 
-const longDay = (day) => formatDay(day, "d MMMM yyyy");
-const average = (value) => (value === null ? "" : formatAverage(value));
+const average = (value) => value && formatAverage(value);
 const asList = (texts) => texts.map((text) => markup`<div dir="auto">${text}</div>`);
-const rowsOf = (items, cellsOf) => items.map((item) => ({ cells: cellsOf(item) }));
 
-function episodeRow(episode, { tags, hasNotes, formatTime }) {
-  const names = (kind) => asList(chosenTags(episode, tags, kind).map(({ name }) => name));
-  const cells = [
-    asList([formatDay(dayOf(episode.moment), "EEE d MMM yyyy"), formatTime(episode.moment)]),
-    episode.intensity,
-    TIMINGS[episode.timing].name,
-    names("triggers"),
-    names("signs"),
-    asList(usesIn(episode, tags).map(({ name, use }) => `${name}, ${use}`)),
+function patterns({ totals, triggers, signs, effects }) {
+  const shareOf = ({ count, percent }) => `${count} of ${totals.count}, ${percent}%`;
+  const helpedOf = (uses) => uses && `${uses.helped} of ${uses.used}`;
+  return [
+    table({
+      title: "Triggers",
+      widths: { Trigger: 37, Episodes: 21, Average: 21, Highest: 21 },
+      items: triggers,
+      cellsOf: (row) => [row.name, shareOf(row), average(row.average), row.highest],
+    }),
+    table({
+      title: "Early signs",
+      widths: { Sign: 37, Episodes: 63 },
+      items: signs,
+      cellsOf: (row) => [row.name, shareOf(row)],
+    }),
+    table({
+      title: "What helped",
+      hint: "Techniques ticked in two or more episodes. Anger afterwards is the average rating after a finished exercise. Lower is calmer.",
+      widths: { Technique: 37, Helped: 21, [`At ${HIGH_LEVEL} or more`]: 21, "Anger afterwards": 21 },
+      items: effects,
+      cellsOf: (row) => [
+        row.name,
+        `${helpedOf(row)}, ${row.percent}%`,
+        helpedOf(row.whenHigh),
+        average(row.feelingAfter),
+      ],
+    }),
   ];
-  return { cells, notes: hasNotes ? episode.notes : null };
 }
 
-export function formatSummary({ insights, episodes, today, ...options }) {
-  const { episodeCount, weeks, topTriggers, signs, effects } = insights;
-  const shareOf = (part, whole, percent) => `${part} of ${whole}, ${percent}%`;
-  const tagRow = ({ name, count, percent }) => [name, shareOf(count, episodeCount, percent)];
-  const sections = [
-    table(
-      "Week by week",
-      { "Week of": 40, Episodes: 30, "Average intensity": 30 },
-      rowsOf(weeks, (week) => [longDay(week.monday), week.count, average(week.average)]),
-    ),
-    table("Top triggers", { Trigger: 40, Episodes: 60 }, rowsOf(topTriggers, tagRow)),
-    table("Early signs", { Sign: 40, Episodes: 60 }, rowsOf(signs, tagRow)),
-    table(
-      "What helped",
-      { "Used twice or more": 40, Helped: 30, "Average feeling after": 30 },
-      rowsOf(effects, (row) => [row.name, shareOf(row.helped, row.used, row.percent), average(row.feelingAfter)]),
-    ),
-    table(
-      "Episodes",
-      { When: 21, Intensity: 10, Logged: 10, Triggers: 17, "Early signs": 16, "What was tried": 26 },
-      episodes.map((episode) => episodeRow(episode, options)),
-    ),
-  ];
-  return markup`<!doctype html>
+const reactionsAndPlan = ({ insights: { reactions, before }, plan }) => [
+  table({
+    title: "Reactions",
+    widths: { Reaction: 37, Episodes: 21, [before ? "In the earlier dates" : ""]: 42 },
+    items: reactions,
+    cellsOf: ({ name, count, countBefore }) => [name, count, countBefore],
+  }),
+  plan ? markup`<h2>Personal plan</h2><p class="notes">${plan}</p>` : "",
+];
+
+function weekTable(insights) {
+  const { unit, columns } = columnsOf(insights);
+  return table({
+    title: "Week by week",
+    widths: { "Week from Monday": 37, Episodes: 21, Average: 21, Highest: 21 },
+    items: unit === "week" ? columns : [],
+    cellsOf: (week) => [formatDay(week.start, "d MMMM yyyy"), week.count, average(week.average), week.highest],
+  });
+}
+
+function episodeTable({ episodes, tags, isPrivateIncluded, formatTime }) {
+  const namesIn = (episode, kind) => chosenTags(episode, tags, kind).map(({ name }) => name);
+  function privateDetails(episode) {
+    const reactions = namesIn(episode, "reactions").join(", ");
+    return [reactions && `Reactions: ${reactions}`, episode.notes].filter(Boolean).join("\n");
+  }
+  return table({
+    title: "Episodes",
+    hint: `“Logged” says when it was written down: before the anger peaked, during it, or after it had passed.${isPrivateIncluded ? "" : " Notes and reactions are left out."}`,
+    widths: { When: 20, Intensity: 11, Logged: 10, Triggers: 17, "Early signs": 16, "What was tried": 26 },
+    items: episodes,
+    cellsOf: (episode) => [
+      asList([formatDay(dayOf(episode.moment), "EEE d MMM yyyy"), formatTime(episode.moment)]),
+      episode.intensity,
+      TIMINGS[episode.timing].name,
+      asList(namesIn(episode, "triggers")),
+      asList(namesIn(episode, "signs")),
+      asList(usesIn(episode, tags).map(({ name, use }) => (use === "helped" ? `${name} (helped)` : name))),
+    ],
+    notesOf: isPrivateIncluded ? privateDetails : null,
+  });
+}
+
+// `summary` is `{ insights, episodes, tags, plan, isPrivateIncluded, formatTime }`, with at least one episode.
+export const formatSummary = (summary) =>
+  markup`<!doctype html>
     <html lang="en">
       <head><meta charset="utf-8">
         <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
         <title>Summary</title><style>${STYLE}</style></head>
       <body>
-        <h1>Summary of logged episodes</h1>
-        <p>${longDay(weeks[0].monday)} to ${longDay(today)}: ${countOf(episodeCount, "episode")}.</p>
-        <p class="aside">Self-reported. Intensity and feeling run from 1, calm, to 10, very angry. Weeks begin on Monday.
-          ${options.hasNotes ? "" : "Notes are left out."}</p>
-        ${sections}
+        ${checkIn(summary)}${patterns(summary.insights)}${summary.isPrivateIncluded ? reactionsAndPlan(summary) : ""}
+        ${weekTable(summary.insights)}${episodeTable(summary)}
       </body>
     </html>`.html;
-}

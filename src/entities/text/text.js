@@ -34,14 +34,14 @@ export function fold(text) {
 // Combining accents, and the vowel marks of Hebrew and Arabic.
 const ACCENTS = /[\u0300-\u036F\u0591-\u05BD\u05C1\u05C2\u064B-\u0652]/g;
 
-// Unicode does not split these into a letter and an accent, so they are mapped by hand.
-const STRUCK_LETTERS = { ł: "l", ø: "o", đ: "d", ħ: "h" };
+// Unicode does not split these into plain letters, so they are mapped by hand.
+const PLAIN_LETTERS = { ł: "l", ø: "o", đ: "d", ħ: "h", œ: "oe", æ: "ae" };
 
 export const withoutAccents = (text) =>
   fold(text)
     .normalize("NFD")
     .replace(ACCENTS, "")
-    .replace(/[łøđħ]/g, (letter) => STRUCK_LETTERS[letter])
+    .replace(/[łøđħœæ]/g, (letter) => PLAIN_LETTERS[letter])
     .normalize("NFC");
 
 export const formatCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ",");

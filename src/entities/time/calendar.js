@@ -35,3 +35,5 @@ export function nameDay(day, today) {
   if (day === shiftDay(today, -1)) return "Yesterday";
   return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? "EEEE d MMMM" : "EEEE d MMMM yyyy");
 }
+
+export const nameDates = ({ from, to }, pattern) => `${formatDay(from, pattern)} to ${formatDay(to, pattern)}`;

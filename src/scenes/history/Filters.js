@@ -1,57 +1,70 @@
 import { View } from "react-native";
-import { Button } from "@/components/base/Button";
 import { Card } from "@/components/base/Card";
-import { LiveText } from "@/components/base/LiveText";
-import { Heading } from "@/components/base/Text";
+import { FixedText, Heading, Hint } from "@/components/base/Text";
+import { Touchable } from "@/components/base/Touchable";
 import { TagChips } from "@/components/inputs/TagChips";
-import { MAX_LEVEL, MIN_LEVEL } from "@/entities/episode/intensity";
+import { LEVELS, MAX_LEVEL, MIN_LEVEL } from "@/entities/episode/intensity";
 import { toggleId } from "@/entities/list";
 
-function Bound({ label, value, lowest, highest, onChange }) {
-  const stepper = (name, icon, next) => (
-    <Button
-      aria-label={`${name} ${label.toLowerCase()} intensity`}
-      icon={icon}
-      variant="outline"
-      disabled={next < lowest || next > highest}
-      onPress={() => onChange(next)}
-    />
-  );
-  return (
-    <View className="flex-row items-center gap-2">
-      {stepper("Decrease", "minus", value - 1)}
-      {stepper("Increase", "plus", value + 1)}
-      <LiveText className="flex-1 pl-1">{`${label}: ${value}`}</LiveText>
+// One end of the range. Every level inside the range is tinted.
+const Bound = ({ label, testIDPrefix, value, filter, onChange }) => (
+  <View>
+    <Hint>{label}</Hint>
+    <View role="radiogroup" aria-label={`Intensity, ${label.toLowerCase()}`} className="-mx-1 flex-row">
+      {LEVELS.map((level) => {
+        const isInside = level >= filter.minIntensity && level <= filter.maxIntensity;
+        return (
+          <Touchable
+            key={level}
+            role="radio"
+            testID={`${testIDPrefix}-${level}`}
+            aria-label={`${label} ${level}`}
+            aria-checked={level === value}
+            className="h-14 flex-1 px-[1px] py-1.5"
+            onPress={() => onChange(level)}
+          >
+            <View
+              className={`flex-1 items-center justify-center rounded-bar ${(level === value && "bg-action") || (isInside ? "bg-tint" : "bg-page")}`}
+            >
+              <FixedText fontSize={16} tone={level === value ? "onAction" : "ink"}>
+                {level}
+              </FixedText>
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
-  );
-}
+  </View>
+);
 
 export function Filters({ triggers, filter, onChange }) {
   const { triggerIds, minIntensity, maxIntensity } = filter;
+  const setRange = (lowest, highest) => onChange({ ...filter, minIntensity: lowest, maxIntensity: highest });
   return (
-    <Card>
-      <Heading>Any of these triggers</Heading>
+    <Card title="Triggers">
       <TagChips
         kind="triggers"
         tags={triggers}
         selectedIds={triggerIds}
         onToggle={(id) => onChange({ ...filter, triggerIds: toggleId(triggerIds, id) })}
       />
-      <Heading>Intensity</Heading>
-      <Bound
-        label="Lowest"
-        value={minIntensity}
-        lowest={MIN_LEVEL}
-        highest={maxIntensity}
-        onChange={(level) => onChange({ ...filter, minIntensity: level })}
-      />
-      <Bound
-        label="Highest"
-        value={maxIntensity}
-        lowest={minIntensity}
-        highest={MAX_LEVEL}
-        onChange={(level) => onChange({ ...filter, maxIntensity: level })}
-      />
+      <View>
+        <Heading size="question">{`Intensity ${minIntensity}–${maxIntensity}`}</Heading>
+        <Bound
+          label="At least"
+          testIDPrefix="lowest"
+          value={minIntensity}
+          filter={filter}
+          onChange={(level) => setRange(level, level > maxIntensity ? MAX_LEVEL : maxIntensity)}
+        />
+        <Bound
+          label="At most"
+          testIDPrefix="highest"
+          value={maxIntensity}
+          filter={filter}
+          onChange={(level) => setRange(level < minIntensity ? MIN_LEVEL : minIntensity, level)}
+        />
+      </View>
     </Card>
   );
 }

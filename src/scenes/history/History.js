@@ -3,22 +3,20 @@ import { memo, useEffect, useRef, useState } from "react";
 import { FlatList, Platform, View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { EmptyCard } from "@/components/base/EmptyCard";
-import { LiveText } from "@/components/base/LiveText";
 import { Heading } from "@/components/base/Text";
-import { TextField } from "@/components/inputs/TextField";
 import { EpisodeRow } from "@/components/records/EpisodeRow";
 import { LogButton } from "@/components/records/LogButton";
 import { COLUMN } from "@/components/screen/column";
 import { MoreBelow, useMoreBelow } from "@/components/screen/MoreBelow";
 import { Screen } from "@/components/screen/Screen";
 import { SOS_CLEARANCE } from "@/components/screen/SosButton";
-import { countOf } from "@/entities/text/text";
 import { nameDay } from "@/entities/time/calendar";
 import { dayOf } from "@/entities/time/moment";
 import { useTimeWords } from "@/stores/device";
 import { useTags } from "@/stores/tags";
 import { describeFilter, NO_FILTER } from "./filter";
 import { Filters } from "./Filters";
+import { DatesChip, SearchBar } from "./SearchBar";
 import { useEpisodePages } from "./useEpisodePages";
 
 const Entry = memo(function Entry({ episode, isFirstOfDay }) {
@@ -39,11 +37,11 @@ const Entry = memo(function Entry({ episode, isFirstOfDay }) {
 const Empty = ({ isFiltered }) => (
   <View className={`${COLUMN} gap-3 pt-2`}>
     {isFiltered ? (
-      <EmptyCard message="No episodes match these filters." />
+      <EmptyCard message="No episodes match. Try fewer words or filters." />
     ) : (
       <>
         <LogButton />
-        <EmptyCard plant="eucalyptus" message="Nothing here yet. Episodes that you log are listed by day." />
+        <EmptyCard plant="eucalyptus" message="Nothing here yet. Your episodes will appear here." />
       </>
     )}
   </View>
@@ -79,12 +77,14 @@ export function History({ navigation, route }) {
     triggerIds: chosen.triggerIds.filter((id) => triggers.some((trigger) => trigger.id === id)),
   };
   const summary = describeFilter(filter, triggers);
-  const isFiltered = summary !== "" || filter.search.trim() !== "";
+  const isFiltered = summary !== "" || "from" in filter || filter.search.trim() !== "";
   const { episodes, count, loadMore } = useEpisodePages(filter, isFiltered);
 
+  // The filters fold away, so that the newest result is in view.
   function show(next) {
     setChosen(next);
-    if (!areFiltersOpen) scrollToTop(list);
+    setAreFiltersOpen(false);
+    scrollToTop(list);
   }
 
   function toggleFilters() {
@@ -107,35 +107,14 @@ export function History({ navigation, route }) {
         />
       }
     >
-      <View className={`${COLUMN} pb-1 pt-5`}>
-        <TextField
-          testID="search"
-          label="Search notes and names"
-          placeholder="Search notes and names"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={chosen.search}
-          onChangeText={(search) => show({ ...chosen, search })}
-        />
-        {/* With the filters open it is there already, or the first tick would move them. */}
-        {(isFiltered || areFiltersOpen) && (
-          <View className="-mb-1 flex-row items-center justify-between gap-2">
-            <LiveText testID="match-count" size="pinned" tone="muted" className="shrink">
-              {count === null ? "" : countOf(count, "episode")}
-            </LiveText>
-            <Button
-              label="Clear"
-              aria-label="Clear filters"
-              variant="text"
-              isSmall
-              className="-mr-3"
-              disabled={!isFiltered}
-              shouldGuardNextTap
-              onPress={() => show(NO_FILTER)}
-            />
-          </View>
-        )}
-      </View>
+      {/* With the filters open the count's line is there already, or the first tick would move them. */}
+      <SearchBar
+        filter={chosen}
+        count={count}
+        isFiltered={isFiltered}
+        hasCount={isFiltered || areFiltersOpen}
+        onChange={show}
+      />
       <View className="flex-1">
         <FlatList
           {...handlers}
@@ -148,9 +127,10 @@ export function History({ navigation, route }) {
             />
           )}
           ListHeaderComponent={
-            areFiltersOpen ? (
-              <View className={`${COLUMN} pt-2`}>
-                <Filters triggers={triggers} filter={filter} onChange={setChosen} />
+            filter.from || areFiltersOpen ? (
+              <View className={`${COLUMN} gap-2 pt-2`}>
+                {filter.from && <DatesChip filter={chosen} onChange={setChosen} />}
+                {areFiltersOpen && <Filters triggers={triggers} filter={filter} onChange={setChosen} />}
               </View>
             ) : null
           }

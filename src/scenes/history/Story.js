@@ -6,28 +6,20 @@ import { IntensityChip } from "@/components/records/IntensityChip";
 import { NoteText } from "@/components/records/NoteText";
 import { TIMINGS } from "@/entities/episode/episode";
 import { outOfTen, wordFor } from "@/entities/episode/intensity";
-import { chosenTags, usesIn } from "@/entities/episode/tag";
+import { detailsOf } from "@/entities/episode/tag";
 import { describeCourse } from "@/entities/exercise/session";
 import { useTimeWords } from "@/stores/device";
 import { useAllTags } from "@/stores/tags";
 
 function Details({ episode }) {
-  const tags = useAllTags();
-  const uses = usesIn(episode, tags);
-  const lists = Object.entries({
-    "What set it off": chosenTags(episode, tags, "triggers"),
-    "Early signs": chosenTags(episode, tags, "signs"),
-    "How you reacted": chosenTags(episode, tags, "reactions"),
-    Tried: uses.filter(({ use }) => use === "used"),
-    Helped: uses.filter(({ use }) => use === "helped"),
-  }).filter(([, items]) => items.length > 0);
-  if (lists.length === 0) return null;
+  const details = detailsOf(episode, useAllTags());
+  if (details.length === 0) return null;
   return (
     <Card>
-      {lists.map(([label, items]) => (
+      {details.map(({ label, names }) => (
         <View key={label} accessible>
           <Hint>{label}</Hint>
-          <Text>{items.map(({ name }) => name).join(", ")}</Text>
+          <Text>{names}</Text>
         </View>
       ))}
       <HelpLink reactionIds={episode.reactionIds} />

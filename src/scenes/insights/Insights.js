@@ -1,32 +1,36 @@
+import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { EmptyCard } from "@/components/base/EmptyCard";
-import { Text } from "@/components/base/Text";
+import { RowCard } from "@/components/base/Rows";
 import { Segments } from "@/components/inputs/Segments";
+import { SummaryRow } from "@/components/records/SummaryRow";
 import { Screen } from "@/components/screen/Screen";
 import { KINDS } from "@/entities/episode/tag";
-import { buildInsights, describeComparison, MIN_EPISODES, rangeOf, RANGES } from "@/entities/insights/insights";
+import { buildInsights, MIN_EPISODES } from "@/entities/insights/insights";
+import { rangeOf, RANGES } from "@/entities/insights/range";
 import { useQuery } from "@/hooks/useQuery";
 import { Routes } from "@/routes";
 import { repository } from "@/services/database/repository";
 import { useToday } from "@/stores/device";
-import { AverageChart } from "./AverageChart";
 import { FrequencyChart } from "./FrequencyChart";
-import { EarlySigns, TechniqueEffects, TopTriggers } from "./Rankings";
+import { IntensityChart } from "./IntensityChart";
+import { Counts, TopTriggers, WhatHelped } from "./Rankings";
+import { Totals } from "./Totals";
 import { useWeekAxis } from "./useWeekAxis";
 import { When } from "./When";
 
 const TOPICS = ["episodes", "sessions", ...KINDS];
 
-const OPTIONS = RANGES.map((range) => ({ ...range, testID: `range-${range.value ?? "all"}` }));
+const OPTIONS = RANGES.map((range) => ({ ...range, testID: `range-${range.value}` }));
 
 const TooFew = ({ fullRange, onChoose }) => (
   <EmptyCard plant="olive" message="Log a few more episodes to see patterns.">
     {fullRange && (
       <Button
         testID="wider-range"
-        label={`See your older logs in ${fullRange.label}`}
+        label={`Show ${fullRange.label.toLowerCase()}`}
         variant="outline"
         shouldGuardNextTap
         onPress={() => onChoose(fullRange.value)}
@@ -35,37 +39,46 @@ const TooFew = ({ fullRange, onChoose }) => (
   </EmptyCard>
 );
 
-function Findings({ insights, onOpen }) {
-  const { weekCount, range, episodeCount, weeks, comparison, topTriggers, signs, effects, when } = insights;
-  const axis = useWeekAxis(weeks);
-  const days = range.isOpen ? {} : { from: range.from, to: range.to };
+function Charts({ weeks, today, onOpen }) {
+  const axis = useWeekAxis(weeks, today);
   return (
-    <View className="gap-3">
-      {comparison && <Text testID="comparison">{describeComparison(comparison, weekCount)}</Text>}
+    <>
       <FrequencyChart weeks={weeks} axis={axis} onOpen={onOpen} />
-      <AverageChart weeks={weeks} axis={axis} onOpen={onOpen} />
-      <TopTriggers
-        triggers={topTriggers}
-        episodeCount={episodeCount}
-        onOpen={(id) => onOpen({ ...days, triggerIds: [id] })}
-      />
-      <TechniqueEffects effects={effects} />
-      {signs.length > 0 && <EarlySigns signs={signs} />}
-      <When grid={when} />
-    </View>
+      <IntensityChart weeks={weeks} axis={axis} onOpen={onOpen} />
+    </>
   );
 }
 
-export function Insights({ navigation }) {
-  const [weekCount, setWeekCount] = useState(RANGES[0].value);
+function Findings({ insights }) {
+  const { range, dates, weeks, triggers, reactions, signs, effects, finishedCount, when } = insights;
+  const navigation = useNavigation();
+  const openHistory = (filter) => navigation.navigate(Routes.history, { filter });
+  return (
+    <>
+      <Totals insights={insights} />
+      <Charts key={range.value} weeks={weeks} today={range.today} onOpen={openHistory} />
+      <TopTriggers
+        triggers={triggers}
+        onOpen={(id) => openHistory({ ...(!range.isOpen && dates), triggerIds: [id] })}
+      />
+      <WhatHelped effects={effects} finishedCount={finishedCount} />
+      <Counts title="How you reacted" rowTestID="reaction-row" rows={reactions} />
+      <Counts title="Your most common early signs" rowTestID="early-sign" rows={signs} />
+      <When grid={when} />
+    </>
+  );
+}
+
+export function Insights() {
+  const [chosen, setChosen] = useState(RANGES[0].value);
   const today = useToday();
   const loadInsights = useCallback(async () => {
-    const range = rangeOf(weekCount, today);
-    return { weekCount, range, ...buildInsights(await repository.tally(range), range, today) };
-  }, [weekCount, today]);
+    const range = rangeOf(chosen, today);
+    return buildInsights(await repository.tally(range), range);
+  }, [chosen, today]);
   const insights = useQuery(TOPICS, loadInsights);
-  // One range's figures never stand under another's name.
-  const isCurrent = insights?.weekCount === weekCount;
+  // One range's figures never show under another's name. They keep their room meanwhile, so the page keeps its place.
+  const isStale = insights?.range.value !== chosen;
 
   return (
     // With the ranges pinned, SOS docks beside them and covers no figure.
@@ -73,15 +86,23 @@ export function Insights({ navigation }) {
       title="Insights"
       footer={
         <View className="flex-row">
-          <Segments label="Range" isFullWidth isPinned options={OPTIONS} value={weekCount} onChange={setWeekCount} />
+          <Segments label="Range" isFullWidth isPinned options={OPTIONS} value={chosen} onChange={setChosen} />
         </View>
       }
     >
-      {isCurrent && insights.episodeCount < MIN_EPISODES && (
-        <TooFew fullRange={insights.fullRange} onChoose={setWeekCount} />
-      )}
-      {isCurrent && insights.episodeCount >= MIN_EPISODES && (
-        <Findings insights={insights} onOpen={(filter) => navigation.navigate(Routes.history, { filter })} />
+      {insights && (
+        <View className={`gap-3 ${isStale ? "opacity-0 web:invisible" : "opacity-100"}`}>
+          {insights.totals.count < MIN_EPISODES ? (
+            <TooFew fullRange={insights.fullRange} onChoose={setChosen} />
+          ) : (
+            <Findings insights={insights} />
+          )}
+          {insights.totals.count > 0 && (
+            <RowCard>
+              <SummaryRow range={chosen} />
+            </RowCard>
+          )}
+        </View>
       )}
     </Screen>
   );

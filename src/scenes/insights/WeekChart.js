@@ -11,7 +11,7 @@ import { WeekPlot } from "./WeekPlot";
 // A chart of weeks, under a line that describes the one that was tapped.
 export function WeekChart({ weeks, axis, onOpen, ...props }) {
   const [monday, setMonday] = useState(null);
-  const week = weeks.find((other) => other.monday === monday);
+  const week = weeks.find((other) => other.start === monday);
   const doesScroll = axis.width > axis.viewWidth + 1;
   return (
     <View className="-mt-2 gap-1">
@@ -24,7 +24,7 @@ export function WeekChart({ weeks, axis, onOpen, ...props }) {
             className="flex-1"
           >{`${nameWeek(week)}\n${describeWeek(week)}`}</LiveText>
         ) : (
-          <Hint>{`Tap a week${doesScroll ? ", or scroll sideways for earlier ones" : " for its episodes"}. Weeks begin on Monday.`}</Hint>
+          <Hint>{`Tap a week to see its episodes.${doesScroll ? " Swipe for earlier weeks." : ""}`}</Hint>
         )}
         {week?.count > 0 && (
           <Button
@@ -32,6 +32,7 @@ export function WeekChart({ weeks, axis, onOpen, ...props }) {
             aria-label="See its episodes"
             variant="outline"
             isSmall
+            shouldGuardNextTap
             onPress={() => onOpen({ from: monday, to: shiftDay(monday, 6) })}
           />
         )}

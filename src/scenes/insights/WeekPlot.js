@@ -24,7 +24,7 @@ function Drawing({ axis, chosenMonday, children }) {
   const { nearWeeks, columnWidth, x } = axis;
   const left = nearWeeks[0].index * columnWidth;
   const width = nearWeeks.length * columnWidth + 2 * CHART.edge;
-  const chosen = nearWeeks.find(({ monday }) => monday === chosenMonday);
+  const chosen = nearWeeks.find(({ start }) => start === chosenMonday);
   const patterns = axis.weekCount > 12 ? ["d MMM", "yyyy"] : ["d MMM"];
   return (
     <Svg
@@ -46,10 +46,10 @@ function Drawing({ axis, chosenMonday, children }) {
       {children}
       {nearWeeks
         .filter(({ index }) => axis.hasLabel(index))
-        .flatMap(({ index, monday }) =>
+        .flatMap(({ index, start }) =>
           patterns.map((pattern, line) => (
-            <ChartLabel key={monday + pattern} x={x(index)} y={CHART.baseline + 17 + line * 17} tone="muted">
-              {formatDay(monday, pattern)}
+            <ChartLabel key={start + pattern} x={x(index)} y={CHART.baseline + 17 + line * 17} tone="muted">
+              {formatDay(start, pattern)}
             </ChartLabel>
           )),
         )}
@@ -58,20 +58,20 @@ function Drawing({ axis, chosenMonday, children }) {
 }
 
 // Keeps this scroller at the axis's position, and moves that position when it is scrolled itself.
-function useSharedScroll({ width, viewWidth, stepWidth, stepsBack, setStepsBack, scrollX }) {
+function useSharedScroll({ openingX, stepWidth, stepsBack, setStepsBack, scrollX }) {
   const ref = useAnimatedRef();
   const ownX = useSharedValue(null);
   const onScroll = useAnimatedScrollHandler(({ contentOffset: { x } }) => {
     ownX.set(x);
     scrollX.set(x);
-    const steps = Math.round((width - viewWidth - x) / stepWidth);
+    const steps = Math.round((openingX - x) / stepWidth);
     if (steps !== stepsBack) scheduleOnRN(setStepsBack, steps);
   });
   useAnimatedReaction(
     () => scrollX.get(),
     (x) => x !== ownX.get() && scrollTo(ref, x, 0, false),
   );
-  return { ref, onScroll, onContentSizeChange: () => ref.current?.scrollToEnd({ animated: false }) };
+  return { ref, onScroll, onContentSizeChange: () => ref.current?.scrollTo({ x: openingX, animated: false }) };
 }
 
 // `children` are the SVG marks. Both charts have the same columns, so a screen reader gets only those that `isSpoken`.
@@ -90,14 +90,14 @@ export function WeekPlot({ axis, isSpoken, onChoose, ...drawing }) {
       </View>
       {axis.nearWeeks.map((week) => (
         <Pressable
-          key={week.monday}
+          key={week.start}
           role="button"
           {...(isSpoken
-            ? { testID: `week-${week.monday}`, "aria-label": `${nameWeek(week)}: ${describeWeek(week)}` }
+            ? { testID: `week-${week.start}`, "aria-label": `${nameWeek(week)}: ${describeWeek(week)}` }
             : { "aria-hidden": true, tabIndex: -1 })}
           className="absolute inset-y-0"
           style={{ left: axis.x(week.index) - axis.columnWidth / 2, width: axis.columnWidth }}
-          onPress={() => onChoose(week.monday)}
+          onPress={() => onChoose(week.start)}
         />
       ))}
     </Animated.ScrollView>

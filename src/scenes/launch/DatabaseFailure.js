@@ -17,7 +17,7 @@ const CASES = {
     canStartAgain: true,
   },
   unreadable: { message: "Couldn't open your episodes. Please try again.", canStartAgain: true },
-  full: { message: "There is no free space left on this device. Free a little, then try again." },
+  full: { message: "There's no free space left on this device. Make some room, then try again." },
   inUse: { message: "Sage is open in another tab. Close that tab, then try again." },
   unfinished: {
     message: "Couldn't finish the last step. Check that this device has free space, then try again.",

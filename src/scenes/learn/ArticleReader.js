@@ -50,18 +50,13 @@ export function ArticleReader({ navigation, route }) {
   const technique = findTechnique(article.techniqueId);
   const start = useStartExercise();
   return (
-    <Screen
-      testID="article"
-      title={article.kind === "tip" ? "Quick tip" : "Deep dive"}
-      hasBack
-      footer={<Hint size="caption">General information, not reviewed by a clinician.</Hint>}
-    >
+    <Screen testID="article" title={article.kind === "tip" ? "Quick tip" : "Deep dive"} hasBack>
       <View className="gap-1">
         <Plant name={article.plant} />
         <Heading size="title" className="pt-2 text-center">
           {article.title}
         </Heading>
-        <Hint className="text-center">{readTimeOf(article)}</Hint>
+        <Hint className="text-center">{`${readTimeOf(article)}\nGeneral information, not reviewed by a clinician`}</Hint>
       </View>
       <Markdown rules={RULES}>{article.body}</Markdown>
       {article.leadsToPlan && (
@@ -78,11 +73,21 @@ export function ArticleReader({ navigation, route }) {
       {technique && (
         <Button
           testID="start-exercise"
-          label={`Start: ${technique.name}`}
+          label={article.tryLabel}
           icon={technique.icon}
           isLarge
           onPress={() => start(technique.id)}
         />
+      )}
+      {article.footnote && (
+        <View className="gap-1 border-t border-line pt-4">
+          <Heading size="compact" tone="muted">
+            What the research says
+          </Heading>
+          <Text size="compact" tone="muted">
+            {article.footnote}
+          </Text>
+        </View>
       )}
     </Screen>
   );

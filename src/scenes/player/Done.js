@@ -9,6 +9,7 @@ import { ChipRow } from "@/components/inputs/Chip";
 import { LevelBars } from "@/components/inputs/LevelBars";
 import { PageStatusBar } from "@/components/screen/PageStatusBar";
 import { ScrollBody } from "@/components/screen/ScrollBody";
+import { HIGH_LEVEL } from "@/entities/episode/intensity";
 import { findTechnique } from "@/entities/exercise/technique";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useLastPresent } from "@/hooks/useLastPresent";
@@ -19,8 +20,6 @@ import { useDatabase } from "@/stores/database";
 import { clearVisit, latestExercise, recordSession, useVisit } from "@/stores/visit";
 import { StillAngry } from "./StillAngry";
 import { useVisitExit } from "./useVisitExit";
-
-const STILL_ANGRY_FROM = 7;
 
 // Two to a row. Close keeps its half while the database is opening, so that "Log this episode" does not move it.
 const BUTTON_CELL = { flexGrow: 1, flexBasis: "45%", maxWidth: "50%" };
@@ -76,7 +75,7 @@ export function Done({ navigation }) {
           <Button label="Close" onPress={() => navigation.goBack()} {...button} />
           {status === "ready" && <Button label="Log this episode" onPress={logEpisode} {...button} variant="filled" />}
         </ChipRow>
-        <StillAngry isShown={session.feelingAfter >= STILL_ANGRY_FROM} />
+        <StillAngry isShown={session.feelingAfter >= HIGH_LEVEL} />
       </ScrollBody>
     </TapGuard>
   );

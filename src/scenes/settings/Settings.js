@@ -1,31 +1,61 @@
-import { Section } from "@/components/base/Card";
+import { View } from "react-native";
+import { Problem } from "@/components/base/Problem";
+import { LinkRow, RowCard } from "@/components/base/Rows";
 import { Hint } from "@/components/base/Text";
-import { Disclaimer } from "@/components/records/Disclaimer";
+import { SummaryRow } from "@/components/records/SummaryRow";
 import { Screen } from "@/components/screen/Screen";
-import { useAllTags } from "@/stores/tags";
-import { DataSection } from "./DataSection";
+import { formatDay } from "@/entities/time/calendar";
+import { dayOf } from "@/entities/time/moment";
+import { useFileTask } from "@/hooks/useFileTask";
+import { Routes } from "@/routes";
+import { EraseRow } from "./EraseRow";
+import { exportSpreadsheet } from "./exports";
 import { Preferences } from "./Preferences";
-import { TagList } from "./TagList";
+import { useLastBackup } from "./useLastBackup";
 
-export function Settings() {
-  const tags = useAllTags();
+function SpreadsheetRow() {
+  const { run, failure, progress } = useFileTask();
   return (
-    // A footer docks SOS beside it, clear of the buttons in the rows.
-    <Screen
-      testID="settings"
-      title="Settings"
-      hasBack
-      footer={<Hint size="caption">Changes are kept as you make them.</Hint>}
-    >
-      <Preferences />
+    <>
+      <LinkRow
+        testID="export-csv"
+        label="Export a spreadsheet"
+        value={progress ?? "CSV"}
+        aria-busy={progress !== null}
+        disabled={progress !== null}
+        onPress={() => run(exportSpreadsheet)}
+      />
+      <Problem message={failure} className="mb-3" />
+    </>
+  );
+}
 
-      {Object.entries(tags).map(([kind, list]) => (
-        <TagList key={kind} kind={kind} tags={list} />
-      ))}
-      <DataSection />
-      <Section title="Disclaimer">
-        <Disclaimer />
-      </Section>
+export function Settings({ navigation }) {
+  const lastBackup = useLastBackup();
+  const open = (route) => () => navigation.navigate(route);
+  return (
+    <Screen testID="settings" title="Settings" hasBack isDense>
+      <View className="gap-3">
+        <Preferences />
+        <RowCard>
+          <LinkRow testID="open-lists" label="Triggers and other lists" onPress={open(Routes.lists)} />
+        </RowCard>
+        <RowCard>
+          <LinkRow
+            testID="open-backup"
+            label="Back up or restore"
+            value={lastBackup ? formatDay(dayOf(lastBackup), "d MMM yyyy") : "No backup yet"}
+            onPress={open(Routes.backup)}
+          />
+          <SummaryRow />
+          <SpreadsheetRow />
+        </RowCard>
+        <RowCard>
+          <LinkRow testID="open-disclaimer" label="Disclaimer and privacy" onPress={open(Routes.about)} />
+          <EraseRow />
+        </RowCard>
+        <Hint className="px-4">Changes are saved as you make them.</Hint>
+      </View>
     </Screen>
   );
 }

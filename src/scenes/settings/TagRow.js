@@ -3,41 +3,13 @@ import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { Problem } from "@/components/base/Problem";
 import { Hint, Text } from "@/components/base/Text";
-import { ChipRow } from "@/components/inputs/Chip";
-import { TextField } from "@/components/inputs/TextField";
 import { TAG_KINDS } from "@/entities/episode/tag";
 import { countOf } from "@/entities/text/text";
 import { useAttempt } from "@/hooks/useAttempt";
 import { useUntilInView } from "@/hooks/useUntilInView";
 import { repository } from "@/services/database/repository";
 import { confirm } from "@/stores/dialog";
-
-function RenameForm({ kind, tag, onClose }) {
-  const [name, setName] = useState(tag.name);
-  const { attempt, failure, dismiss } = useAttempt();
-  const save = async () => (await attempt(() => repository[kind].rename(tag.id, name))) && onClose();
-  return (
-    <View className="gap-2 py-2">
-      <TextField
-        label={`New name for ${tag.name}`}
-        testID="new-name"
-        autoFocus
-        value={name}
-        hasProblem={Boolean(failure)}
-        onChangeText={(typed) => {
-          setName(typed);
-          dismiss();
-        }}
-        onSubmitEditing={save}
-      />
-      <Problem message={failure} />
-      <ChipRow>
-        <Button label="Save" shouldGuardNextTap onPress={save} />
-        <Button label="Cancel" shouldGuardNextTap variant="outline" onPress={onClose} />
-      </ChipRow>
-    </View>
-  );
-}
+import { NameForm } from "./NameForm";
 
 function deletionWarning(name, { episodes, drafts }) {
   const holders = [episodes > 0 && countOf(episodes, "episode"), drafts > 0 && countOf(drafts, "draft")].filter(
@@ -45,12 +17,12 @@ function deletionWarning(name, { episodes, drafts }) {
   );
   const message =
     holders.length > 0
-      ? `It will be removed from ${holders.join(" and ")}. Nothing else is deleted.`
+      ? `It will be removed from ${holders.join(" and ")}. The rest of what you logged stays.`
       : "No episode uses it.";
   return { title: `Delete “${name}”?`, message, confirmLabel: "Delete" };
 }
 
-export function TagRow({ kind, tag, isFirst }) {
+export function TagRow({ kind, tag }) {
   const { id, name, isPreset, archived } = tag;
   const [isRenaming, setIsRenaming] = useState(false);
   const { attempt, failure } = useAttempt();
@@ -68,12 +40,15 @@ export function TagRow({ kind, tag, isFirst }) {
   );
 
   return (
-    <View
-      testID={`${TAG_KINDS[kind].singular}-row`}
-      className={`border-line py-0.5 ${isFirst ? "border-t-0" : "border-t"}`}
-    >
+    <View testID={`${TAG_KINDS[kind].singular}-row`} className="py-0.5">
       {isRenaming ? (
-        <RenameForm kind={kind} tag={tag} onClose={() => setIsRenaming(false)} />
+        <NameForm
+          savedName={name}
+          field={{ testID: "new-name", label: `New name for ${name}` }}
+          button={{ label: "Save" }}
+          write={(newName) => repository[kind].rename(id, newName)}
+          onClose={() => setIsRenaming(false)}
+        />
       ) : (
         <View className="flex-row flex-wrap items-center justify-between gap-x-4">
           {/* Both can shrink, because Yoga counts a row's only flexible child as having no width, and never wraps it. */}

@@ -3,15 +3,16 @@ import { getLocales } from "expo-localization";
 import { formatBackup } from "@/entities/backup/backupFile";
 import { describeLosses } from "@/entities/backup/losses";
 import { refuseIf } from "@/entities/errors/refusal";
-import { buildInsights, rangeOf } from "@/entities/insights/insights";
+import { buildInsights } from "@/entities/insights/insights";
 import { formatSpreadsheet } from "@/entities/reports/spreadsheet";
 import { formatSummary } from "@/entities/reports/summary";
 import { listInWords } from "@/entities/text/text";
+import { ALL_TIME } from "@/entities/time/calendar";
 import { repository } from "@/services/database/repository";
 import { handOverPage, handOverText } from "@/services/files";
 import { readTimeWords } from "@/stores/device";
 import { confirm, untilDialogIsGone } from "@/stores/dialog";
-import { remember } from "@/stores/settings";
+import { remember, useSettings } from "@/stores/settings";
 
 const mayWrite = (title) =>
   confirm({
@@ -44,20 +45,20 @@ export async function saveBackup({ step, untilInView }) {
 
 export async function exportSpreadsheet({ step, untilInView }) {
   if (!(await mayWrite("Export a spreadsheet?"))) return;
-  const { episodes, tags, losses } = await repository.backups.episodesIn(rangeOf(null), step("Exporting…", 0, 100));
+  const { episodes, tags, losses } = await repository.backups.episodesIn(ALL_TIME, step("Exporting…", 0, 100));
   const text = formatSpreadsheet(episodes, tags, getLocales()[0].decimalSeparator);
   await untilInView();
   await handOverText(`${fileName("table")}.csv`, "text/csv", text);
   reportLeftOut(losses);
 }
 
-export async function shareSummary({ weekCount, hasNotes }, { step, untilInView }) {
-  const { today, formatTime } = readTimeWords();
-  const range = rangeOf(weekCount, today);
+export async function shareSummary({ range, isPrivateIncluded }, { step, untilInView }) {
+  const { formatTime } = readTimeWords();
+  const { plan } = useSettings.getState();
   const { episodes, tags, losses } = await repository.backups.episodesIn(range, step("Preparing…", 0, 90));
-  refuseIf(episodes.length === 0 && "There are no episodes in this range.");
-  const insights = buildInsights(await repository.tally(range), range, today);
-  const html = formatSummary({ insights, episodes, today, hasNotes, formatTime, tags });
+  refuseIf(episodes.length === 0 && "No episodes between these dates.");
+  const insights = buildInsights(await repository.tally(range), range);
+  const html = formatSummary({ insights, episodes, tags, plan, isPrivateIncluded, formatTime });
   await untilInView();
   await handOverPage(fileName("summary"), html);
   reportLeftOut(losses);

@@ -11,7 +11,7 @@ import { scrubIfOwed } from "./scrub";
 import { createSessions } from "./sessions";
 import { createSettings } from "./settings";
 import { createTags, listAllTags } from "./tags";
-import { tallyHabits, tallyRange, tallyTechniques } from "./tallies";
+import { readDates, tallyHabits, tallyRange, tallyTechniques } from "./tallies";
 import { bringUpToDate } from "./upgrade";
 
 const ALL_TOPICS = ["episodes", "sessions", "drafts", ...KINDS];
@@ -25,6 +25,7 @@ const repositoryOn = (connection) => ({
   backups: createBackups(connection, ALL_TOPICS),
   listTags: () => connection.read(listAllTags),
   tally: (range) => connection.read((db) => tallyRange(db, range)),
+  datesOf: (range) => connection.read((db) => readDates(db, range)),
   tallyHabits: () => connection.read(tallyHabits),
   tallyTechniques: () => connection.read(tallyTechniques),
   eraseAll: () => eraseAll(connection).finally(() => connection.announce(ALL_TOPICS)),

@@ -14,12 +14,12 @@ import { showToast } from "@/stores/toast";
 const QUESTION = {
   title: "Erase all data?",
   message:
-    "Every episode, draft, exercise record and name of your own is removed. Your preferences stay. This cannot be undone.",
+    "This deletes all your episodes, drafts and exercise history, your plan, and everything you added to the lists. Your settings stay. It can't be undone.",
   confirmLabel: "Erase",
   requiredWord: "ERASE",
 };
 
-const TRACES_REMAIN = "Your data is erased, but its text is still in the app's file. Please erase again.";
+const TRACES_REMAIN = "Erasing didn't finish. Please erase again.";
 
 async function eraseAll() {
   const scrubError = await repository.eraseAll();
@@ -30,7 +30,7 @@ async function eraseAll() {
   showToast("All data has been erased.");
 }
 
-export function EraseButton() {
+export function EraseRow() {
   const { attempt, failure, isWorking } = useAttempt();
   // The outcome is shown here, so this screen stays until there is one.
   useLeaveGuard(
@@ -41,8 +41,16 @@ export function EraseButton() {
 
   return (
     <>
-      <Problem message={failure} />
-      <Button label="Erase all data" busyLabel="Erasing…" isBusy={isWorking} variant="caution" onPress={erase} />
+      <Button
+        label="Erase all data"
+        busyLabel="Erasing…"
+        isBusy={isWorking}
+        variant="cautionText"
+        isLarge
+        className="-ml-3 self-start"
+        onPress={erase}
+      />
+      <Problem message={failure} className="mb-3" />
     </>
   );
 }

@@ -1,0 +1,34 @@
+import { ALL_TIME, mondayOf, shiftDay } from "../time/calendar";
+
+// Insights' ranges, narrowest first.
+export const RANGES = [
+  { value: "4", label: "4 weeks" },
+  { value: "12", label: "12 weeks" },
+  { value: "all", label: "All time" },
+];
+
+export const LAST_7_DAYS = { value: "7d", label: "Last 7 days" };
+
+// The days whose episodes count, `from` and `to`. Weeks are whole ones, from Monday. The seven days take in tomorrow
+// too, which is where an episode stands after a flight east over the date line.
+export function rangeOf(value, today) {
+  if (value === "all") return { ...ALL_TIME, value, today };
+  const dayCount = value === LAST_7_DAYS.value ? 7 : 7 * Number(value);
+  const lastDay = value === LAST_7_DAYS.value ? today : shiftDay(mondayOf(today), 6);
+  const to = value === LAST_7_DAYS.value ? shiftDay(today, 1) : lastDay;
+  return { value, today, dayCount, from: shiftDay(lastDay, 1 - dayCount), to, isOpen: false };
+}
+
+// The dates that a range is shown with. They run to today, and cover the `first` and `last` day that has an episode.
+export function datesOf({ from, today, isOpen }, { first, last }) {
+  const days = [today, first, last, !isOpen && from].filter(Boolean).sort();
+  return { from: days[0], to: days.at(-1) };
+}
+
+// As many days, one range earlier. Null if the user had not begun to log by then, since a count would look like a rise.
+export function datesBefore({ dayCount }, dates, firstDayEver) {
+  if (!dayCount || !firstDayEver) return null;
+  const from = shiftDay(dates.from, -dayCount);
+  const [to] = [shiftDay(dates.to, -dayCount), shiftDay(dates.from, -1)].sort();
+  return firstDayEver <= from ? { from, to } : null;
+}
