@@ -220,9 +220,9 @@ test("a technique goes round its three states, and the questions follow the timi
     await expect(app.id("use-box")).toHaveAccessibleName(`Box breathing, ${state}`);
   }
   await app.tap("timing-before");
-  await expect(app.id("editor")).toContainText(/I feel the anger building.*What's bothering you\?/);
+  await expect(app.id("editor")).toContainText(/I feel it building.*What's bothering you\?/);
   await app.tap("timing-after");
-  await expect(app.id("editor")).toContainText(/The anger has passed.*What happened\?/);
+  await expect(app.id("editor")).toContainText(/Once it has passed.*What happened\?/);
 });
 
 test("a long note never pushes its last line or Save out of a short window", async ({ app, page }) => {

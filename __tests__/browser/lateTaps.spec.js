@@ -1,5 +1,5 @@
 // A shaking hand taps twice, and the second tap lands on whatever has come under it.
-const { centreOf, freezeClock } = require("./support/fingers");
+const { freezeClock } = require("./support/fingers");
 const { expect, test } = require("./support/test");
 
 const PHONES = [
@@ -7,7 +7,12 @@ const PHONES = [
   { width: 360, height: 640 },
   { width: 412, height: 915 },
 ];
-const DELAYS_MS = [200, 450, 800];
+// Each delay is tried at another spot of the control, given as shares of its width and height.
+const TAPS = [
+  { delay: 200, across: 0.7, down: 0.25 },
+  { delay: 450, across: 0.5, down: 0.5 },
+  { delay: 800, across: 0.25, down: 0.85 },
+];
 const ANSWER = "A private thought";
 
 const start = (techniqueId) => ["sos", `technique-${techniqueId}`];
@@ -15,10 +20,10 @@ const answer = (app) => app.id("answer").fill(ANSWER);
 const nearItsEnd = (app) => app.page.clock.fastForward(8900);
 
 // Each path starts at Home, and its last control is tapped twice. A step is a testID, a button's name or a function.
-// `shows` is a text of the screen on which the two taps must end.
+// `shows` is a text of the screen on which the two taps must end, and `lacks` one that it must not have.
 const PATHS = [
   { steps: ["sos"], shows: "Calming breath" },
-  { steps: ["open-settings", "sos", "Close"], shows: "Haptics" },
+  { steps: ["open-settings", "sos", "Close"], shows: /^SOS$/ },
   ...["countdown10", "calmBreath", "grounding54321", "box", "breath478", "pmr", "reframe"].map((id) => ({
     steps: start(id),
     shows: /^End$/,
@@ -35,10 +40,12 @@ const PATHS = [
   { steps: [...start("reframe"), answer, "End", "Close"], shows: "How do you feel?" },
   { steps: [...start("reframe"), answer, "End", "Log this episode"], shows: ANSWER },
   { steps: [...start("box"), "End", "Again"], shows: "Holds are skipped" },
-  { steps: [...start("box"), "End", "Try another"], shows: /^(Guided|End)$/ },
+  { steps: [...start("box"), "End", "Try another"], shows: /^Guided$/ },
+  { steps: [...start("box"), "End", "Log this episode"], shows: "How angry", lacks: /^\d+, [A-Z]/ },
+  { steps: ["Log an episode", "intensity-4", "sos", "Close"], shows: "4, Annoyed" },
   { steps: ["sos", "take-break"], shows: /^(19|20) min left/ },
   { steps: ["sos", "take-break", "end-break"], shows: /^(19|20) min left/ },
-  { steps: ["open-settings", ...start("box"), "End", "Close"], shows: /./ },
+  { steps: ["open-settings", ...start("box"), "End", "Close"], shows: /^SOS$/ },
 ];
 
 const controlFor = (app, name) => (/^[a-z]/.test(name) ? app.id(name) : app.button(name));
@@ -70,16 +77,18 @@ for (const viewport of PHONES) {
     const before = await app.rows(settings);
     await freezeClock(page);
 
-    for (const { steps, shows } of PATHS) {
-      for (const delay of DELAYS_MS) {
+    for (const { steps, shows, lacks } of PATHS) {
+      for (const { delay, across, down } of TAPS) {
         for (const step of steps.slice(0, -1)) {
           await (typeof step === "function" ? step(app) : tapCalmly(app, controlFor(app, step)));
         }
-        const spot = await centreOf(controlFor(app, steps.at(-1)));
+        const { x, y, width, height } = await controlFor(app, steps.at(-1)).boundingBox();
+        const spot = [x + width * across, y + height * down];
         await page.touchscreen.tap(...spot);
         await page.clock.fastForward(delay);
         await page.touchscreen.tap(...spot);
         await expect(app.text(shows).first(), `${steps.join(", ")}, twice in ${delay} ms`).toBeVisible();
+        if (lacks) await expect(app.text(lacks)).toHaveCount(0);
         await goHome(app);
       }
     }

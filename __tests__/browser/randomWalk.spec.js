@@ -9,7 +9,17 @@ const LONG_WALK = 2000;
 
 // From wherever a walk ended, the ordinary ways out lead home, and the file is sound.
 async function expectSoundEnd(app) {
-  const waysOut = ["Hold to leave", "Discard", "Cancel", "End", "Close", "Back"].map((name) => app.button(name));
+  const waysOut = [
+    "Press and hold to go back",
+    "Discard",
+    "Discard them",
+    "Shorten it and end",
+    "Cancel",
+    "End",
+    "Close",
+    "I'm back",
+    "Back",
+  ].map((name) => app.button(name));
   await expect(async () => {
     for (const way of waysOut) {
       if (await way.first().isVisible()) await way.first().press("Enter", { timeout: 500 });

@@ -106,6 +106,13 @@ test.each([
   expect(await repository.episodes.count({ search: "outside" })).toBe(1);
 });
 
+test("a format 2 backup is restored whole", async () => {
+  const repository = await openMemoryRepository();
+  await restore(repository, fixture("copy-2.json").toString());
+  const { settings, sessions, episodes, reactions } = withNames(JSON.parse(fixture("copy-2.json")));
+  expect(await contentsOf(repository)).toMatchObject({ settings, sessions, episodes, reactions });
+});
+
 test("a restore merges: the newer edit wins, equal names become one, and nothing is deleted", async () => {
   const repository = await openMemoryRepository();
   const [first, second] = JSON.parse(BACKUP_1).episodes;

@@ -50,6 +50,34 @@ test("a format 2 database opens whole", async () => {
   expect(inconsistenciesIn(disk.db)).toEqual([]);
 });
 
+test("a format 3 database opens whole", async () => {
+  disk.putFile(fixture("format-3.db"));
+  const repository = await openRepository();
+  const { app: _app, format: _format, madeAt: _madeAt, ...held } = JSON.parse(fixture("copy-2.json"));
+  expect(await historyOf(repository)).toMatchObject(held);
+  expect(await repository.drafts.find("format-3-draft")).toMatchObject({
+    reactionName: "Slam",
+    sessions: [{ feelingAfter: 3 }],
+  });
+  expect((await repository.settings.get()).currentBreak.started.at).toBe(Date.parse("2027-01-06T17:40Z"));
+});
+
+test("an upgrade makes an own Taking a break the preset, keeps a technique's name, and searches by the new rules", async () => {
+  disk.putFile(fixture("format-2.db"));
+  await (
+    await openDatabaseAsync("journal.db")
+  ).execAsync(`UPDATE episodes SET notes = 'She didn’t call';
+    INSERT INTO strategies VALUES ('own', 'taking a BREAK', 'taking a break', 0, 0, 7), ('same', 'Box breathing', 'box breathing', 0, 0, 8)`);
+  disk.shutDown();
+  const { strategies, episodes, drafts } = await openRepository();
+  expect((await strategies.list()).slice(-2)).toMatchObject([
+    { id: "own", name: "Taking a break", isPreset: true },
+    { id: "same", name: "Box breathing" },
+  ]);
+  expect(await episodes.count({ search: "didnt" })).toBe(4);
+  expect(await drafts.find("format-2-draft")).toMatchObject({ reactionIds: [], reactionName: "" });
+});
+
 test("a format 1 file keeps two names that are now the same, and its drafts can be saved", async () => {
   disk.putFile(
     await editedFixture(`INSERT INTO triggers VALUES ('upper', 'İş', 'i̇ş', 0, 0, 20), ('lower', 'iş', 'iş', 0, 0, 21);

@@ -29,6 +29,7 @@ test("a new database has the six presets and safe defaults", async () => {
     lastCopyAt: null,
     plan: null,
     planEditedAt: null,
+    planDraft: null,
     currentBreak: null,
     disclaimerAcknowledged: false,
   });

@@ -12,6 +12,7 @@ import {
   NOW,
   press,
   pressBack,
+  rows,
   settle,
   stallDisk,
   start,
@@ -98,7 +99,9 @@ test("its log has its start, its strategy, and the exercises from before and aft
   await comeBackAt(after(9));
   await tap("sos", "technique-reframe");
   await type("answer", "He left");
-  await press("End", "Close", "I'm back", "Log this episode");
+  await press("End", "Close");
+  expect(screen.getByText(/answers aren't saved until/)).toBeOnTheScreen();
+  await press("I'm back", "Log this episode");
   await tap("intensity-9");
   await press("Save");
   await tap("episode-row");
@@ -107,14 +110,14 @@ test("its log has its start, its strategy, and the exercises from before and aft
   );
 });
 
-test("logging an exercise does not end the break, even over an open log", async () => {
+test("Done's log is the break's, and does not end it, even over an open log", async () => {
   await launch();
   await press("Log an episode");
   await tap("sos", "take-break", "sos", "technique-box");
   await press("End", "Log this episode");
   await tap("intensity-5");
   await press("Save");
-  expect(returnTime()).toBe("7:01 PM");
+  expect([returnTime(), rows("SELECT * FROM episodeStrategies").length]).toEqual(["7:01 PM", 1]);
 });
 
 test("it waits beneath an exercise that was started before the database opened", async () => {
@@ -161,4 +164,27 @@ test("the plan is folded until it is asked for, and again after the phone was lo
   expect(screen.getByText("Walk the dog")).toBeOnTheScreen();
   await comeBackAt(after(1));
   expect(screen.queryByText("Walk the dog")).toBeNull();
+});
+
+test.each([
+  ["taking it again after its time", 30, () => tap("sos", "take-break"), "21 min left", "6:40 PM"],
+  ["setting the clock back", -60, () => {}, "81 min left", "5:40 PM"],
+])("after %s, the time left is true and the log can be saved", async (_, minutes, act, left, logTime) => {
+  await takeBreak();
+  await comeBackAt(after(minutes));
+  await act();
+  expect(screen.getByRole("timer")).toHaveTextContent(left);
+  await press("I'm back", "Log this episode");
+  expect([screen.getByTestId("occurred-in-words").props.children, screen.queryByRole("alert")]).toEqual([
+    `Today, ${logTime}`,
+    null,
+  ]);
+});
+
+test("its question still leads to the log after three hours", async () => {
+  await takeBreak();
+  await tap("end-break");
+  await comeBackAt(after(180));
+  await press("Log this episode");
+  expect(screen.getByTestId("occurred-in-words")).toHaveTextContent("Today, 6:40 PM");
 });

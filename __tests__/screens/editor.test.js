@@ -293,5 +293,11 @@ describe("drafts", () => {
     await press("Save");
     expect([notes(), rows("SELECT id FROM episodes").length]).toEqual(["Changed", 2]);
     expect(screen.getByText(/^The new episode is saved\./)).toBeOnTheScreen();
+
+    // A late second tap lands on the edit's own Save.
+    await wait(400);
+    await tapAtOnce(button("Save"));
+    await settle();
+    expect(rows("SELECT notes FROM episodes WHERE notes NOT NULL")).toEqual([{ notes: "Stored" }]);
   });
 });

@@ -49,14 +49,17 @@ test("a write that fails says so, keeps the text, asks before leaving, and is tr
   expect([typed(), stored(), screen.queryByRole("alert")]).toEqual(["Not yet stored", "Not yet stored", null]);
 });
 
-test("too long a plan stays on screen and is explained, and only Discard gives it up", async () => {
+test("too long a plan is explained and outlasts a kill, and only Discard gives it up", async () => {
   await write("x".repeat(1003));
   expect(screen.getByRole("alert")).toHaveTextContent("Your plan is 3 characters over the limit of 1,000.");
   await press("Done", "Keep editing");
+  await killAndRestart();
+  await tap("open-plan");
   expect(typed()).toHaveLength(1003);
   await press("Done", "Discard them");
   await settle();
   expect([stored(), screen.queryByTestId("plan")]).toEqual(["The old plan", null]);
+  expect(rows("SELECT planDraft FROM settings")).toEqual([{ planDraft: null }]);
 });
 
 test.each([

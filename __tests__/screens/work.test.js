@@ -34,7 +34,7 @@ test("a keystroke renders only its field", async () => {
   await launch();
   await press("Log an episode");
   await type("notes", "A");
-  await settle();
+  await wait(LATE_TAP_MS);
   const commits = await rendersDuring(async () => {
     await type("notes", "Ag");
     await settle();

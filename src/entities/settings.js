@@ -41,18 +41,15 @@ export function breakShape() {
   });
 }
 
-export const preferencesIn = ({
-  disclaimerAcknowledged: _notice,
-  lastCopyAt: _copied,
-  currentBreak: _break,
-  ...preferences
-}) => preferences;
+export const preferencesIn = ({ disclaimerAcknowledged, lastCopyAt, currentBreak, planDraft, ...preferences }) =>
+  preferences;
 
 export const settingsProblem = (change) =>
   problemWith(
     preferencesShape().extend({
       disclaimerAcknowledged: z.boolean().optional(),
       currentBreak: breakShape().nullish(),
+      planDraft: z.string().nullish(),
       lastCopyAt: z.string().datetime().optional(),
     }),
     change,

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigationState } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
 import { TapGuard } from "@/components/base/TapGuard";
 import { Routes } from "@/routes";
-import { guardNextTap } from "@/stores/tapGuard";
+import { guardNewScreen } from "@/stores/tapGuard";
 import { SceneBoundary } from "./SceneBoundary";
 
 export function StackScene({ route, children }) {
@@ -11,8 +11,8 @@ export function StackScene({ route, children }) {
   const isGuarded = isFocused && route.name !== Routes.shell;
   useLayoutEffect(() => {
     if (!isGuarded) return undefined;
-    guardNextTap();
-    return guardNextTap;
+    guardNewScreen();
+    return guardNewScreen;
   }, [isGuarded]);
   // The sheet leaves the screen beneath it in view.
   const isInView = useNavigationState(

@@ -1,5 +1,5 @@
 // The break lives in the settings, so it takes effect at once and is stored when the database allows.
-import { extend, isForgotten, newBreak } from "@/entities/break/break";
+import { extend, isForgotten, newBreak, renew } from "@/entities/break/break";
 import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
 import { remember, useSettings } from "./settings";
@@ -9,11 +9,10 @@ export function currentBreak({ currentBreak: taken } = useSettings.getState()) {
   return taken && !isForgotten(taken, Date.now()) ? taken : null;
 }
 
-// A time that has been promised, and has not yet come, stays as it is.
 export function takeBreak() {
-  if (currentBreak()?.until > Date.now()) return;
-  const visitStartedAt = currentBreak()?.visitStartedAt ?? useVisit.getState().exercises[0]?.session.started.at;
-  remember({ currentBreak: newBreak(Date.now(), visitStartedAt) });
+  const [taken, now] = [currentBreak(), Date.now()];
+  const [first] = useVisit.getState().exercises;
+  remember({ currentBreak: taken ? renew(taken, now) : newBreak(now, first?.session.started.at) });
 }
 
 export const extendBreak = () => remember({ currentBreak: extend(currentBreak(), Date.now()) });
@@ -23,11 +22,12 @@ export function endBreak() {
   clearVisit();
 }
 
-// Only the database has those from before a kill, and only the visit has answers, or what could not be written.
-export async function exercisesOfBreak({ visitStartedAt }) {
+// Resolves to what the editor takes. Only the database has the exercises from before a kill, and only memory has the
+// answers, or an exercise that could not be written.
+export async function visitOfBreak({ started, visitStartedAt }) {
   const stored = (await repository.sessions.unlogged(visitStartedAt).catch(logFault)) ?? [];
   const byId = new Map(
     [...stored, ...useVisit.getState().exercises].map((exercise) => [exercise.session.id, exercise]),
   );
-  return [...byId.values()];
+  return { exercises: [...byId.values()], breakStarted: started };
 }

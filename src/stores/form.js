@@ -72,7 +72,9 @@ export function createForm(source) {
   function addVisit({ exercises, breakStarted }) {
     const form = getState();
     const started = breakStarted ?? exercises[0].session.started;
-    if (isBlank(form)) setState({ ...newForm(form.draft.id, started, "during"), storedDraft: form.storedDraft });
+    // The clock may have been set back since.
+    const moment = started.at > Date.now() ? momentAt(Date.now()) : started;
+    if (isBlank(form)) setState({ ...newForm(form.draft.id, moment, "during"), storedDraft: form.storedDraft });
     change((draft) => withExercises(draft, exercises));
     const preset = breakStarted && useAllTags.getState().strategies.find(({ name }) => name === BREAK_STRATEGY);
     if (preset) change((draft) => withTag(draft, "strategies", preset.id));

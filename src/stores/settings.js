@@ -39,4 +39,4 @@ export async function loadSettings() {
 // Lets the notice show while a new file is still being set up.
 export const expectFirstLaunch = () => useSettings.setState({ theme: "system", disclaimerAcknowledged: false });
 
-export const forgetPlan = () => useSettings.setState({ plan: null });
+export const forgetPlan = () => useSettings.setState({ plan: null, planDraft: null });

@@ -4,16 +4,24 @@ import { create } from "zustand";
 export const DOUBLE_TAP_MS = 350;
 export const LATE_TAP_MS = 1000;
 
-export const useTapGuard = create(() => ({ expectsDoubleTap: false, expectsLateTap: false }));
+// Each is true while a second tap of that kind may still come (see TapGuard).
+export const useTapGuard = create(() => ({ doubleTaps: false, lateTaps: false, tapsOnArrival: false }));
 
-let timers = [];
+const timers = {};
 
-// Called whenever something new comes under the finger, so that a second tap lands on nothing (see TapGuard).
+function expectFor(kind, ms) {
+  useTapGuard.setState({ [kind]: true });
+  clearTimeout(timers[kind]);
+  timers[kind] = setTimeout(() => useTapGuard.setState({ [kind]: false }), ms);
+}
+
+// Called whenever something new comes under the finger, so that a second tap lands on nothing.
 export function guardNextTap() {
-  useTapGuard.setState({ expectsDoubleTap: true, expectsLateTap: true });
-  timers.forEach(clearTimeout);
-  timers = [
-    setTimeout(() => useTapGuard.setState({ expectsDoubleTap: false }), DOUBLE_TAP_MS),
-    setTimeout(() => useTapGuard.setState({ expectsLateTap: false }), LATE_TAP_MS),
-  ];
+  expectFor("doubleTaps", DOUBLE_TAP_MS);
+  expectFor("lateTaps", LATE_TAP_MS);
+}
+
+export function guardNewScreen() {
+  guardNextTap();
+  expectFor("tapsOnArrival", LATE_TAP_MS);
 }

@@ -122,7 +122,7 @@ async function walk(app, { seed, count }) {
       landed++;
       await follow(page, target, pick(TEXTS));
     }
-    await page.clock.fastForward(next() < 0.03 ? 45_000 : 400);
+    await page.clock.fastForward(next() < 0.03 ? 45_000 : pick([400, 1000, 1000]));
   }
 
   expect(errors).toEqual([]);

@@ -45,7 +45,7 @@ function Question({
         </View>
       )}
       <View className="gap-2 pt-1">
-        <TapGuard stopsLateTaps={isFinal || !isSafe}>
+        <TapGuard stops="lateTaps" isExempt={isSafe && !isFinal}>
           <Button
             testID="confirm"
             label={confirmLabel}
@@ -56,7 +56,7 @@ function Question({
           />
         </TapGuard>
         {alternativeLabel && (
-          <TapGuard stopsLateTaps={isFinal}>
+          <TapGuard stops="lateTaps" isExempt={!isFinal}>
             <Button label={alternativeLabel} variant="outline" isLarge onPress={() => answer("alternative")} />
           </TapGuard>
         )}

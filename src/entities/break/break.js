@@ -28,7 +28,17 @@ export const extend = (taken, now) => ({
 });
 
 // The part of a minute that the rounding added is not counted, so a new break has 20 minutes left.
-export const minutesLeft = ({ started, until }, now) =>
-  Math.max(0, Math.ceil((until - Math.max(now, nextWholeMinute(started.at))) / MINUTE_MS));
+export function minutesLeft({ started, until }, now) {
+  const isInFirstMinute = Math.floor(now / MINUTE_MS) === Math.floor(started.at / MINUTE_MS);
+  return Math.max(0, Math.ceil((until - (isInFirstMinute ? nextWholeMinute(started.at) : now)) / MINUTE_MS));
+}
+
+// "Take a break" during a break. A promised time that is still to come stays. Once it has passed, the same break gets
+// another 20 minutes, unless that would take it past its two hours.
+export function renew(taken, now) {
+  if (now < taken.until) return taken;
+  const fresh = newBreak(now, taken.visitStartedAt);
+  return fresh.until <= latestReturn(taken) ? { ...taken, until: fresh.until } : fresh;
+}
 
 export const isForgotten = ({ until }, now) => now >= until + FORGOTTEN_AFTER_MS;

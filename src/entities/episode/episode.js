@@ -11,9 +11,9 @@ const YEARS_BACK = 10;
 
 // `meaning` explains the choice in the form, and `told` is how an episode's page puts it.
 export const TIMINGS = {
-  before: { name: "Before", meaning: "I feel the anger building", told: "Logged while it was building" },
-  during: { name: "During", meaning: "It's happening now", told: "Logged while it was happening" },
-  after: { name: "After", meaning: "The anger has passed", told: "Logged after it had passed" },
+  before: { name: "Before", meaning: "I feel it building", told: "Logged while it was building" },
+  during: { name: "During", meaning: "In the middle of it", told: "Logged while it was happening" },
+  after: { name: "After", meaning: "Once it has passed", told: "Logged after it had passed" },
 };
 
 const shapes = {

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/base/Button";
+import { TapGuard } from "@/components/base/TapGuard";
 import { Hint, Text } from "@/components/base/Text";
 import { PageStatusBar } from "@/components/screen/PageStatusBar";
 import { CornerText, QuietHeader } from "@/components/screen/QuietHeader";
@@ -8,11 +9,13 @@ import { ScrollBody } from "@/components/screen/ScrollBody";
 import { SosButton } from "@/components/screen/SosButton";
 import { Toast } from "@/components/screen/Toast";
 import { canExtend, isForgotten, minutesLeft } from "@/entities/break/break";
+import { answersAsNotes } from "@/entities/exercise/answers";
 import { momentAt } from "@/entities/time/moment";
 import { useLastPresent } from "@/hooks/useLastPresent";
 import { extendBreak } from "@/stores/break";
 import { useNow, useTimeWords } from "@/stores/device";
 import { useSettings } from "@/stores/settings";
+import { useVisit } from "@/stores/visit";
 import { FoldedPlan } from "./FoldedPlan";
 import { ReturnPromise } from "./ReturnPromise";
 import { useBreakExit } from "./useBreakExit";
@@ -26,6 +29,7 @@ export function Break() {
   const now = useNow();
   const { formatTime } = useTimeWords();
   const askToEnd = useBreakExit(taken, isForgotten(taken, now));
+  const hasAnswers = useVisit(({ exercises }) => answersAsNotes(exercises) !== "");
   const left = minutesLeft(taken, now);
 
   return (
@@ -42,7 +46,9 @@ export function Break() {
           <View>
             <Toast />
             <View className="flex-row items-center gap-4">
-              <Button testID="end-break" label="I'm back" isLarge isPinned className="flex-1" onPress={askToEnd} />
+              <TapGuard stops="tapsOnArrival" className="flex-1">
+                <Button testID="end-break" label="I'm back" isLarge isPinned onPress={askToEnd} />
+              </TapGuard>
               <SosButton />
             </View>
           </View>
@@ -54,20 +60,25 @@ export function Break() {
             left={left}
             total={minutesLeft(taken, taken.started.at)}
           />
-          <Button
-            testID="extend-break"
-            label="+ 10 min"
-            variant="text"
-            isLarge
-            shouldGuardNextTap
-            disabled={!canExtend(taken, now)}
-            onPress={extendBreak}
-          />
+          <TapGuard stops="lateTaps">
+            <Button
+              testID="extend-break"
+              label="+ 10 min"
+              variant="text"
+              isLarge
+              shouldGuardNextTap
+              disabled={!canExtend(taken, now)}
+              onPress={extendBreak}
+            />
+          </TapGuard>
         </View>
         <Text size="compact" className="text-center">
           {left > 0 ? MEANWHILE : TIME_IS_UP}
         </Text>
-        <Hint className="text-center">You can lock your phone. No alarm will ring.</Hint>
+        {left > 0 && <Hint className="text-center">You can lock your phone. No alarm will ring.</Hint>}
+        {hasAnswers && (
+          <Hint className="text-center">Your reframing answers aren&apos;t saved until you log this episode.</Hint>
+        )}
         <FoldedPlan />
       </ScrollBody>
     </View>

@@ -16,7 +16,7 @@ export function FoldedPlan() {
   return (
     <RowCard>
       <Revealed when={isOpen} shouldKeepTop>
-        <TapGuard stopsLateTaps={!isOpen}>
+        <TapGuard stops="lateTaps" isExempt={isOpen}>
           <LinkRow
             testID="show-plan"
             label="My plan"

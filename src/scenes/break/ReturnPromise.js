@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useWindowDimensions, View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,11 +17,11 @@ export function ReturnPromise({ time, left, total }) {
   const { top, bottom } = useSafeAreaInsets();
   const room = Math.max(SMALLEST_RING, height - top - bottom - HEIGHT_OF_THE_REST);
   const size = 2 * Math.floor(Math.min(width - 32, room, LARGEST_RING) / 2);
-  const position = useDerivedValue(() => total - left);
+  const position = useDerivedValue(() => Math.max(0, total - left));
   const [headline, lead] =
     left > 0 ? ["I need a break.", "I'll be back at"] : ["Time to go back.", "Your break ended at"];
   const sentence = `${headline} ${lead} ${time}.`;
-  useAnnouncement(sentence);
+  useAnnouncement(useIsFocused() && sentence);
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
       <TimeRing size={size} total={total} position={position} />

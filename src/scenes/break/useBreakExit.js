@@ -4,7 +4,7 @@ import { useClose } from "@/hooks/useClose";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useOpenLog } from "@/hooks/useOpenLog";
 import { useUntilInView } from "@/hooks/useUntilInView";
-import { currentBreak, endBreak, exercisesOfBreak } from "@/stores/break";
+import { currentBreak, endBreak, visitOfBreak } from "@/stores/break";
 import { useDatabase } from "@/stores/database";
 import { ask, untilDialogIsGone } from "@/stores/dialog";
 import { mayDiscardVisit } from "@/stores/visit";
@@ -23,7 +23,8 @@ export function useBreakExit(taken, isForgotten) {
   const openLog = useOpenLog();
   const untilInView = useUntilInView();
   const [isClosed, setIsClosed] = useState(false);
-  const shouldClose = useIsFocused() && (isClosed || isForgotten);
+  const [isAsking, setIsAsking] = useState(false);
+  const shouldClose = useIsFocused() && (isClosed || (isForgotten && !isAsking));
 
   useEffect(() => {
     if (shouldClose) endBreak();
@@ -31,19 +32,24 @@ export function useBreakExit(taken, isForgotten) {
   useClose(shouldClose);
 
   async function log() {
-    const exercises = await exercisesOfBreak(taken);
+    const visit = await visitOfBreak(taken);
     await untilInView();
     endBreak();
-    openLog({ exercises, breakStarted: taken.started });
+    openLog(visit);
   }
 
-  async function askToEnd() {
+  async function askAndEnd() {
     const canLog = useDatabase.getState().status === "ready";
     const choice = await ask(canLog ? WITH_LOG : WITHOUT_LOG);
     if (choice === "cancel") return;
     if (canLog && choice === "confirm") return log();
     await untilDialogIsGone();
     setIsClosed(await mayDiscardVisit());
+  }
+
+  function askToEnd() {
+    setIsAsking(true);
+    askAndEnd().finally(() => setIsAsking(false));
   }
 
   useLeaveGuard(() => currentBreak() !== null, askToEnd);

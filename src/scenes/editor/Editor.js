@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useState } from "react";
 import { useStore } from "zustand";
+import { TapGuard } from "@/components/base/TapGuard";
 import { Screen } from "@/components/screen/Screen";
 import { useClose } from "@/hooks/useClose";
 import { createForm } from "@/stores/form";
@@ -16,6 +17,10 @@ export function Editor({ navigation, route: { params = {} } }) {
   const hasForm = useStore(form, (state) => state.draft !== undefined) && status !== "choosing";
   const loadError = useStore(form, (state) => state.loadError);
 
+  // The buttons of the SOS path, and another form's Save, lie over these fields and over this Save.
+  const [hasMetSos, setHasMetSos] = useState(Boolean(params.visit));
+  useEffect(() => navigation.addListener("blur", () => setHasMetSos(true)), [navigation]);
+
   useEffect(() => form.start(), [form]);
   useLayoutEffect(() => {
     if (!params.visit || status !== "editing") return;
@@ -27,5 +32,9 @@ export function Editor({ navigation, route: { params = {} } }) {
   useClose(status === "closed");
 
   if (loadError) throw loadError;
-  return <FormContext value={form}>{hasForm ? <Form /> : <Screen hasBack />}</FormContext>;
+  return (
+    <TapGuard stops="tapsOnArrival" isExempt={!hasMetSos} className="flex-1">
+      <FormContext value={form}>{hasForm ? <Form /> : <Screen hasBack />}</FormContext>
+    </TapGuard>
+  );
 }

@@ -51,7 +51,7 @@ export function TimeField({ beside }) {
           accessibilityHint="Changes the date and time"
           aria-expanded={isOpen}
           className="min-h-12 max-w-full shrink flex-row items-center gap-1"
-          style={{ ...useCellStyle(128), flexGrow: 100 }}
+          style={useCellStyle(144)}
           onPress={() => setIsOpen(!isOpen)}
         >
           <Words testID="occurred-in-words" isStrong className="shrink">

@@ -15,7 +15,7 @@ const OPTIONS = Object.entries(TIMINGS).map(([value, { name, meaning }]) => ({
 export function TimingField() {
   const [timing, setTiming] = useField("timing");
   return (
-    <View className="max-w-full shrink" style={useCellStyle(192)}>
+    <View className="max-w-full shrink" style={useCellStyle(176)}>
       <View className="flex-row">
         <Segments label="When you're logging this" isFullWidth options={OPTIONS} value={timing} onChange={setTiming} />
       </View>

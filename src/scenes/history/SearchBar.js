@@ -14,7 +14,7 @@ const LONGEST_SEARCH = 200;
 export function DatesChip({ filter: { from, to, ...others }, onChange }) {
   const dates = `${formatDay(from, "d MMM")} to ${formatDay(to, "d MMM yyyy")}`;
   return (
-    <TapGuard stopsLateTaps className="items-start">
+    <TapGuard stops="lateTaps" className="items-start">
       <Button
         testID="remove-dates"
         label={dates}
@@ -43,7 +43,7 @@ export const SearchBar = ({ filter, count, isFiltered, hasCount, onChange }) => 
       onChangeText={(search) => onChange({ ...filter, search })}
     />
     {hasCount && (
-      <TapGuard stopsLateTaps className="-mb-1 flex-row items-center justify-between gap-2">
+      <TapGuard stops="lateTaps" className="-mb-1 flex-row items-center justify-between gap-2">
         <LiveText testID="match-count" size="pinned" tone="muted" className="shrink">
           {count === null ? "" : countOf(count, "episode")}
         </LiveText>

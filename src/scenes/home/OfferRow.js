@@ -30,7 +30,7 @@ export const OfferRow = ({ testID, offer, icon, onOpen, removal, failure }) => (
           ))}
         </View>
       </Touchable>
-      <TapGuard stopsLateTaps>
+      <TapGuard stops="lateTaps">
         <Button variant="text" {...removal} />
       </TapGuard>
     </View>

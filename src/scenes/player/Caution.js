@@ -14,7 +14,9 @@ const SkipButton = (props) => (
   <Button variant="text" isLarge isPinned shouldGuardNextTap className="shrink" {...props} />
 );
 
-const SkipRow = (props) => <TapGuard stopsLateTaps className="-mt-3 flex-row items-center justify-evenly" {...props} />;
+const SkipRow = (props) => (
+  <TapGuard stops="lateTaps" className="-mt-3 flex-row items-center justify-evenly" {...props} />
+);
 
 const SkipIntro = () => <SkipButton testID="skip-intro" label="Skip intro" onPress={() => steer(skipIntro)} />;
 

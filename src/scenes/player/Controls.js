@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/base/Icon";
+import { TapGuard } from "@/components/base/TapGuard";
 import { Text } from "@/components/base/Text";
 import { Touchable } from "@/components/base/Touchable";
 import { answerProblem } from "@/entities/exercise/answers";
@@ -15,9 +16,10 @@ import { endExercise } from "./endExercise";
 // Ten seconds are over before the eyes are closed, and the untimed exercises have to be read.
 const GUIDES_FOR_CLOSED_EYES = ["breath", "muscles"];
 
-function RoundButton({ label, icon, isMain, ...props }) {
+// `waitsOnArrival` is for a button that a second tap on the sheet's easy start must not press.
+function RoundButton({ label, icon, isMain, waitsOnArrival = false, ...props }) {
   return (
-    <View className="flex-1 items-center">
+    <TapGuard stops="tapsOnArrival" isExempt={!waitsOnArrival} className="flex-1 items-center">
       <Touchable
         shouldGuardNextTap
         aria-label={label}
@@ -35,7 +37,7 @@ function RoundButton({ label, icon, isMain, ...props }) {
           {label}
         </Text>
       </Touchable>
-    </View>
+    </TapGuard>
   );
 }
 
@@ -79,7 +81,7 @@ export function Controls({ run: { technique, status }, onCloseEyes }) {
   const isPaused = status === "paused";
   return (
     <View className="-mx-2 flex-row">
-      <RoundButton label="End" icon="cross" onPress={endExercise} />
+      <RoundButton label="End" icon="cross" waitsOnArrival onPress={endExercise} />
       <RoundButton
         label={isPaused ? "Resume" : "Pause"}
         icon={isPaused ? "play" : "pause"}
@@ -87,7 +89,7 @@ export function Controls({ run: { technique, status }, onCloseEyes }) {
         onPress={() => steer(isPaused ? resumeRun : pauseRun)}
       />
       {GUIDES_FOR_CLOSED_EYES.includes(technique.guide) && (
-        <RoundButton label="Eyes closed" icon="moon" onPress={onCloseEyes} />
+        <RoundButton label="Eyes closed" icon="moon" waitsOnArrival onPress={onCloseEyes} />
       )}
       <MuteButton isPaused={isPaused} />
       {!isTimed(technique) && <StepButtons isPaused={isPaused} />}

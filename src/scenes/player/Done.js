@@ -16,6 +16,7 @@ import { useLastPresent } from "@/hooks/useLastPresent";
 import { useOpenLog } from "@/hooks/useOpenLog";
 import { useStartExercise } from "@/hooks/useStartExercise";
 import { Routes } from "@/routes";
+import { currentBreak, visitOfBreak } from "@/stores/break";
 import { useDatabase } from "@/stores/database";
 import { clearVisit, latestExercise, recordSession, useVisit } from "@/stores/visit";
 import { StillAngry } from "./StillAngry";
@@ -33,10 +34,13 @@ export function Done({ navigation }) {
   const insets = useSafeAreaInsets();
   useVisitExit();
 
-  function logEpisode() {
-    const { exercises } = useVisit.getState();
+  // During a break this is the break's log, so that one quarrel is one episode. The break itself goes on.
+  async function logEpisode() {
+    const taken = currentBreak();
+    const visit = taken ? await visitOfBreak(taken) : useVisit.getState();
+    if (!navigation.isFocused()) return;
     clearVisit();
-    openLog({ exercises });
+    openLog(visit);
   }
 
   const rate = (feelingAfter) => attempt(() => recordSession({ feelingAfter }));
@@ -46,7 +50,7 @@ export function Done({ navigation }) {
   return (
     <TapGuard
       testID="done"
-      stopsLateTaps
+      stops="lateTaps"
       className="flex-1 bg-page"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >

@@ -1,6 +1,7 @@
 import { Button } from "@/components/base/Button";
 import { Problem } from "@/components/base/Problem";
 import { OptionRow, RowCard } from "@/components/base/Rows";
+import { TapGuard } from "@/components/base/TapGuard";
 import { Segments } from "@/components/inputs/Segments";
 import { SoundRow, useSoundChoice } from "@/components/inputs/SoundChoice";
 import { Switch } from "@/components/inputs/Switch";
@@ -57,13 +58,16 @@ export function Paused({ run: { technique, plan, timeline } }) {
         {part && <PartRow timeline={timeline} part={part} />}
         <SoundRow isLarge {...soundChoice} />
         {hasPhase(technique, "hold") && (
-          <Switch
-            testID="no-holds"
-            label="Skip breath holds"
-            hint="If you're pregnant, or have heart, lung or blood pressure problems"
-            isOn={!plan.hasHolds}
-            onChange={(noHolds) => remember({ noHolds })}
-          />
+          <TapGuard stops="lateTaps">
+            <Switch
+              shouldGuardNextTap
+              testID="no-holds"
+              label="Skip breath holds"
+              hint="If you're pregnant, or have heart, lung or blood pressure problems"
+              isOn={!plan.hasHolds}
+              onChange={(noHolds) => remember({ noHolds })}
+            />
+          </TapGuard>
         )}
       </RowCard>
     </>

@@ -57,7 +57,7 @@ export const Lists = ({ navigation }) => (
     footer={<Button label="Done" isLarge onPress={() => navigation.goBack()} />}
   >
     <Text tone="muted">Anything you archive is hidden when you log. Past episodes keep it.</Text>
-    <TapGuard stopsLateTaps className="gap-6">
+    <TapGuard stops="lateTaps" className="gap-6">
       {KINDS.map((kind) => (
         <TagList key={kind} kind={kind} />
       ))}

@@ -17,7 +17,7 @@ export function Preferences() {
   const soundChoice = useSoundChoice(save);
   return (
     // The sheet's Close can lie over these.
-    <TapGuard stopsLateTaps className="gap-3">
+    <TapGuard stops="lateTaps" className="gap-3">
       <RowCard>
         <Switch
           testID="haptics"

@@ -67,7 +67,7 @@ export function Summary({ route }) {
         </LiveText>
       </Section>
       {/* A late second tap on the row that leads here must not turn this on. */}
-      <TapGuard stopsLateTaps className="gap-3">
+      <TapGuard stops="lateTaps" className="gap-3">
         <RowCard>
           <Switch
             testID="summary-notes"

@@ -8,6 +8,7 @@ import { BreakButton } from "@/components/records/BreakButton";
 import { ScrollWithMoreBelow } from "@/components/screen/MoreBelow";
 import { findTechnique, techniques } from "@/entities/exercise/technique";
 import { useStartExercise } from "@/hooks/useStartExercise";
+import { Routes } from "@/routes";
 import { EasyStartTile, TechniqueTile } from "./TechniqueTile";
 import { useMostHelpful } from "./useMostHelpful";
 
@@ -16,6 +17,8 @@ const EASY_START = findTechnique("calmBreath");
 export function SosSheet({ navigation }) {
   const insets = useSafeAreaInsets();
   const close = () => navigation.isFocused() && navigation.goBack();
+  // A second tap on "Try another" would start an exercise that nobody chose.
+  const isOverDone = navigation.getState().routes.some(({ name }) => name === Routes.done);
   const markedId = useMostHelpful();
   const start = useStartExercise();
   const propsFor = (technique) => ({
@@ -34,7 +37,12 @@ export function SosSheet({ navigation }) {
   );
 
   return (
-    <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: insets.top + 4 }}>
+    <TapGuard
+      stops="tapsOnArrival"
+      isExempt={!isOverDone}
+      className="flex-1 justify-end bg-scrim"
+      style={{ paddingTop: insets.top + 4 }}
+    >
       <Pressable aria-hidden accessible={false} tabIndex={-1} className="absolute inset-0" onPress={close} />
       <View
         role="dialog"
@@ -68,6 +76,6 @@ export function SosSheet({ navigation }) {
           </View>
         </View>
       </View>
-    </View>
+    </TapGuard>
   );
 }

@@ -7,7 +7,7 @@ const tableNamesIn = async (db) =>
 
 async function emptyTables(db) {
   for (const table of await tableNamesIn(db)) if (table !== "settings") await db.execAsync(`DELETE FROM ${table}`);
-  await db.execAsync("UPDATE settings SET plan = NULL, planEditedAt = NULL, currentBreak = 'null'");
+  await db.execAsync("UPDATE settings SET plan = NULL, planDraft = NULL, planEditedAt = NULL, currentBreak = 'null'");
   await seedPresets(db);
   await noteDeletedText(db);
 }

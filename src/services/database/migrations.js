@@ -137,6 +137,7 @@ export const migrations = [
     `UPDATE drafts SET body = json_insert(body, '$.reactionIds', json('[]'), '$.reactionName', '')`,
     `ALTER TABLE settings ADD COLUMN plan TEXT CHECK (length(plan) <= 1000)`,
     `ALTER TABLE settings ADD COLUMN planEditedAt TEXT`,
+    `ALTER TABLE settings ADD COLUMN planDraft TEXT`,
     `ALTER TABLE settings ADD COLUMN currentBreak TEXT NOT NULL DEFAULT 'null' CHECK (json_valid(currentBreak))`,
     `ALTER TABLE sessions ADD COLUMN visitId TEXT`,
     `ALTER TABLE sessions ADD COLUMN isDismissed INTEGER NOT NULL DEFAULT 0 CHECK (isDismissed IN (0, 1))`,

@@ -16,6 +16,7 @@ export async function readSettings(db) {
     noHolds: row.noHolds === 1,
     routines: JSON.parse(row.routines),
     plan: row.plan,
+    planDraft: row.planDraft,
     planEditedAt: readableTime(row.planEditedAt),
     lastCopyAt: readableTime(row.lastCopyAt),
     currentBreak: readableBreak(JSON.parse(row.currentBreak)),
@@ -30,7 +31,8 @@ export async function updateSettings(db, change) {
   // Only a restore brings an edit time of its own.
   if (settings.plan !== before.plan)
     settings.planEditedAt = change.planEditedAt ?? editTimeAfter(before.planEditedAt, Date.now());
-  if (before.plan && !settings.plan?.includes(before.plan)) await noteDeletedText(db);
+  const isTextLost = (field) => before[field] && !settings[field]?.includes(before[field]);
+  if (["plan", "planDraft"].some(isTextLost)) await noteDeletedText(db);
   const row = {
     ...settings,
     routines: JSON.stringify(settings.routines),
