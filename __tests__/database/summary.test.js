@@ -9,7 +9,7 @@ import { disk } from "../support/sqliteNative";
 const NOON = Date.parse("2027-01-06T12:00+01:00");
 const AWKWARD_NAME = "<img src=x>&";
 
-async function summaryOf(value, isPrivateIncluded) {
+async function summaryOf(value, isPrivateIncluded, today = "2027-01-06") {
   const repository = await openMemoryRepository();
   insertTrigger(disk.db, AWKWARD_NAME);
   insertSession(disk.db, { at: NOON, techniqueId: "pmr" });
@@ -28,7 +28,7 @@ async function summaryOf(value, isPrivateIncluded) {
     techniques: { box: "used" },
     notes: "<script>A mug",
   });
-  const range = rangeOf(value, "2027-01-06");
+  const range = rangeOf(value, today);
   return formatSummary({
     ...(await repository.backups.episodesIn(range)),
     insights: buildInsights(await repository.tally(range), range),
@@ -63,3 +63,9 @@ test.each(["7d", "4", "all"])(
     expect(plain).not.toMatch(/Shouted|Walk out|A mug/);
   },
 );
+
+test("a week with no episodes has a first page too", async () => {
+  const html = await summaryOf("7d", false, "2027-01-13");
+  expect(html).toContain("Episodes<b>0</b>3 before");
+  expect(html).not.toMatch(/highest episode|NaN|null/);
+});

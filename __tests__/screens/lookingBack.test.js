@@ -67,7 +67,7 @@ test("a week's dates survive a late second tap, and can be removed alone", async
   await press("Filter");
   await tap("lowest-8");
   expect(screen.getByTestId("match-count")).toHaveTextContent("1 episode");
-  await press("Remove the filter 28 Dec to 3 Jan 2027");
+  await press("Remove the filter: only these dates, 28 Dec to 3 Jan 2027");
   expect(screen.getByTestId("match-count")).toHaveTextContent("2 episodes");
 });
 

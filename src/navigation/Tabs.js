@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useNavigationState } from "@react-navigation/native";
-import { View } from "react-native";
+import { TapGuard } from "@/components/base/TapGuard";
 import { Routes } from "@/routes";
 import { Home } from "@/scenes/home/Home";
 import { useDatabase } from "@/stores/database";
@@ -10,13 +10,14 @@ import { TabBar } from "./TabBar";
 const Tab = createBottomTabNavigator();
 
 // On web the other tabs lie beneath the present one, where the keyboard could still reach them.
+// The tabs also turn taps back on there, inside the stack's guard, so each needs its own.
 function TabScene({ route, children }) {
   const isPresent = useNavigationState(({ routes, index }) => routes[index].key === route.key);
   const generation = useDatabase((state) => state.generation);
   return (
-    <View key={generation} className={isPresent ? "flex-1" : "flex-1 web:covered"}>
+    <TapGuard key={generation} className={isPresent ? "flex-1" : "flex-1 web:covered"}>
       <SceneBoundary>{children}</SceneBoundary>
-    </View>
+    </TapGuard>
   );
 }
 

@@ -26,7 +26,8 @@ export function Screen({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const ownBodyRef = useRef(null);
-  useScrollToTop(ownBodyRef);
+  const body = bodyRef ?? ownBodyRef;
+  useScrollToTop(body);
   const isSosFloating = !footer;
 
   const pinned = footer && (
@@ -49,7 +50,7 @@ export function Screen({
       <View className="flex-1">
         {isScrolling ? (
           <ScrollBody
-            ref={bodyRef ?? ownBodyRef}
+            ref={body}
             bottomInset={bottomInset}
             className={isDense ? "gap-6 pt-3" : "gap-6 pt-5"}
             paddingBottom={isSosFloating ? SOS_CLEARANCE + bottomInset : undefined}

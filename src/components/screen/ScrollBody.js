@@ -14,7 +14,7 @@ const CURSOR_CLEARANCE = 56;
 const REVEAL_MARGIN = 16;
 
 // Scrolling content over a pinned footer. Both the cursor and the footer stay above the keyboard.
-// Its ref has `scrollToTop()`.
+// Its ref has `scrollToTop()` and `markPlace(viewsByName)`.
 export function ScrollBody({
   ref,
   footer,
@@ -33,12 +33,30 @@ export function ScrollBody({
   const content = useRef(null);
   const { handlers, sizes, hasMore, isAtTop } = useMoreBelow();
 
+  const measure = (view, onMeasured) =>
+    view?.measureLayout(content.current, (_x, top, _width, height) => onMeasured(top, height));
+
+  // Notes which of these views is being read. The function that it returns puts that view back where it was.
+  function markPlace(views) {
+    const { offset, view: room } = sizes.current;
+    let mark = null;
+    for (const [name, view] of Object.entries(views)) {
+      measure(view, (top) => {
+        if (top <= offset + room / 2 && !(mark?.top > top)) mark = { name, top };
+      });
+    }
+    return () =>
+      offset > 0 &&
+      measure(views[mark?.name], (top) => scroller.current?.scrollTo({ y: offset + top - mark.top, animated: false }));
+  }
+
   useImperativeHandle(ref, () => ({
+    markPlace,
     scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
   }));
 
   const reveal = (view, shouldKeepTop) =>
-    view?.measureLayout(content.current, (_x, top, _width, height) => {
+    measure(view, (top, height) => {
       const { offset } = sizes.current;
       const keyboardOverlap = KeyboardController.isVisible() ? KeyboardController.state().height - inset : 0;
       const room = sizes.current.view - keyboardOverlap;

@@ -5,16 +5,21 @@ import { tidy, withoutAccents } from "../text/text";
 export const searchKey = (text) =>
   tidy(
     withoutAccents(text)
-      .replace(/['ʼ]/g, "")
+      .replace(/['ʼ‐-]/g, "")
       .replace(/[“”„«»]/g, '"')
-      .replace(/[-‐–—]/g, " "),
+      .replace(/[–—]/g, " "),
   );
 
-// Each of these must be found, in any order.
-export const searchWords = (search) => [...new Set(searchKey(search).split(" "))].filter(Boolean);
+const PUNCTUATION_AROUND = /^[.,;:!?"()]+|[.,;:!?"()]+$/g;
+
+// Each of these must be found, in any order. Punctuation counts only where it is all that a word has.
+export function searchWords(search) {
+  const words = searchKey(search.replaceAll("-", " ")).split(" ");
+  return [...new Set(words.map((word) => word.replace(PUNCTUATION_AROUND, "") || word))].filter(Boolean);
+}
 
 // Up to a word's length of letters, in the scripts that put spaces between their words.
-const WORD_PART = "(?:(?![\\u0E00-\\u0EFF\\u2E80-\\uD7FF])[\\p{L}\\p{M}\\p{N}]){0,24}";
+const WORD_PART = "(?:(?![\\u0E00-\\u0EFF\\u2E80-\\uD7FF])[\\p{L}\\p{M}\\p{N}-]){0,24}";
 const WORD_END = new RegExp(`${WORD_PART}$`, "u");
 const WORD_START = new RegExp(`^${WORD_PART}`, "u");
 
@@ -37,4 +42,14 @@ export function matchingWords(text, key) {
   const start = firstWhere(end, (index) => !hasKey(index, end)) - 1;
   const before = text.slice(Math.max(0, start - 24), start).match(WORD_END)[0];
   return (before + text.slice(start, end) + text.slice(end).match(WORD_START)[0]).replace(/\s+/g, " ");
+}
+
+// What a row may show of a note in which a word was found. The word itself is preferred. One or two letters are in
+// many words that nobody searched for, so those are never shown.
+export function excerptFor(text, word) {
+  const first = matchingWords(text, word);
+  if (first === null || searchKey(first) === word) return first;
+  const itself = text.split(/\s+/).find((part) => searchWords(part).includes(word));
+  if (itself) return matchingWords(itself, word);
+  return /^\p{L}{1,2}$/u.test(word) ? null : first;
 }

@@ -1,4 +1,5 @@
 import { ALL_TIME, mondayOf, shiftDay } from "../time/calendar";
+import { DAY_MS } from "../time/moment";
 
 // Insights' ranges, narrowest first.
 export const RANGES = [
@@ -28,7 +29,7 @@ export function datesOf({ from, today, isOpen }, { first, last }) {
 // As many days, one range earlier. Null if the user had not begun to log by then, since a count would look like a rise.
 export function datesBefore({ dayCount }, dates, firstDayEver) {
   if (!dayCount || !firstDayEver) return null;
-  const from = shiftDay(dates.from, -dayCount);
-  const [to] = [shiftDay(dates.to, -dayCount), shiftDay(dates.from, -1)].sort();
+  const daysBack = Math.max(dayCount, (Date.parse(dates.to) - Date.parse(dates.from)) / DAY_MS + 1);
+  const [from, to] = [dates.from, dates.to].map((day) => shiftDay(day, -daysBack));
   return firstDayEver <= from ? { from, to } : null;
 }

@@ -20,7 +20,11 @@ export function columnsOf({ range, dates, days, weeks }) {
   };
 }
 
-const figure = ({ label, now, before }) => markup`<div>${label}<b>${now}</b>${before && `${before} before`}</div>`;
+const figure = ({ label, now, before }) =>
+  markup`<div>${label}<b>${now ?? "–"}</b>${before && `${before} before`}</div>`;
+
+const intensities = (unit, columns) => markup`<h2>Intensity per ${unit}</h2>
+  <p class="aside">A ring marks the highest. The line shows the average.</p>${intensityChart(columns)}`;
 
 function highestEpisode({ episodes, tags, isPrivateIncluded, formatTime }) {
   const episode = episodes.reduce((highest, other) => (other.intensity >= highest.intensity ? other : highest));
@@ -47,8 +51,6 @@ export function checkIn(summary) {
     <div class="figures">${headlineFigures(insights).map(figure)}</div>
     <p class="aside">Self-reported. Intensity is the anger at its worst, from 1 (calm) to 10 (very angry).</p>
     <h2>Episodes per ${unit}</h2>${countChart(columns)}
-    <h2>Intensity per ${unit}</h2>
-    <p class="aside">A ring marks the highest. The line shows the average.</p>${intensityChart(columns)}
-    ${highestEpisode(summary)}${exercisesDone(insights)}
+    ${summary.episodes.length > 0 ? [intensities(unit, columns), highestEpisode(summary)] : ""}${exercisesDone(insights)}
   </section>`;
 }

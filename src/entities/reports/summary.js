@@ -121,7 +121,7 @@ function episodeTable({ episodes, tags, isPrivateIncluded, formatTime }) {
   });
 }
 
-// `summary` is `{ insights, episodes, tags, plan, isPrivateIncluded, formatTime }`, with at least one episode.
+// `summary` is `{ insights, episodes, tags, plan, isPrivateIncluded, formatTime }`.
 export const formatSummary = (summary) =>
   markup`<!doctype html>
     <html lang="en">

@@ -77,7 +77,7 @@ export function History({ navigation, route }) {
     triggerIds: chosen.triggerIds.filter((id) => triggers.some((trigger) => trigger.id === id)),
   };
   const summary = describeFilter(filter, triggers);
-  const isFiltered = summary !== "" || "from" in filter || filter.search.trim() !== "";
+  const isFiltered = summary !== "" || filter.search.trim() !== "";
   const { episodes, count, loadMore } = useEpisodePages(filter, isFiltered);
 
   // The filters fold away, so that the newest result is in view.

@@ -5,20 +5,18 @@ import { TapGuard } from "@/components/base/TapGuard";
 import { TextField } from "@/components/inputs/TextField";
 import { COLUMN } from "@/components/screen/column";
 import { countOf } from "@/entities/text/text";
-import { formatDay } from "@/entities/time/calendar";
-import { NO_FILTER } from "./filter";
+import { describeDays, NO_FILTER } from "./filter";
 
 // Each word of a search is a pass over all the notes.
 const LONGEST_SEARCH = 200;
 
 export function DatesChip({ filter: { from, to, ...others }, onChange }) {
-  const dates = `${formatDay(from, "d MMM")} to ${formatDay(to, "d MMM yyyy")}`;
   return (
     <TapGuard stops="lateTaps" className="items-start">
       <Button
         testID="remove-dates"
-        label={dates}
-        aria-label={`Remove the filter ${dates}`}
+        label="Only these dates"
+        aria-label={`Remove the filter: only these dates, ${describeDays(from, to)}`}
         icon="cross"
         variant="outline"
         isSmall

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/base/Button";
 import { EmptyCard } from "@/components/base/EmptyCard";
@@ -49,23 +49,31 @@ function Charts({ weeks, today, onOpen }) {
   );
 }
 
-function Findings({ insights }) {
+function Findings({ insights, onCardView }) {
   const { range, dates, weeks, triggers, reactions, signs, effects, finishedCount, when } = insights;
   const navigation = useNavigation();
   const openHistory = (filter) => navigation.navigate(Routes.history, { filter });
-  return (
-    <>
-      <Totals insights={insights} />
-      <Charts key={range.value} weeks={weeks} today={range.today} onOpen={openHistory} />
+  const cards = {
+    totals: <Totals insights={insights} />,
+    charts: <Charts key={range.value} weeks={weeks} today={range.today} onOpen={openHistory} />,
+    triggers: (
       <TopTriggers
         triggers={triggers}
         onOpen={(id) => openHistory({ ...(!range.isOpen && dates), triggerIds: [id] })}
       />
-      <WhatHelped effects={effects} finishedCount={finishedCount} />
-      <Counts title="How you reacted" rowTestID="reaction-row" rows={reactions} />
-      <Counts title="Your most common early signs" rowTestID="early-sign" rows={signs} />
-      <When grid={when} />
-    </>
+    ),
+    effects: <WhatHelped effects={effects} finishedCount={finishedCount} />,
+    reactions: reactions.length > 0 && <Counts title="How you reacted" rowTestID="reaction-row" rows={reactions} />,
+    signs: signs.length > 0 && <Counts title="Your most common early signs" rowTestID="early-sign" rows={signs} />,
+    when: <When grid={when} />,
+  };
+  return Object.entries(cards).map(
+    ([name, card]) =>
+      card && (
+        <View key={name} ref={(view) => onCardView(name, view)} collapsable={false} className="gap-3">
+          {card}
+        </View>
+      ),
   );
 }
 
@@ -77,25 +85,37 @@ export function Insights() {
     return buildInsights(await repository.tally(range), range);
   }, [chosen, today]);
   const insights = useQuery(TOPICS, loadInsights);
-  // One range's figures never show under another's name. They keep their room meanwhile, so the page keeps its place.
+  // One range's figures never show under another's name. They keep their room meanwhile.
   const isStale = insights?.range.value !== chosen;
+
+  const body = useRef(null);
+  const cardViews = useRef({});
+  const returnToPlace = useRef(null);
+  function choose(value) {
+    returnToPlace.current = body.current.markPlace(cardViews.current);
+    setChosen(value);
+  }
+  useLayoutEffect(() => {
+    if (!isStale) returnToPlace.current?.();
+  }, [isStale]);
 
   return (
     // With the ranges pinned, SOS docks beside them and covers no figure.
     <Screen
       title="Insights"
+      bodyRef={body}
       footer={
         <View className="flex-row">
-          <Segments label="Range" isFullWidth isPinned options={OPTIONS} value={chosen} onChange={setChosen} />
+          <Segments label="Range" isFullWidth isPinned options={OPTIONS} value={chosen} onChange={choose} />
         </View>
       }
     >
       {insights && (
         <View className={`gap-3 ${isStale ? "opacity-0 web:invisible" : "opacity-100"}`}>
           {insights.totals.count < MIN_EPISODES ? (
-            <TooFew fullRange={insights.fullRange} onChoose={setChosen} />
+            <TooFew fullRange={insights.fullRange} onChoose={choose} />
           ) : (
-            <Findings insights={insights} />
+            <Findings insights={insights} onCardView={(name, view) => void (cardViews.current[name] = view)} />
           )}
           {insights.totals.count > 0 && (
             <RowCard>

@@ -107,22 +107,21 @@ export const WhatHelped = ({ effects, finishedCount }) => (
 );
 
 // Early signs or reactions. A row with a `countBefore` shows that too.
-export const Counts = ({ title, rowTestID, rows }) =>
-  rows.length > 0 && (
-    <Card title={title}>
-      {rows.map(({ id, name, count, countBefore = null }) => (
-        <NameAndFigure
-          key={id}
-          testID={rowTestID}
-          accessible
-          name={name}
-          figure={
-            <>
-              {countOf(count, "time")}
-              {countBefore !== null && <Text tone="muted">{`, ${formatCount(countBefore)} before`}</Text>}
-            </>
-          }
-        />
-      ))}
-    </Card>
-  );
+export const Counts = ({ title, rowTestID, rows }) => (
+  <Card title={title}>
+    {rows.map(({ id, name, count, countBefore = null }) => (
+      <NameAndFigure
+        key={id}
+        testID={rowTestID}
+        accessible
+        name={name}
+        figure={
+          <>
+            {countOf(count, "time")}
+            {countBefore !== null && <Text tone="muted">{`, ${formatCount(countBefore)} before`}</Text>}
+          </>
+        }
+      />
+    ))}
+  </Card>
+);

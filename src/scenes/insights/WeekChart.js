@@ -14,12 +14,12 @@ export function WeekChart({ weeks, axis, onOpen, ...props }) {
   const week = weeks.find((other) => other.start === monday);
   const doesScroll = axis.width > axis.viewWidth + 1;
   return (
-    <View className="-mt-2 gap-1">
-      <View className="min-h-11 flex-row items-center gap-1">
+    <View className="-mt-3">
+      <View className="min-h-16 flex-row items-center gap-1">
         {week ? (
           <LiveText
             testID="chosen-week"
-            size="compact"
+            size="small"
             isStrong
             className="flex-1"
           >{`${nameWeek(week)}\n${describeWeek(week)}`}</LiveText>

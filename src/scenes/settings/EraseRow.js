@@ -30,7 +30,7 @@ async function eraseAll() {
   showToast("All data has been erased.");
 }
 
-export function EraseRow() {
+export function EraseRow({ disabled }) {
   const { attempt, failure, isWorking } = useAttempt();
   // The outcome is shown here, so this screen stays until there is one.
   useLeaveGuard(
@@ -48,6 +48,7 @@ export function EraseRow() {
         variant="cautionText"
         isLarge
         className="-ml-3 self-start"
+        disabled={disabled}
         onPress={erase}
       />
       <Problem message={failure} className="mb-3" />

@@ -6,7 +6,7 @@ import { SummaryRow } from "@/components/records/SummaryRow";
 import { Screen } from "@/components/screen/Screen";
 import { formatDay } from "@/entities/time/calendar";
 import { dayOf } from "@/entities/time/moment";
-import { useFileTask } from "@/hooks/useFileTask";
+import { useFileTask, useIsAnyTaskRunning } from "@/hooks/useFileTask";
 import { Routes } from "@/routes";
 import { EraseRow } from "./EraseRow";
 import { exportSpreadsheet } from "./exports";
@@ -32,27 +32,29 @@ function SpreadsheetRow() {
 
 export function Settings({ navigation }) {
   const lastBackup = useLastBackup();
-  const open = (route) => () => navigation.navigate(route);
+  // The spreadsheet is handed over only while this page is in view, so the page stays until then.
+  const disabled = useIsAnyTaskRunning();
+  const leadingTo = (route) => ({ disabled, onPress: () => navigation.navigate(route) });
   return (
     <Screen testID="settings" title="Settings" hasBack isDense>
       <View className="gap-3">
         <Preferences />
         <RowCard>
-          <LinkRow testID="open-lists" label="Triggers and other lists" onPress={open(Routes.lists)} />
+          <LinkRow testID="open-lists" label="Triggers and other lists" {...leadingTo(Routes.lists)} />
         </RowCard>
         <RowCard>
           <LinkRow
             testID="open-backup"
             label="Back up or restore"
             value={lastBackup ? formatDay(dayOf(lastBackup), "d MMM yyyy") : "No backup yet"}
-            onPress={open(Routes.backup)}
+            {...leadingTo(Routes.backup)}
           />
-          <SummaryRow />
+          <SummaryRow disabled={disabled} />
           <SpreadsheetRow />
         </RowCard>
         <RowCard>
-          <LinkRow testID="open-disclaimer" label="Disclaimer and privacy" onPress={open(Routes.about)} />
-          <EraseRow />
+          <LinkRow testID="open-disclaimer" label="Disclaimer and privacy" {...leadingTo(Routes.about)} />
+          <EraseRow disabled={disabled} />
         </RowCard>
         <Hint className="px-4">Changes are saved as you make them.</Hint>
       </View>

@@ -56,8 +56,9 @@ export async function shareSummary({ range, isPrivateIncluded }, { step, untilIn
   const { formatTime } = readTimeWords();
   const { plan } = useSettings.getState();
   const { episodes, tags, losses } = await repository.backups.episodesIn(range, step("Preparing…", 0, 90));
-  refuseIf(episodes.length === 0 && "No episodes between these dates.");
   const insights = buildInsights(await repository.tally(range), range);
+  // A week with no episodes is worth showing, beside the week before or the exercises done.
+  refuseIf(episodes.length + insights.finishedCount === 0 && !insights.before && "No episodes between these dates.");
   const html = formatSummary({ insights, episodes, tags, plan, isPrivateIncluded, formatTime });
   await untilInView();
   await handOverPage(fileName("summary"), html);

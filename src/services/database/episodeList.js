@@ -1,6 +1,6 @@
 import { linkedIds, LINKS } from "@/entities/backup/links";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/episode/intensity";
-import { matchingWords, searchKey, searchWords } from "@/entities/episode/search";
+import { excerptFor, matchingWords, searchKey, searchWords } from "@/entities/episode/search";
 import { techniques } from "@/entities/exercise/technique";
 import { ALL_TIME } from "@/entities/time/calendar";
 import { isAmong, momentFrom } from "./columns";
@@ -51,12 +51,14 @@ async function queryFor(db, filter) {
 
 // The words of the note, or the names, in which a search was found. Words that stand together are given as one.
 function matchesIn(row, terms) {
-  const inNote = (key) => row.notes && matchingWords(row.notes, key);
-  const phrase = inNote(terms.map(({ word }) => word).join(" "));
-  if (phrase) return [phrase];
+  const notes = row.notes ?? "";
+  const phrase = terms.length > 1 && matchingWords(notes, terms.map(({ word }) => word).join(" "));
+  if (phrase && searchWords(phrase).every((part) => terms.some(({ word }) => word === part))) return [phrase];
   const links = readLinks(row);
   const ids = NAMED_LINKS.flatMap((link) => linkedIds(links, link));
-  const matches = terms.map(({ word, named }) => named.find(({ id }) => ids.includes(id))?.name ?? inNote(word));
+  const matches = terms.map(
+    ({ word, named }) => named.find(({ id }) => ids.includes(id))?.name ?? excerptFor(notes, word),
+  );
   return [...new Set(matches)].filter(Boolean);
 }
 
