@@ -7,10 +7,10 @@ const { jest, lint, playwright, prepareBrowser, RESULTS, totals, warmJest } = re
 const HALF_THE_CORES = Math.max(2, Math.floor(availableParallelism() / 2));
 
 // The phone exports wait for the web's, since NativeWind writes each one's styles into the same folder.
-// The browser tests read only dist/, so they can run beside the phone exports.
+// They also wait for the browser tests, which could time out while the exports take every core.
 async function testBuilds() {
-  const isBrowserReady = await prepareBrowser(HALF_THE_CORES);
-  await Promise.all([isBrowserReady && playwright("--grep-invert @soak"), jest(["bundles"], 1)]);
+  if (await prepareBrowser(HALF_THE_CORES)) await playwright("--grep-invert @soak");
+  await jest(["bundles"], 1);
 }
 
 const PLANS = {

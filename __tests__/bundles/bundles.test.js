@@ -10,7 +10,7 @@ let output;
 beforeAll(async () => {
   output = makeTemporaryFolder();
   await runExpo(["export", "--platform", "ios", "--platform", "android", "--output-dir", output]);
-}, 480_000);
+}, 1_800_000);
 
 test.each(["ios", "android"])("the %s bundle is Hermes bytecode under 5.5 MB, with its styles compiled", (platform) => {
   const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(output, "metadata.json")));
