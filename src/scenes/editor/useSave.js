@@ -43,6 +43,7 @@ export function useSave(addIfTyped) {
   const [refusal, setRefusal] = useState(null);
 
   async function save() {
+    const isOverAnEdit = navigation.getState().routes.at(-2)?.name === Routes.editor;
     const keyboardClosing = KeyboardController.dismiss();
     // As the keyboard closes, the page scrolls back to where it was, and would take the message out of view.
     const refuse = (field) =>
@@ -55,7 +56,6 @@ export function useSave(addIfTyped) {
     if (problem) return refuse(problem.field);
     if (state.draft.isOutdated && !state.isNew && !(await confirm(OUTDATED))) return;
     for (const kind of KINDS) if (!(await addIfTyped(kind, keyboardClosing))) return;
-    const isOverAnEdit = navigation.getState().routes.at(-2)?.name === Routes.editor;
     if (await form.finish(write)) showToast(savedMessage(state, isOverAnEdit));
   }
 
