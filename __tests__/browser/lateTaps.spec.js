@@ -43,6 +43,7 @@ const PATHS = [
   { steps: [...start("box"), "End", "Try another"], shows: /^Guided$/ },
   { steps: [...start("box"), "End", "Log this episode"], shows: "How angry", lacks: /^\d+, [A-Z]/ },
   { steps: ["Log an episode", "intensity-4", "sos", "Close"], shows: "4, Annoyed" },
+  { steps: [...start("box"), "End", "feeling-8", "take-break"], shows: "I need a break.", lacks: "Back from your" },
   { steps: ["sos", "take-break"], shows: /^(19|20) min left/ },
   { steps: ["sos", "take-break", "end-break"], shows: /^(19|20) min left/ },
   { steps: ["open-settings", ...start("box"), "End", "Close"], shows: /^SOS$/ },
@@ -93,6 +94,9 @@ for (const viewport of PHONES) {
       }
     }
     await app.expectRows(settings, before);
-    await app.expectRows("SELECT id FROM sessions WHERE feelingAfter NOT NULL", []);
+    await app.expectRows(
+      "SELECT feelingAfter FROM sessions WHERE feelingAfter NOT NULL",
+      TAPS.map(() => ({ feelingAfter: 8 })),
+    );
   });
 }
