@@ -1,3 +1,4 @@
+const { noDatabase } = require("../support/damage");
 const { expect, test } = require("./support/test");
 
 const PLAN = "Say that I need a break.\nWalk round the block 🚶";
@@ -40,7 +41,7 @@ test("a break and its plan outlast a killed browser, and the plan moves in a bac
 });
 
 test("with a broken database a break runs on the clock, and ends without a log", async ({ app, page }) => {
-  await app.launch({ now: "2027-01-06T23:50:00+01:00", file: () => Buffer.from("Dear diary ".repeat(900)) });
+  await app.launch({ now: "2027-01-06T23:50:00+01:00", file: noDatabase });
   await app.button("Retry").waitFor();
   await app.tap("sos", "take-break");
   await expect(app.id("break-until")).toHaveText("00:11");

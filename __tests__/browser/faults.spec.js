@@ -1,3 +1,4 @@
+const { noDatabase } = require("../support/damage");
 const { fixture } = require("../support/fixtures");
 const { inconsistenciesIn, insertEpisode } = require("../support/rows");
 const { App } = require("./support/app");
@@ -9,7 +10,7 @@ const oneEpisode = (db) => insertEpisode(db, { at: Date.now(), notes: "Already s
 const edited = (sql) => async (bytes) => (await openCopy(bytes, (db) => db.run(sql))).bytes;
 
 for (const [name, file, cause] of [
-  ["no database", () => Buffer.from("Dear diary ".repeat(900)), "is damaged"],
+  ["no database", noDatabase, "is damaged"],
   ["truncated", (bytes) => bytes.subarray(0, bytes.length / 2), "is damaged"],
   ["from a newer version", edited("UPDATE settings SET schemaVersion = 99"), "newer version"],
   ["impossible to migrate", edited("UPDATE settings SET schemaVersion = 0"), "The update couldn't open"],
@@ -70,7 +71,7 @@ test("Repair of a file that was cut short asks first, and Cancel leaves it as it
 });
 
 test("a file beyond repair says so, and Start fresh, behind ERASE, makes logging work", async ({ app }) => {
-  await app.launch({ file: () => Buffer.from("Dear diary ".repeat(900)) });
+  await app.launch({ file: noDatabase });
   await app.tap("repair");
   await expect(app.alert().last()).toContainText("Repair can't help");
   await app.tap("start-again");
@@ -88,7 +89,7 @@ const READ_ONLY_HEADER = Buffer.from(fixture("101-logs-damaged-index.db")).fill(
 
 for (const [name, bytes] of [
   ["cut short", fixture("101-logs-damaged-index.db").subarray(0, 34 * 4096 + 100)],
-  ["no database", Buffer.from("Dear diary ".repeat(900))],
+  ["no database", noDatabase()],
   ["marked as not writable", READ_ONLY_HEADER],
 ]) {
   test(`a backup replaces a file that is ${name}, and no second file stays`, async ({ app }) => {

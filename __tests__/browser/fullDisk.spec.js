@@ -1,3 +1,4 @@
+const { noDatabase } = require("../support/damage");
 const { fixture } = require("../support/fixtures");
 const { inconsistenciesIn } = require("../support/rows");
 const { fillHistory } = require("../support/sampleHistory");
@@ -81,7 +82,7 @@ test("Delete and Erase say that the disk is full, and work as soon as there is r
 
 for (const [name, bytes] of [
   ["can be repaired", fixture("101-logs-damaged-index.db")],
-  ["is no database", Buffer.from("Dear diary ".repeat(900))],
+  ["is no database", noDatabase()],
 ]) {
   test(`with no room, a restore keeps a file that ${name}, says why, and works once there is room`, async ({
     startBrowser,

@@ -1,10 +1,10 @@
-import { draftOf, isChanged } from "@/entities/episode/draft";
 import { openDatabaseAsync } from "expo-sqlite";
+import { draftOf, isChanged } from "@/entities/episode/draft";
 import { reasonFor } from "@/entities/errors/fault";
 import { migrations } from "@/services/database/migrations";
 import { bringUpToDate } from "@/services/database/upgrade";
 import expected from "../fixtures/format-1.json";
-import { PAGE_SIZE } from "../support/damage";
+import { noDatabase, PAGE_SIZE } from "../support/damage";
 import { fixture } from "../support/fixtures";
 import { dumpTables, inconsistenciesIn, select } from "../support/rows";
 import { disk } from "../support/sqliteNative";
@@ -126,7 +126,7 @@ test("a new database and an upgraded one have the same schema", async () => {
 });
 
 test.each([
-  ["no database", "damaged", () => Buffer.from("Dear diary ".repeat(900))],
+  ["no database", "damaged", noDatabase],
   ["cut in half", "damaged", () => FORMAT_1.subarray(0, FORMAT_1.length / 2)],
   ["cut inside its header", "damaged", () => FORMAT_1.subarray(0, 60)],
   ["cut inside its last page", "damaged", () => FORMAT_1.subarray(0, FORMAT_1.length - 200)],

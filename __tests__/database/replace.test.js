@@ -1,6 +1,7 @@
 import { parseBackup } from "@/entities/backup/backupFile";
 import { replaceDatabase } from "@/services/database/recovery/replace";
 import { buildEmpty, buildFromBackup } from "@/services/database/recovery/sources";
+import { noDatabase } from "../support/damage";
 import { fixture } from "../support/fixtures";
 import { inconsistenciesIn } from "../support/rows";
 import { disk } from "../support/sqliteNative";
@@ -8,7 +9,7 @@ import { openRepository, repairFile, unwatched } from "../support/storage";
 
 const REPAIRABLE = fixture("101-logs-damaged-index.db");
 // SQLite cannot write into this one, so it goes through the spare file.
-const NO_DATABASE = Buffer.from("Dear diary ".repeat(900));
+const NO_DATABASE = noDatabase();
 
 async function restoreOverFile() {
   const backup = await parseBackup(fixture("copy-1.json").toString(), unwatched);

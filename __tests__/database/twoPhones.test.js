@@ -1,12 +1,12 @@
 // Two phones go through everything that a person in trouble might do, in any order.
-import { isDeepStrictEqual } from "node:util";
 import * as fc from "fast-check";
+import { isDeepStrictEqual } from "node:util";
 import { describeMerge } from "@/entities/backup/describeMerge";
-import { linkedIds, LINKS } from "@/entities/backup/links";
+import { LINKS } from "@/entities/backup/links";
 import { byId } from "@/entities/backup/recordIndex";
+import { KINDS, linkedIds, nameKey, withTag } from "@/entities/episode/tag";
 import { Refusal } from "@/entities/errors/refusal";
 import { closeSession, newSession } from "@/entities/exercise/session";
-import { KINDS, nameKey, withTag } from "@/entities/episode/tag";
 import { PAGE_SIZE, rootPagesIn, withoutPages } from "../support/damage";
 import { anEpisode } from "../support/episodes";
 import { dumpTables, inconsistenciesIn } from "../support/rows";

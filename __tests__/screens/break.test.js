@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 import { MINUTE_MS } from "@/entities/time/moment";
 import nativeKeepAwake from "../../node_modules/expo-keep-awake/src/ExpoKeepAwake";
+import { noDatabase } from "../support/damage";
 import {
   button,
   comeBackAt,
@@ -134,7 +135,7 @@ test("it waits beneath an exercise that was started before the database opened",
 });
 
 test.each([
-  ["a broken database", () => Promise.resolve(disk.putFile(Buffer.from("Dear diary ".repeat(900)))).then(start)],
+  ["a broken database", () => Promise.resolve(disk.putFile(noDatabase())).then(start)],
   ["a disk that takes no writes", () => launch().then(() => failWrites(true))],
 ])("with %s it starts, grows and ends", async (_, open) => {
   await open();

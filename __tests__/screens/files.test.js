@@ -5,6 +5,7 @@ import { Modal, Platform } from "react-native";
 import picker from "../../node_modules/expo-document-picker/build/ExpoDocumentPicker";
 import printer from "../../node_modules/expo-print/build/ExponentPrint";
 import sharer from "../../node_modules/expo-sharing/build/SharingNativeModule";
+import { noDatabase } from "../support/damage";
 import { anEpisode } from "../support/episodes";
 import { fixture } from "../support/fixtures";
 import {
@@ -63,7 +64,7 @@ beforeEach(() => {
 // These come first: once the app has made a file of its own, it leaves the clearing to that file's timer.
 test.each([
   ["opens", () => launch()],
-  ["does not open", () => Promise.resolve(disk.putFile(Buffer.from("Dear diary ".repeat(900)))).then(start)],
+  ["does not open", () => Promise.resolve(disk.putFile(noDatabase())).then(start)],
 ])("what a killed app left is removed after the first screen, when the database %s", async (_, open) => {
   put("Outgoing", "sage-copy.json", "Private");
   await open();
@@ -247,7 +248,7 @@ if (Platform.OS === "android") {
 }
 
 test("from the error screen a backup replaces the file, once ERASE is typed", async () => {
-  disk.putFile(Buffer.from("Dear diary ".repeat(900)));
+  disk.putFile(noDatabase());
   await start();
   offer(BACKUP_1);
   await tap("restore-copy");
@@ -288,7 +289,7 @@ test("a restore over a damaged file that finds no room keeps that file, and says
 
 test("a swap that runs out of room halfway says so, and the next launch completes it", async () => {
   await restoreOverFileWhile(
-    Buffer.from("Dear diary ".repeat(900)),
+    noDatabase(),
     (step) => step.includes("copy over /db/journal") && disk.fileNames().includes("replacement.db"),
   );
   expect(screen.getByRole("alert")).toHaveTextContent(/Couldn't finish the last step/);

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { Platform, Vibration } from "react-native";
+import { noDatabase } from "../support/damage";
 import { anEpisode } from "../support/episodes";
 import { begin, feltPulses, label, waitUntil } from "../support/exercise";
 import {
@@ -165,7 +166,7 @@ test("neither Next nor End lets a long answer past its limit", async () => {
 });
 
 test("with a broken database nothing untrue is said, and Eyes closed can still get its cues", async () => {
-  disk.putFile(Buffer.from("Dear diary ".repeat(900)));
+  disk.putFile(noDatabase());
   await start();
   await begin("reframe");
   expect(screen.getByText("Your answers won't be saved.")).toBeOnTheScreen();

@@ -3,6 +3,8 @@ const { select } = require("./rows");
 
 const PAGE_SIZE = 4096;
 
+const noDatabase = () => Buffer.from("Dear diary ".repeat(900));
+
 // The index of each table's and each index's first page, by name.
 const rootPagesIn = (db) =>
   Object.fromEntries(
@@ -15,4 +17,4 @@ function withoutPages(bytes, pages, filler = 0) {
   return damaged;
 }
 
-module.exports = { PAGE_SIZE, rootPagesIn, withoutPages };
+module.exports = { noDatabase, PAGE_SIZE, rootPagesIn, withoutPages };

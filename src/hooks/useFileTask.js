@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { create } from "zustand";
+import { nextTask } from "@/services/nextTask";
 import { confirm } from "@/stores/dialog";
 import { useAttempt } from "./useAttempt";
 import { useLeaveGuard } from "./useLeaveGuard";
@@ -7,8 +8,6 @@ import { useUntilInView } from "./useUntilInView";
 
 // A job gives way to taps and to its progress this often. More often would only slow it down.
 const LONGEST_STRETCH_MS = 60;
-
-const nextTask = () => new Promise((resolve) => setTimeout(resolve));
 
 const useRunningJobs = create(() => ({ count: 0 }));
 

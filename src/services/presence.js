@@ -1,4 +1,5 @@
 import { AppState } from "react-native";
+import { stopAll } from "./stopAll";
 import { watchWindowBlur } from "./windowBlur";
 
 function watchAppState(shouldReport, listener) {
@@ -14,6 +15,5 @@ export const watchBackground = (listener) => watchAppState((state) => state === 
 // The app is out of sight, or only covered: by a call or the app switcher on iOS, or on Android by the notification
 // shade or any dialog, the app's own included.
 export function watchLeaving(listener) {
-  const stops = [watchAppState((state) => state !== "active", listener), watchWindowBlur(listener)];
-  return () => stops.forEach((stop) => stop());
+  return stopAll([watchAppState((state) => state !== "active", listener), watchWindowBlur(listener)]);
 }

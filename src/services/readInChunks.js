@@ -1,3 +1,5 @@
+import { nextTask } from "./nextTask";
+
 const CHUNK_BYTES = 512 * 1024;
 
 // Reads a file as UTF-8 text, a chunk at a time, because Android can run out of memory reading a large one whole.
@@ -15,6 +17,6 @@ export async function readInChunks(readBytes, { checkStart, checkSize }) {
     parts.push(decoder.decode(bytes, { stream: true }));
     if (parts.length === 1) checkStart(parts[0]);
     // A phone reads on the thread that handles taps, so pause to let SOS through.
-    else await new Promise((resolve) => setTimeout(resolve));
+    else await nextTask();
   }
 }

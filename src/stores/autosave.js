@@ -1,5 +1,6 @@
 import { logFault } from "@/services/logFault";
 import { watchLeaving } from "@/services/presence";
+import { stopAll } from "@/services/stopAll";
 
 const AUTOSAVE_DELAY_MS = 250;
 const RETRY_DELAY_MS = 2000;
@@ -20,7 +21,6 @@ export function startAutosave(store, isDue, write) {
     if (isDue(state)) timer ??= setTimeout(flush, state.autosaveFailure ? RETRY_DELAY_MS : AUTOSAVE_DELAY_MS);
   }
 
-  const stops = [store.subscribe(schedule), watchLeaving(flush), flush];
   schedule(store.getState());
-  return () => stops.forEach((stop) => stop());
+  return stopAll([store.subscribe(schedule), watchLeaving(flush), flush]);
 }

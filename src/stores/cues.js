@@ -5,6 +5,7 @@ import { logFault } from "@/services/logFault";
 import { watchBackground } from "@/services/presence";
 import { openTones } from "@/services/sound/tones";
 import { openVoice } from "@/services/sound/voice";
+import { stopAll } from "@/services/stopAll";
 import { isScreenReaderOn } from "./device";
 import { useSettings } from "./settings";
 
@@ -67,7 +68,7 @@ export async function openSound(kind) {
 // Gets the chosen sound ready before an exercise needs it, and releases its players when the app is left.
 export function watchSound() {
   let timer;
-  const stops = [
+  return stopAll([
     useSettings.subscribe(({ sound }, before) => {
       if (sound === before.sound) return;
       stopSound();
@@ -77,8 +78,7 @@ export function watchSound() {
     }),
     watchBackground(stopSound),
     () => clearTimeout(timer),
-  ];
-  return () => stops.forEach((stop) => stop());
+  ]);
 }
 
 export function setIsMuted(isMuted) {

@@ -7,6 +7,7 @@ import { presentZoneOffsets } from "@/entities/time/utcOffset";
 import { isSetTo24Hours } from "@/services/clockStyle";
 import { watchReturn } from "@/services/presence";
 import { watchScreenReader } from "@/services/screenReader";
+import { stopAll } from "@/services/stopAll";
 import { showToast } from "./toast";
 
 function clockReading() {
@@ -72,8 +73,7 @@ export function watchClock() {
     nextMinute = setTimeout(readEachMinute, MINUTE_MS - (Date.now() % MINUTE_MS));
   };
   readEachMinute();
-  const stops = [watchReturn(readEachMinute), watchStaleZone(), () => clearTimeout(nextMinute)];
-  return () => stops.forEach((stop) => stop());
+  return stopAll([watchReturn(readEachMinute), watchStaleZone(), () => clearTimeout(nextMinute)]);
 }
 
 // Follows the screen reader and the reduce-motion setting, which Reanimated reads only at launch.

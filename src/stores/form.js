@@ -16,6 +16,7 @@ import { explainFailure, withCause } from "@/entities/errors/fault";
 import { momentAt } from "@/entities/time/moment";
 import { repository } from "@/services/database/repository";
 import { logFault } from "@/services/logFault";
+import { stopAll } from "@/services/stopAll";
 import { startAutosave } from "./autosave";
 import { watchMinutes } from "./device";
 import { useAllTags } from "./tags";
@@ -58,8 +59,7 @@ export function createForm(source) {
   // Loads the form and keeps its draft stored, until the function that it returns is called.
   function start() {
     if (getState().status === "loading") load().catch((loadError) => setState({ loadError }));
-    const stops = [startAutosave(store, needsAutosave, storeDraft), watchMinutes(keepTimeFresh)];
-    return () => stops.forEach((stop) => stop());
+    return stopAll([startAutosave(store, needsAutosave, storeDraft), watchMinutes(keepTimeFresh)]);
   }
 
   // `changeOf(draft)` gives the fields that change.

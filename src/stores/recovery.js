@@ -1,8 +1,7 @@
 // The three ways out of a database that cannot be used, each a job of hooks/useFileTask. They differ only in what
 // the new database is built from.
 import { describeLosses } from "@/entities/backup/losses";
-import { reasonFor, withCause } from "@/entities/errors/fault";
-import { Refusal } from "@/entities/errors/refusal";
+import { asRefusal, reasonFor } from "@/entities/errors/fault";
 import { countOf, withCapital } from "@/entities/text/text";
 import { buildFromDamagedFile } from "@/services/database/recovery/repair";
 import { replaceDatabase } from "@/services/database/recovery/replace";
@@ -23,9 +22,7 @@ async function recover(build) {
     logFault(error);
     // The new database is whole, and opening puts it in place.
     if (reasonFor(error) === "unfinished") return null;
-    throw error instanceof Refusal
-      ? error
-      : new Refusal(withCause("That didn't work, and nothing was changed.", error));
+    throw asRefusal("That didn't work, and nothing was changed.", error);
   });
   if (message === false) return;
   await openDatabase();

@@ -1,8 +1,7 @@
 // Restoring a backup into a working database, as a job of hooks/useFileTask.
 import { parseBackup, refuseOtherKinds, refuseTooLarge } from "@/entities/backup/backupFile";
 import { describeMerge } from "@/entities/backup/describeMerge";
-import { withCause } from "@/entities/errors/fault";
-import { Refusal } from "@/entities/errors/refusal";
+import { asRefusal } from "@/entities/errors/fault";
 import { repository } from "@/services/database/repository";
 import { readPickedFile } from "@/services/files";
 import { logFault } from "@/services/logFault";
@@ -16,7 +15,7 @@ export const RESTORED = "Your backup has been restored.";
 export async function pickBackup(startChecking) {
   const text = await readPickedFile({ checkStart: refuseOtherKinds, checkSize: refuseTooLarge }).catch((error) => {
     logFault(error);
-    throw error instanceof Refusal ? error : new Refusal(withCause("Couldn't read this file.", error));
+    throw asRefusal("Couldn't read this file.", error);
   });
   return text === null ? null : parseBackup(text, startChecking());
 }

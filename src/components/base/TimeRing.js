@@ -7,6 +7,9 @@ import { useTheme } from "@/hooks/useTheme";
 // Finer than this, the eye sees no step, and a long exercise redraws its ring only a few times a second.
 const STEPS_PER_DEGREE = 3;
 
+// A ring's size must be even, or its halves would leave a seam.
+export const ringSizeWithin = (room) => 2 * Math.floor(room / 2);
+
 // One side of the ring: a half circle that turns out of a window half as wide as the ring.
 function Half({ size, stroke, radius, degrees, isLeft }) {
   const turn = useAnimatedStyle(() => {

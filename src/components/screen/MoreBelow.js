@@ -61,13 +61,13 @@ export function MoreBelow({ hasMore, isAtTop, isSpelledOut, scroller, tone = "ed
 }
 
 // For an area that is only as tall as its content.
-export function ScrollWithMoreBelow(props) {
+export function ScrollWithMoreBelow({ isSpelledOut = true, tone, ...props }) {
   const scroller = useRef(null);
   const { handlers, hasMore, isAtTop } = useMoreBelow();
   return (
     <View className="shrink grow">
       <ScrollView ref={scroller} {...handlers} {...scrollerProps} {...props} />
-      <MoreBelow hasMore={hasMore} isAtTop={isAtTop} isSpelledOut scroller={scroller} />
+      <MoreBelow hasMore={hasMore} isAtTop={isAtTop} isSpelledOut={isSpelledOut} scroller={scroller} tone={tone} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useContext, useRef } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Problem } from "@/components/base/Problem";
+import { BesideSos } from "./BesideSos";
 import { HeaderBand } from "./HeaderBand";
 import { ScrollBody } from "./ScrollBody";
 import { SOS_CLEARANCE, SosButton } from "./SosButton";
@@ -34,13 +35,7 @@ export function Screen({
     <>
       {footnote}
       <Problem message={failure} />
-      <View>
-        <Toast />
-        <View className="flex-row items-center gap-4">
-          <View className="flex-1 gap-2">{footer}</View>
-          <SosButton />
-        </View>
-      </View>
+      <BesideSos>{footer}</BesideSos>
     </>
   );
 

@@ -7,8 +7,6 @@ export const LINKS = [
   { field: "earlierSessionIds", list: "sessions" },
 ];
 
-export const linkedIds = (episode, { field, hasUses }) => (hasUses ? Object.keys(episode[field]) : episode[field]);
-
 // A link field with each id replaced by `idFor(id)`, or dropped where that is undefined.
 export function relink(episode, { field, hasUses }, idFor) {
   if (!hasUses) return [...new Set(episode[field].map(idFor))].filter((id) => id !== undefined);

@@ -56,10 +56,9 @@ export const TAG_KINDS = {
 
 export const KINDS = Object.keys(TAG_KINDS);
 
-export function tagIdsIn(episode, kind) {
-  const { field, hasUses } = TAG_KINDS[kind];
-  return hasUses ? Object.keys(episode[field]) : episode[field];
-}
+export const linkedIds = (episode, { field, hasUses }) => (hasUses ? Object.keys(episode[field]) : episode[field]);
+
+export const tagIdsIn = (episode, kind) => linkedIds(episode, TAG_KINDS[kind]);
 
 // `tags` holds all the tags, by kind.
 export const chosenTags = (episode, tags, kind) => tags[kind].filter(({ id }) => tagIdsIn(episode, kind).includes(id));

@@ -34,4 +34,8 @@ export function reasonFor(error) {
 
 export const withCause = (message, error) => [message, ADVICE[reasonFor(error)]].filter(Boolean).join(" ");
 
-export const explainFailure = (error) => (error instanceof Refusal ? error.message : withCause(SAVE_FAILED, error));
+// A refusal already has words for the user. Any other error gets `message`.
+export const asRefusal = (message, error) =>
+  error instanceof Refusal ? error : new Refusal(withCause(message, error));
+
+export const explainFailure = (error) => asRefusal(SAVE_FAILED, error).message;

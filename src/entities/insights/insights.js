@@ -88,19 +88,19 @@ export const describeLevels = ({ average, highest }) => `average ${formatAverage
 export const describeWeek = (week) =>
   [countOf(week.count, "episode"), week.count > 0 && describeLevels(week)].filter(Boolean).join(", ");
 
+const HEADLINE_TEXTS = {
+  Episodes: ({ count }) => formatCount(count),
+  Average: ({ average }) => (average ? formatAverage(average) : null),
+  Highest: ({ highest }) => (highest ? String(highest) : null),
+};
+
 // The three figures that open Insights and the summary, each as `{ label, now, before }`. A missing one is null.
-export function headlineFigures({ totals, before }) {
-  const texts = (figures) => [
-    figures && formatCount(figures.count),
-    figures?.average ? formatAverage(figures.average) : null,
-    figures?.highest ? String(figures.highest) : null,
-  ];
-  return ["Episodes", "Average", "Highest"].map((label, index) => ({
+export const headlineFigures = ({ totals, before }) =>
+  Object.entries(HEADLINE_TEXTS).map(([label, textOf]) => ({
     label,
-    now: texts(totals)[index],
-    before: texts(before)[index],
+    now: textOf(totals),
+    before: before && textOf(before),
   }));
-}
 
 export const describeDates = ({ dates, before }, pattern) =>
   nameDates(dates, pattern) + (before ? `, compared with ${nameDates(before.dates, pattern)}` : "");

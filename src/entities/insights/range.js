@@ -14,10 +14,12 @@ export const LAST_7_DAYS = { value: "7d", label: "Last 7 days" };
 // too, which is where an episode stands after a flight east over the date line.
 export function rangeOf(value, today) {
   if (value === "all") return { ...ALL_TIME, value, today };
-  const dayCount = value === LAST_7_DAYS.value ? 7 : 7 * Number(value);
-  const lastDay = value === LAST_7_DAYS.value ? today : shiftDay(mondayOf(today), 6);
-  const to = value === LAST_7_DAYS.value ? shiftDay(today, 1) : lastDay;
-  return { value, today, dayCount, from: shiftDay(lastDay, 1 - dayCount), to, isOpen: false };
+  if (value === LAST_7_DAYS.value) {
+    return { value, today, dayCount: 7, from: shiftDay(today, -6), to: shiftDay(today, 1), isOpen: false };
+  }
+  const dayCount = 7 * Number(value);
+  const to = shiftDay(mondayOf(today), 6);
+  return { value, today, dayCount, from: shiftDay(to, 1 - dayCount), to, isOpen: false };
 }
 
 // The dates that a range is shown with. They run to today, and cover the `first` and `last` day that has an episode.

@@ -10,8 +10,10 @@ import { markup } from "./markup";
 import { countChart, intensityChart } from "./summaryCharts";
 
 // Seven days are shown day by day, and anything longer by the week.
-export function columnsOf({ range, dates, days, weeks }) {
-  const isByDay = range.value === LAST_7_DAYS.value;
+export const isShownByDay = (range) => range.value === LAST_7_DAYS.value;
+
+function columnsOf({ range, dates, days, weeks }) {
+  const isByDay = isShownByDay(range);
   const pattern = (isByDay && "EEE d MMM") || (range.isOpen ? "d MMM yyyy" : "d MMM");
   const periods = isByDay ? periodsOf(days, dates, 1) : weeks;
   return {

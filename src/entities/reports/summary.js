@@ -5,7 +5,7 @@ import { chosenTags, usesIn } from "../episode/tag";
 import { formatAverage } from "../insights/figures";
 import { formatDay } from "../time/calendar";
 import { dayOf } from "../time/moment";
-import { checkIn, columnsOf } from "./checkIn";
+import { checkIn, isShownByDay } from "./checkIn";
 import { markup } from "./markup";
 
 // Chromium prints the page numbers. An engine that lacks `@bottom-center` leaves them out.
@@ -88,12 +88,11 @@ const reactionsAndPlan = ({ insights: { reactions, before }, plan }) => [
   plan ? markup`<h2>Personal plan</h2><p class="notes">${plan}</p>` : "",
 ];
 
-function weekTable(insights) {
-  const { unit, columns } = columnsOf(insights);
+function weekTable({ range, weeks }) {
   return table({
     title: "Week by week",
     widths: { "Week from Monday": 37, Episodes: 21, Average: 21, Highest: 21 },
-    items: unit === "week" ? columns : [],
+    items: isShownByDay(range) ? [] : weeks,
     cellsOf: (week) => [formatDay(week.start, "d MMMM yyyy"), week.count, average(week.average), week.highest],
   });
 }

@@ -3,11 +3,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/base/Button";
 import { TapGuard } from "@/components/base/TapGuard";
 import { Hint, Text } from "@/components/base/Text";
+import { BesideSos } from "@/components/screen/BesideSos";
 import { PageStatusBar } from "@/components/screen/PageStatusBar";
 import { CornerText, QuietHeader } from "@/components/screen/QuietHeader";
 import { ScrollBody } from "@/components/screen/ScrollBody";
-import { SosButton } from "@/components/screen/SosButton";
-import { Toast } from "@/components/screen/Toast";
 import { canExtend, isForgotten, minutesLeft } from "@/entities/break/break";
 import { answersAsNotes } from "@/entities/exercise/answers";
 import { momentAt } from "@/entities/time/moment";
@@ -43,15 +42,11 @@ export function Break() {
         paddingBottom={0}
         isMoreSpelledOut
         footer={
-          <View>
-            <Toast />
-            <View className="flex-row items-center gap-4">
-              <TapGuard stops="tapsOnArrival" className="flex-1">
-                <Button testID="end-break" label="I'm back" isLarge isPinned onPress={askToEnd} />
-              </TapGuard>
-              <SosButton />
-            </View>
-          </View>
+          <BesideSos>
+            <TapGuard stops="tapsOnArrival">
+              <Button testID="end-break" label="I'm back" isLarge isPinned onPress={askToEnd} />
+            </TapGuard>
+          </BesideSos>
         }
       >
         <View className="-mb-3 grow items-center justify-center">

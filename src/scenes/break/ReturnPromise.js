@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useDerivedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FixedText } from "@/components/base/Text";
-import { TimeRing } from "@/components/base/TimeRing";
+import { ringSizeWithin, TimeRing } from "@/components/base/TimeRing";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 const SMALLEST_RING = 200;
@@ -16,7 +16,7 @@ export function ReturnPromise({ time, left, total }) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const room = Math.max(SMALLEST_RING, height - top - bottom - HEIGHT_OF_THE_REST);
-  const size = 2 * Math.floor(Math.min(width - 32, room, LARGEST_RING) / 2);
+  const size = ringSizeWithin(Math.min(width - 32, room, LARGEST_RING));
   const position = useDerivedValue(() => Math.max(0, total - left));
   const [headline, lead] =
     left > 0 ? ["I need a break.", "I'll be back at"] : ["Time to go back.", "Your break ended at"];

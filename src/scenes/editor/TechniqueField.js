@@ -15,10 +15,10 @@ export function TechniqueField({ entry }) {
   const strategies = useOfferedTags("strategies");
   const [uses] = useField("strategies");
   const name = useNameField("strategies", entry);
-  const cell = { className: "max-w-full", style: useCellStyle(136) };
+  const cell = useCellStyle(136);
   const chips = (field, items) =>
     items.map((item) => (
-      <View key={item.id} {...cell}>
+      <View key={item.id} className="max-w-full" style={cell}>
         <UseChip field={field} id={item.id} name={item.name} />
       </View>
     ));
@@ -34,7 +34,7 @@ export function TechniqueField({ entry }) {
           <ChipRow>
             {chips("techniques", techniques)}
             {chips("strategies", shown)}
-            <View {...cell} className="max-w-full items-start justify-center">
+            <View className="max-w-full items-start justify-center" style={cell}>
               {name.button(search)}
             </View>
           </ChipRow>

@@ -21,7 +21,8 @@ const SHADES = ["bg-page", "bg-tint", "bg-shade", "bg-action"];
 // One or two episodes are no pattern, so they stay pale. The darkest shade needs at least five.
 function shadeOf(count, most) {
   if (count <= 2) return Math.sign(count);
-  return count >= Math.max(5, most * 0.75) ? 3 : 1 + Number(count >= most * 0.4);
+  if (count >= Math.max(5, most * 0.75)) return 3;
+  return count >= most * 0.4 ? 2 : 1;
 }
 
 function Cell({ count, most }) {

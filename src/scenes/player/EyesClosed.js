@@ -1,10 +1,9 @@
 import { StatusBar } from "expo-status-bar";
-import { Platform, ScrollView, View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { scrollerProps } from "@/components/base/keyboardProps";
 import { Text } from "@/components/base/Text";
 import { COLUMN } from "@/components/screen/column";
-import { MoreBelow, useMoreBelow } from "@/components/screen/MoreBelow";
+import { ScrollWithMoreBelow } from "@/components/screen/MoreBelow";
 import { SystemNavigationBar } from "@/components/screen/SystemNavigationBar";
 import { describeRhythms } from "@/entities/exercise/rhythm";
 import { muscleGroupsIn } from "@/entities/exercise/timeline";
@@ -42,7 +41,6 @@ function Legend({ timeline }) {
 export function EyesClosed({ run, onLeave }) {
   const insets = useSafeAreaInsets();
   const step = useReading("step");
-  const { handlers, hasMore } = useMoreBelow();
   return (
     <View
       testID="eyes-closed"
@@ -52,15 +50,12 @@ export function EyesClosed({ run, onLeave }) {
       <StatusBar hidden />
       {/* Light buttons on a dark bar. Hiding the bar would open a system notice, which pauses the exercise. */}
       <SystemNavigationBar style="light" />
-      <View className="flex-1">
-        <ScrollView {...handlers} contentContainerClassName="grow justify-center" {...scrollerProps}>
-          <View className={`${COLUMN} gap-6 py-4`}>
-            <PhaseWords step={run.status === "finished" ? FINISHED : step} size="title" tone="onNight" hasLongLines />
-            <Legend timeline={run.timeline} />
-          </View>
-        </ScrollView>
-        <MoreBelow hasMore={hasMore} tone="onNight" />
-      </View>
+      <ScrollWithMoreBelow isSpelledOut={false} tone="onNight" contentContainerClassName="grow justify-center">
+        <View className={`${COLUMN} gap-6 py-4`}>
+          <PhaseWords step={run.status === "finished" ? FINISHED : step} size="title" tone="onNight" hasLongLines />
+          <Legend timeline={run.timeline} />
+        </View>
+      </ScrollWithMoreBelow>
       <HoldToLeave onLeave={onLeave} />
     </View>
   );

@@ -1,6 +1,7 @@
-import { linkedIds, LINKS } from "@/entities/backup/links";
+import { LINKS } from "@/entities/backup/links";
 import { MAX_LEVEL, MIN_LEVEL } from "@/entities/episode/intensity";
 import { excerptFor, matchingWords, searchKey, searchWords } from "@/entities/episode/search";
+import { linkedIds } from "@/entities/episode/tag";
 import { techniques } from "@/entities/exercise/technique";
 import { ALL_TIME } from "@/entities/time/calendar";
 import { isAmong, momentFrom } from "./columns";

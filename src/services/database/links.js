@@ -1,5 +1,6 @@
 // The fields of an episode that are kept as rows in a table of links.
-import { linkedIds, LINKS } from "@/entities/backup/links";
+import { LINKS } from "@/entities/backup/links";
+import { linkedIds } from "@/entities/episode/tag";
 import { isAmong } from "./columns";
 
 // By the list that they link to.

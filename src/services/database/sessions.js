@@ -48,11 +48,13 @@ export async function saveSessions(db, sessions) {
 }
 
 // Home no longer offers to log these.
-export const dismissSessions = (db, sessions) =>
-  db.runAsync(
+export async function dismissSessions(db, sessions) {
+  if (sessions.length === 0) return;
+  await db.runAsync(
     `UPDATE sessions SET isDismissed = 1 WHERE id ${isAmong("?")}`,
     JSON.stringify(sessions.map(({ id }) => id)),
   );
+}
 
 // The test of localDate lets SQLite use its index, so years of exercises cost nothing.
 const UNLOGGED = `SELECT ${SESSION_COLUMNS}, coalesce(visitId, id) AS visitId FROM sessions

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { TimeRing } from "@/components/base/TimeRing";
+import { ringSizeWithin, TimeRing } from "@/components/base/TimeRing";
 
 const SMALLEST = 88;
 const LARGEST = 380;
@@ -13,8 +13,7 @@ export function Dial({ timeline, position, isPaused, children }) {
   const window = useWindowDimensions();
   const minHeight = isPaused ? 0 : window.height * LEAST_SHARE;
   const [room, setRoom] = useState({ width: window.width - 32, height: window.height * 0.45 });
-  // Even, or the ring's halves would leave a seam.
-  const size = 2 * Math.floor(Math.max(SMALLEST, Math.min(room.width, room.height, LARGEST)) / 2);
+  const size = ringSizeWithin(Math.max(SMALLEST, Math.min(room.width, room.height, LARGEST)));
   const pausedOpacity = room.height < SMALLEST ? 0 : 0.45;
 
   return (
