@@ -189,3 +189,17 @@ test("its question still leads to the log after three hours", async () => {
   await press("Log this episode");
   expect(screen.getByTestId("occurred-in-words")).toHaveTextContent("Today, 6:40 PM");
 });
+
+test.each([
+  ["I'm back", () => tap("end-break")],
+  ["Android's back", pressBack],
+])("while its log waits for a slow disk, %s asks nothing more", async (_, tryAgain) => {
+  await takeBreak();
+  const release = stallDisk();
+  await press("I'm back", "Log this episode");
+  await tryAgain();
+  release();
+  await settle();
+  expect(screen.queryByText("Back from your break?")).toBeNull();
+  expect(button("Taking a break, used")).toBeOnTheScreen();
+});

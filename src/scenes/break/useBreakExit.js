@@ -48,6 +48,8 @@ export function useBreakExit(taken, isForgotten) {
   }
 
   function askToEnd() {
+    // After an answer the break stays on screen until the database has given its exercises.
+    if (isAsking) return;
     setIsAsking(true);
     askAndEnd().finally(() => setIsAsking(false));
   }
