@@ -56,13 +56,20 @@ async function tapCalmly({ page }, control) {
   await page.clock.fastForward(1000);
 }
 
+// A screen can close by itself when the database answers, so a way out is found and tapped in one step.
+const tapIfThere = (control) =>
+  control.evaluateAll(([found]) => {
+    found?.click();
+    return Boolean(found);
+  });
+
 async function goHome(app) {
   const waysOut = ["confirm", "leave-eyes-closed", "End", "Close", "end-break", "back"].map((name) =>
     controlFor(app, name),
   );
   await app.page.clock.fastForward(1000);
   while (!(await app.id("open-settings").isVisible())) {
-    for (const way of waysOut) if (await way.isVisible()) await tapCalmly(app, way);
+    for (const way of waysOut) if (await tapIfThere(way)) await app.page.clock.fastForward(1000);
   }
 }
 
