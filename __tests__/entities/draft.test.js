@@ -16,6 +16,11 @@ test("a chain of exercises ticks each as used, keeps a helped one, and links the
   expect([draft.sessions.map(({ id }) => id), draft.intensity]).toEqual([["box", "pmr", "countdown10"], null]);
 });
 
+test("an exercise that is handed over twice is linked once", () => {
+  const draft = withExercises(withExercises(blank, [exercise("box")]), [exercise("box"), exercise("pmr")]);
+  expect(draft.sessions.map(({ id }) => id)).toEqual(["box", "pmr"]);
+});
+
 test("answers go under their prompts, after what the notes already hold", () => {
   const { steps } = findTechnique("reframe");
   const { notes } = withExercises({ ...blank, notes: "Mine" }, [

@@ -111,14 +111,27 @@ test("its log has its start, its strategy, and the exercises from before and aft
   );
 });
 
-test("Done's log is the break's, and does not end it, even over an open log", async () => {
-  await launch();
-  await press("Log an episode");
-  await tap("sos", "take-break", "sos", "technique-box");
+test("Done's log is the break's, and does not end it", async () => {
+  await takeBreak();
+  await tap("sos", "technique-box");
   await press("End", "Log this episode");
   await tap("intensity-5");
   await press("Save");
   expect([returnTime(), rows("SELECT * FROM episodeStrategies").length]).toEqual(["7:01 PM", 1]);
+});
+
+test("a log that was begun before the break takes its exercises, and Save returns to the break", async () => {
+  await launch();
+  await press("Log an episode");
+  await tap("intensity-8", "sos", "take-break", "sos", "technique-box");
+  await press("End", "Log this episode");
+  expect(button("Taking a break, used")).toBeOnTheScreen();
+  await press("Save");
+  expect(returnTime()).toBe("7:01 PM");
+  await press("I'm back", "Close");
+  await settle();
+  expect([screen.queryByTestId("intensity-8"), screen.getAllByTestId("episode-row").length]).toEqual([null, 1]);
+  expect(rows("SELECT intensity FROM episodes WHERE exerciseSessionId NOT NULL")).toEqual([{ intensity: 8 }]);
 });
 
 test("it waits beneath an exercise that was started before the database opened", async () => {

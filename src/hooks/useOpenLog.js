@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { Routes } from "@/routes";
+import { changeRoutes } from "@/services/changeRoutes";
 
-// A function that leaves this screen for the log of a visit. A new log that is open beneath takes it, unless going
-// back there would close a break.
+// A function that leaves this screen for the log of a visit. A new log that is open beneath takes it, and the screens
+// over that log close. A break is the exception: it goes on beneath the log.
 export function useOpenLog() {
   const navigation = useNavigation();
-  return (visit) => {
-    const beneath = navigation
-      .getState()
-      .routes.slice(0, -1)
-      .findLast(({ name }) => name === Routes.editor || name === Routes.break);
-    if (beneath?.name === Routes.editor && !beneath.params?.isEdit)
-      navigation.popTo(Routes.editor, { visit }, { merge: true });
-    else navigation.replace(Routes.editor, { visit });
-  };
+  return (visit) =>
+    changeRoutes(navigation, (routes) => {
+      const beneath = routes.slice(0, -1);
+      const log = beneath.findLast(({ name }) => name === Routes.editor);
+      if (!log || log.params?.isEdit) return [...beneath, { name: Routes.editor, params: { visit } }];
+      const kept = beneath.filter(({ name }, index) => index < beneath.indexOf(log) || name === Routes.break);
+      return [...kept, { ...log, params: { ...log.params, visit } }];
+    });
 }

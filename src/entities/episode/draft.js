@@ -27,10 +27,11 @@ export const blankDraft = (id, moment, timing = "after") =>
 // Done's hand-over: each exercise counts as used, never as helped, and belongs to the episode.
 export function withExercises(draft, exercises) {
   const used = Object.fromEntries(exercises.map(({ session }) => [session.techniqueId, "used"]));
+  const sessions = [...draft.sessions, ...exercises.map(({ session }) => session)];
   return {
     ...draft,
     techniques: { ...used, ...draft.techniques },
-    sessions: [...draft.sessions, ...exercises.map(({ session }) => session)],
+    sessions: [...new Map(sessions.map((session) => [session.id, session])).values()],
     notes: [draft.notes, answersAsNotes(exercises)].filter(Boolean).join("\n\n"),
   };
 }
