@@ -240,3 +240,15 @@ test("a name can be added to a list, and an old error goes with the next change"
   await tap("confirm-reaction");
   expect([button("Rename Sulked") !== null, screen.queryByRole("alert")]).toEqual([true, null]);
 });
+
+test("adding a name that is archived offers to restore it", async () => {
+  await launch();
+  await tap("open-settings", "open-lists", "add-trigger");
+  await type("trigger-name", " WORK ");
+  await tap("confirm-trigger");
+  expect(screen.queryByText("Restore “Work”")).toBeNull();
+  await press("Archive Work");
+  await tap("confirm-trigger");
+  await press("Restore “Work”");
+  expect([button("Archive Work") !== null, screen.queryByTestId("trigger-name")]).toEqual([true, null]);
+});

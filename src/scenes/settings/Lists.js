@@ -5,7 +5,7 @@ import { RowCard } from "@/components/base/Rows";
 import { TapGuard } from "@/components/base/TapGuard";
 import { Text } from "@/components/base/Text";
 import { Screen } from "@/components/screen/Screen";
-import { KINDS, TAG_KINDS } from "@/entities/episode/tag";
+import { KINDS, nameProblem, TAG_KINDS } from "@/entities/episode/tag";
 import { repository } from "@/services/database/repository";
 import { useTags } from "@/stores/tags";
 import { NameForm } from "./NameForm";
@@ -15,9 +15,16 @@ const SHOWN_AT_FIRST = 20;
 
 const RowButton = (props) => <Button variant="text" shouldGuardNextTap className="-ml-3 self-start" {...props} />;
 
-function AddRow({ kind, onAdded }) {
+function AddRow({ kind, tags, onAdded }) {
   const { singular, noun } = TAG_KINDS[kind];
   const [isOpen, setIsOpen] = useState(false);
+
+  function restoreFor(name) {
+    const duplicate = nameProblem(name, tags, kind)?.duplicate;
+    const write = () => repository[kind].setArchived(duplicate.id, false).then(onAdded);
+    return duplicate?.archived && { label: `Restore “${duplicate.name}”`, write };
+  }
+
   if (!isOpen)
     return <RowButton testID={`add-${singular}`} label={`New ${noun}`} icon="plus" onPress={() => setIsOpen(true)} />;
   return (
@@ -25,6 +32,7 @@ function AddRow({ kind, onAdded }) {
       field={{ testID: `${singular}-name`, label: `Name of the new ${noun}`, placeholder: `New ${noun}` }}
       button={{ testID: `confirm-${singular}`, label: "Add" }}
       write={(name) => repository[kind].add(name).then(onAdded)}
+      remedyFor={restoreFor}
       onClose={() => setIsOpen(false)}
     />
   );
@@ -42,7 +50,7 @@ function TagList({ kind }) {
           <TagRow key={tag.id} kind={kind} tag={tag} />
         ))}
         {shown.length < tags.length && <RowButton label={`Show all ${tags.length}`} onPress={expand} />}
-        <AddRow kind={kind} onAdded={expand} />
+        <AddRow kind={kind} tags={tags} onAdded={expand} />
       </RowCard>
     </Section>
   );

@@ -16,10 +16,13 @@ const UNSAVED = {
 };
 
 // Adds a name or changes one, through `write(name)`. `field` and `button` are props for those two.
-export function NameForm({ savedName = "", field, button, write, onClose }) {
+// For a name that was refused, `remedyFor(name)` may give another write to offer, as `{ label, write }`.
+export function NameForm({ savedName = "", field, button, write, remedyFor, onClose }) {
   const [name, setName] = useState(savedName);
   const { attempt, failure, dismiss } = useAttempt();
-  const save = async () => (await attempt(() => write(name))) && onClose();
+  const finish = async (lastWrite) => (await attempt(lastWrite)) && onClose();
+  const save = () => finish(() => write(name));
+  const remedy = failure && remedyFor?.(name);
   useLeaveGuard(
     () => ![savedName, ""].includes(name.trim()),
     async (leave) => (await confirm(UNSAVED)) && leave(),
@@ -41,6 +44,9 @@ export function NameForm({ savedName = "", field, button, write, onClose }) {
         {...field}
       />
       <Problem message={failure} />
+      {remedy && (
+        <Button label={remedy.label} variant="outline" shouldGuardNextTap onPress={() => finish(remedy.write)} />
+      )}
       <ChipRow>
         <Button className="grow" shouldGuardNextTap onPress={save} {...button} />
         <Button className="grow" label="Cancel" shouldGuardNextTap variant="outline" onPress={onClose} />
