@@ -1,6 +1,7 @@
 // The libraries' own JavaScript runs here, over expo-file-system's own stand-in for the disk.
 import { act, screen } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
+import { copyAsync } from "expo-file-system/legacy";
 import { Modal, Platform } from "react-native";
 import picker from "../../node_modules/expo-document-picker/build/ExpoDocumentPicker";
 import printer from "../../node_modules/expo-print/build/ExponentPrint";
@@ -235,15 +236,19 @@ test("a backup restores with a byte-order mark, white space, reordered keys and 
 });
 
 if (Platform.OS === "android") {
-  test("a file that cannot be read in place is read from a copy, which is then removed", async () => {
+  test("a file that is served as a pipe is read from a copy, which is then removed", async () => {
     await openSettings();
     const file = offer(BACKUP_1, null);
     jest.spyOn(File.prototype, "open").mockImplementationOnce(() => {
       throw new Error("Illegal seek");
     });
+    // `File.copy` takes a pipe's size, which is 0, for its length.
+    const copy = jest.spyOn(File.prototype, "copy").mockImplementation(async (target) => target.write(""));
+    copyAsync.mockImplementationOnce(async ({ from, to }) => new File(to).write(await new File(from).text()));
     await tap("restore-copy");
     expect(screen.getByText(/Adds 4 episodes/)).toBeOnTheScreen();
     expect([file.exists, new File(Paths.cache, "Outgoing", "picked").exists]).toEqual([true, false]);
+    copy.mockRestore();
   });
 }
 

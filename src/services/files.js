@@ -1,6 +1,7 @@
 // Files that the user takes away or brings. None stays in the app's folders for longer than it is needed.
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { copyAsync } from "expo-file-system/legacy";
 import { getLocales } from "expo-localization";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
@@ -96,10 +97,10 @@ export async function readPickedFile(checks) {
     return readOwnCopy((copy) => file.move(copy).then(() => checks.checkSize(size)), checks);
   }
   checks.checkSize(size);
-  // Android points to the user's own file. A cloud drive may serve that as a pipe, which can be copied but not read
-  // through a handle.
+  // Android points to the user's own file. A cloud drive may serve that as a pipe, which a handle cannot read.
+  // `file.copy` would leave an empty copy of a pipe, while the older `copyAsync` streams it.
   return readText(file, checks).catch((error) => {
     if (error instanceof Refusal) throw error;
-    return readOwnCopy((copy) => file.copy(copy), checks);
+    return readOwnCopy((copy) => copyAsync({ from: uri, to: copy.uri }), checks);
   });
 }
