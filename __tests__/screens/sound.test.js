@@ -205,7 +205,7 @@ describe.each(["tones", "voice"])("%s", (sound) => {
     await begin("countdown10");
     await waitUntil(12_000);
     await emit("change", "background");
-    expect(speaker.players.size).toBe(0);
+    expect([speaker.players.size, speaker.listed.size]).toEqual([0, 0]);
     await emit("change", "active");
     speaker.heard = [];
     await press("Again");

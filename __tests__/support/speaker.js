@@ -1,13 +1,25 @@
 // Stands in for expo-audio and expo-speech, and keeps what a listener would hear.
 const { Platform } = require("react-native");
 
-// `players` are those that have not been released.
-const speaker = { heard: [], players: new Set(), playing: new Set(), isSilenced: false, voices: [], mode: null };
+// `players` are those that have not been released, and `listed` those that the module has not been told to remove.
+const speaker = {
+  heard: [],
+  players: new Set(),
+  listed: new Set(),
+  playing: new Set(),
+  isSilenced: false,
+  voices: [],
+  mode: null,
+};
 
 function createAudioPlayer(source) {
   const listeners = [];
   const player = {
     addListener: (_event, listener) => listeners.push(listener),
+    remove() {
+      if (!speaker.players.has(player)) throw new Error("The player was released");
+      speaker.listed.delete(player);
+    },
     release: () => speaker.players.delete(player),
     seekTo: async () => {},
     pause: () => speaker.playing.delete(player),
@@ -20,6 +32,7 @@ function createAudioPlayer(source) {
     },
   };
   speaker.players.add(player);
+  speaker.listed.add(player);
   return player;
 }
 

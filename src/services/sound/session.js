@@ -6,3 +6,9 @@ export const setUpAudio = () =>
 
 // Without this option iOS ends the audio session at each pause, which clips the start of the next tone.
 export const createPlayer = (source) => createAudioPlayer(source, { keepAudioSessionActive: true });
+
+// `release` frees the player. Without `remove`, expo-audio would keep it in its list until the app is closed.
+export function releasePlayer(player) {
+  player.remove();
+  player.release();
+}

@@ -1,4 +1,4 @@
-import { createPlayer } from "./session";
+import { createPlayer, releasePlayer } from "./session";
 
 // Android's speech ignores silent and vibrate mode, but expo-audio refuses to play in either. So `pass(say)` plays a
 // muted tone, and calls `say` only if that tone starts. `close()` drops a line that is still waiting.
@@ -30,7 +30,7 @@ export function createSilenceGate() {
   }
 
   function release() {
-    probe?.release();
+    if (probe) releasePlayer(probe);
     probe = null;
   }
 

@@ -1,4 +1,4 @@
-import { createPlayer, setUpAudio } from "./session";
+import { createPlayer, releasePlayer, setUpAudio } from "./session";
 
 const FILES = {
   rise: require("../../../assets/tones/rise.wav"),
@@ -30,7 +30,7 @@ export async function openTones() {
   }
 
   function release() {
-    Object.values(players).forEach((player) => player.release());
+    Object.values(players).forEach(releasePlayer);
     players = {};
   }
 
