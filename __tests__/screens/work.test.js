@@ -25,6 +25,7 @@ test("no file, print or sound library is loaded before the first screen", async 
   expect([screen.getByTestId("sos") !== null, mockLoaded]).toEqual([true, []]);
   release();
   await settle();
+  expect([screen.getByText("Continue") !== null, mockLoaded]).toEqual([true, []]);
   await press("Continue");
   await tap("open-settings", "sound-tones");
   expect(mockLoaded).toContain("expo-audio");
