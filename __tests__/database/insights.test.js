@@ -59,7 +59,7 @@ function naiveInsights({ episodes, sessions, weekCount, today }) {
     ...row,
     ...figures(inRange.filter((episode) => episode.triggers.includes(row.name))),
   }));
-  const effects = [...TECHNIQUE_IDS, ...STRATEGY_IDS]
+  const helpfulness = [...TECHNIQUE_IDS, ...STRATEGY_IDS]
     .map((id) => {
       const usesIn = (some) => some.map((episode) => episode.techniques[id] ?? episode.strategies[id]).filter(Boolean);
       const [uses, high] = [usesIn(inRange), usesIn(inRange.filter(({ intensity }) => intensity > 6))];
@@ -108,7 +108,7 @@ function naiveInsights({ episodes, sessions, weekCount, today }) {
     triggers,
     reactions,
     finishedCount: sessions.filter((session) => session.completed && isInRange(session)).length,
-    effects,
+    helpfulness,
     signs: ranked(SIGN_NAMES, "signs"),
   };
 }
@@ -159,7 +159,7 @@ test.each([4, 12, null])("ratings from before the first episode count in the ran
     techniqueId: "box",
     feelingAfter,
   }));
-  expect((await insightsFor({ episodes, sessions, weekCount })).effects).toMatchObject([{ feelingAfter: 7 }]);
+  expect((await insightsFor({ episodes, sessions, weekCount })).helpfulness).toMatchObject([{ feelingAfter: 7 }]);
 });
 
 test.each([
@@ -173,7 +173,7 @@ test.each([
 
 test("a rated technique that was used once is not listed", async () => {
   const sessions = [{ at: WEDNESDAY, techniqueId: "box", feelingAfter: 2 }];
-  expect((await insightsFor({ episodes: [{ techniques: { box: "helped" } }], sessions })).effects).toEqual([]);
+  expect((await insightsFor({ episodes: [{ techniques: { box: "helped" } }], sessions })).helpfulness).toEqual([]);
 });
 
 test.each([

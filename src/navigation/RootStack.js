@@ -27,6 +27,7 @@ export function RootStack() {
     [colors, scheme],
   );
 
+  // A browser has no native driver, so the library leaves its own transitions out there. The fade does the same.
   const animate = (animation) => (isMotionReduced || Platform.OS === "web" ? "none" : animation);
   // Left to the default, whatever replaces the sheet would rise as a modal card and then jump to full size.
   const quietEntrance = { gestureEnabled: false, animation: animate("fade") };

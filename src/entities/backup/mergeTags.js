@@ -19,7 +19,8 @@ export function mergeTags(backedUp, present) {
   const idsByKey = new Map(backedUp.filter(({ id }) => here.has(id)).map(({ id, name }) => [nameKey(name), id]));
   const [added, renamed] = [[], []];
 
-  // Where the backup knows this name's holder by another name, the holder takes that one, and so frees this one.
+  // Makes a name available. If a tag on this phone has it, and the backup calls that tag something else, the tag is
+  // renamed as in the backup.
   function free(key) {
     const holder = holders.get(key);
     const wanted = inBackup.get(holder?.id)?.name;

@@ -23,7 +23,8 @@ const opened = (baseline, isNew, storedDraft) => ({
 
 export const newForm = (id, moment, timing) => opened(blankDraft(id, moment, timing), true, null);
 
-// A draft is empty once all that was entered is gone, whatever its time. But if a time is all that it holds, that counts.
+// The blank form that a reopened draft is compared with. It has the draft's time, so that removing all that was entered
+// empties the draft. If the time is all that was entered, it has `now` instead, or the draft would be empty at once.
 function emptied(draft, now) {
   const atItsTime = blankDraft(draft.id, draft.moment, draft.timing);
   return isChanged(draft, atItsTime) ? atItsTime : blankDraft(draft.id, now);

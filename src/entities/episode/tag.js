@@ -84,7 +84,8 @@ export function detailsOf(episode, tags) {
 export const hasHarmfulReaction = (reactionIds, reactions) =>
   reactions.some(({ id, name }) => HARMFUL_REACTIONS.includes(name) && reactionIds.includes(id));
 
-// The field that changes when a tag is chosen, or a built-in technique in a strategy's place. Either starts as used.
+// The episode's changed field, once the tag `id` is chosen. Among the strategies, `id` may be a built-in technique's.
+// A strategy or technique that was not yet chosen starts as "used".
 export function withTag(episode, kind, id) {
   const { hasUses } = TAG_KINDS[kind];
   const field = hasUses && findTechnique(id) ? "techniques" : TAG_KINDS[kind].field;

@@ -55,7 +55,11 @@ function withCountsBefore(reactions, before) {
 // The early signs and what helped, which the plan shares with Insights.
 export const rankHabits = ({ episodeCount, signs, strategies, uses, ...others }) => ({
   signs: rankByCount(signs, episodeCount),
-  effects: rankByHelpfulness([...techniques, ...[...strategies].sort(compareNames)], [...uses, ...strategies], others),
+  helpfulness: rankByHelpfulness(
+    [...techniques, ...[...strategies].sort(compareNames)],
+    [...uses, ...strategies],
+    others,
+  ),
 });
 
 // Turns the repository's tallies for a range into the figures on the screen.

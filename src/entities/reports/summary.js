@@ -47,7 +47,7 @@ function table({ title, hint, widths, items, cellsOf, notesOf }) {
 const average = (value) => value && formatAverage(value);
 const asList = (texts) => texts.map((text) => markup`<div dir="auto">${text}</div>`);
 
-function patterns({ totals, triggers, signs, effects }) {
+function patterns({ totals, triggers, signs, helpfulness }) {
   const shareOf = ({ count, percent }) => `${count} of ${totals.count}, ${percent}%`;
   const helpedOf = (uses) => uses && `${uses.helped} of ${uses.used}`;
   return [
@@ -67,7 +67,7 @@ function patterns({ totals, triggers, signs, effects }) {
       title: "What helped",
       hint: "Techniques ticked in two or more episodes. Anger afterwards is the average rating after a finished exercise. Lower is calmer.",
       widths: { Technique: 37, Helped: 21, [`At ${HIGH_LEVEL} or more`]: 21, "Anger afterwards": 21 },
-      items: effects,
+      items: helpfulness,
       cellsOf: (row) => [
         row.name,
         `${helpedOf(row)}, ${row.percent}%`,

@@ -17,7 +17,8 @@ export function Editor({ navigation, route: { params = {} } }) {
   const hasForm = useStore(form, (state) => state.draft !== undefined) && status !== "choosing";
   const loadError = useStore(form, (state) => state.loadError);
 
-  // The buttons of the SOS path, and another form's Save, lie over these fields and over this Save.
+  // A second tap on the sheet, on Done or on another form's Save would land on this form. So once one of those may have
+  // covered it, the form ignores taps for a moment as it comes into view.
   const [hasMetSos, setHasMetSos] = useState(Boolean(params.visit));
   useEffect(() => navigation.addListener("blur", () => setHasMetSos(true)), [navigation]);
 

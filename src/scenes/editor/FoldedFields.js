@@ -16,7 +16,7 @@ function FoldedTags({ kind, label, entry, children }) {
   const { field, nameField } = TAG_KINDS[kind];
   const [selectedIds] = useField(field);
   const names = useTags(kind).flatMap(({ id, name }) => (selectedIds.includes(id) ? name : []));
-  // Save adds a name that is half typed, so it is never out of sight.
+  // The row stays open while a name is half typed, because Save will add that name.
   const hasTypedName = useFormValue(({ draft }) => draft[nameField].trim() !== "");
   const [fold, setFold] = useState({ isOpen: hasTypedName, wasTapped: false });
   const isOpen = fold.isOpen || hasTypedName;

@@ -63,7 +63,7 @@ export function History({ navigation, route }) {
     setChosen({ ...NO_FILTER, ...given });
     setAreFiltersOpen(false);
   }
-  // Left in the route, it would come back after Erase.
+  // The filter is taken out of the route once it is applied. Otherwise it would be applied again after Erase.
   useEffect(() => {
     if (!given) return;
     navigation.setParams({ filter: undefined });
@@ -137,6 +137,7 @@ export function History({ navigation, route }) {
           ListEmptyComponent={episodes && <Empty isFiltered={isFiltered} />}
           contentContainerStyle={{ paddingBottom: SOS_CLEARANCE }}
           keyboardShouldPersistTaps="handled"
+          // A browser takes every scroll for a drag, so a search's jump to the top would close the keyboard.
           keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
           windowSize={7}
           onEndReached={loadMore}

@@ -50,7 +50,7 @@ function Charts({ weeks, today, onOpen }) {
 }
 
 function Findings({ insights, onCardView }) {
-  const { range, dates, weeks, triggers, reactions, signs, effects, finishedCount, when } = insights;
+  const { range, dates, weeks, triggers, reactions, signs, helpfulness, finishedCount, when } = insights;
   const navigation = useNavigation();
   const openHistory = (filter) => navigation.navigate(Routes.history, { filter });
   const cards = {
@@ -62,7 +62,7 @@ function Findings({ insights, onCardView }) {
         onOpen={(id) => openHistory({ ...(!range.isOpen && dates), triggerIds: [id] })}
       />
     ),
-    effects: <WhatHelped effects={effects} finishedCount={finishedCount} />,
+    helpfulness: <WhatHelped helpfulness={helpfulness} finishedCount={finishedCount} />,
     reactions: reactions.length > 0 && <Counts title="How you reacted" rowTestID="reaction-row" rows={reactions} />,
     signs: signs.length > 0 && <Counts title="Your most common early signs" rowTestID="early-sign" rows={signs} />,
     when: <When grid={when} />,

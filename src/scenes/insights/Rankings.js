@@ -69,15 +69,15 @@ export function TopTriggers({ triggers, onOpen }) {
   );
 }
 
-function EffectRow({ effect }) {
-  const { id, name, percent, whenHigh, feelingAfter } = effect;
+function TechniqueRow({ technique }) {
+  const { id, name, percent, whenHigh, feelingAfter } = technique;
   return (
     <View testID={`effect-${id}`} accessible className="gap-1">
       <NameAndFigure isStrong name={name} figure={`${percent}%`} />
       <Share percent={percent} />
       <View>
         <Hint>
-          {describeHelp(effect)}
+          {describeHelp(technique)}
           {whenHigh && `. At ${HIGH_LEVEL} or more: ${formatCount(whenHigh.helped)} of ${formatCount(whenHigh.used)}`}
         </Hint>
         {feelingAfter && <Hint>{`Anger afterwards: ${formatAverage(feelingAfter)} out of 10`}</Hint>}
@@ -86,15 +86,15 @@ function EffectRow({ effect }) {
   );
 }
 
-export const WhatHelped = ({ effects, finishedCount }) => (
+export const WhatHelped = ({ helpfulness, finishedCount }) => (
   <Card
     title="What helped"
-    hint={`${ONLY_TICKED}${effects.some(({ feelingAfter }) => feelingAfter) ? " For anger afterwards, lower is calmer." : ""}`}
+    hint={`${ONLY_TICKED}${helpfulness.some(({ feelingAfter }) => feelingAfter) ? " For anger afterwards, lower is calmer." : ""}`}
   >
-    {effects.map((effect) => (
-      <EffectRow key={effect.id} effect={effect} />
+    {helpfulness.map((technique) => (
+      <TechniqueRow key={technique.id} technique={technique} />
     ))}
-    {effects.length === 0 && <Text tone="muted">A technique appears here once you&apos;ve used it twice.</Text>}
+    {helpfulness.length === 0 && <Text tone="muted">A technique appears here once you&apos;ve used it twice.</Text>}
     {finishedCount > 0 && (
       <View className="border-t border-line pt-3">
         <Text

@@ -13,7 +13,7 @@ export function layOutWeeks(weekCount, presentIndex, viewWidth) {
     columnWidth,
     width: columnWidth * weekCount + 2 * CHART.edge,
     x: (index) => CHART.edge + (index + 0.5) * columnWidth,
-    // Counted from the present week, which always has one.
+    // Labels are spaced from the present week, so that it always has a label.
     hasLabel: (index) => (presentIndex - index) % labelEvery === 0,
   };
 }

@@ -32,7 +32,8 @@ export function Player({ navigation }) {
     [],
   );
 
-  // With the eyes closed Done waits for the hold, or it would light up a meeting and take a pocket's touches.
+  // In Eyes closed, Done waits for the long press. The phone may be in a pocket or a meeting, where a screen that lights
+  // up would be seen, or touched by accident.
   useEffect(() => {
     if (isOver(run) && !areEyesClosed && navigation.isFocused()) navigation.replace(Routes.done);
   }, [run, areEyesClosed, navigation]);

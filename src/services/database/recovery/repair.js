@@ -64,7 +64,7 @@ async function copyRows(file, db, { name, columns }, losses) {
 async function copyLinks(file, db, { name }, losses) {
   const episodeIds = (await db.getAllAsync("SELECT id FROM episodes")).map(({ id }) => id);
   const { rows, unreadIds, strayCount } = await salvageLinks(file, name, episodeIds);
-  // The links of lost episodes go without saying.
+  // If episodes are lost, stray links are most likely theirs, and are not reported as a further loss.
   if (!losses.rows.episodes || strayCount === Infinity) addLostRows(losses, "details", strayCount);
   const refused = await insertAcceptedRows(db, name, rows);
   const list = Object.keys(LINK_TABLES).find((other) => LINK_TABLES[other].links === name);
