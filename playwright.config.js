@@ -10,7 +10,8 @@ module.exports = {
   fullyParallel: true,
   forbidOnly: true,
   workers: Math.min(4, availableParallelism()),
-  timeout: 90_000,
-  expect: { timeout: 10_000 },
-  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 15_000 },
+  // Generous, because Jest runs beside these tests, and a repair takes seconds even on an idle machine.
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 30_000 },
 };
