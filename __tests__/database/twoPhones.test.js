@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import { isDeepStrictEqual } from "node:util";
 import { describeMerge } from "@/entities/backup/describeMerge";
 import { LINKS } from "@/entities/backup/links";
-import { byId } from "@/entities/backup/recordIndex";
+import { byId } from "@/entities/list";
 import { KINDS, linkedIds, nameKey, withTag } from "@/entities/episode/tag";
 import { Refusal } from "@/entities/errors/refusal";
 import { closeSession, newSession } from "@/entities/exercise/session";

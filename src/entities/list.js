@@ -1,3 +1,5 @@
+export const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
 export const toggleId = (ids, id) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
 
 export const inChunks = (items, size) =>

@@ -9,9 +9,10 @@ export function useOpenLog() {
   return (visit) =>
     changeRoutes(navigation, (routes) => {
       const beneath = routes.slice(0, -1);
-      const log = beneath.findLast(({ name }) => name === Routes.editor);
+      const logIndex = beneath.findLastIndex(({ name }) => name === Routes.editor);
+      const log = beneath[logIndex];
       if (!log || log.params?.isEdit) return [...beneath, { name: Routes.editor, params: { visit } }];
-      const kept = beneath.filter(({ name }, index) => index < beneath.indexOf(log) || name === Routes.break);
+      const kept = beneath.filter(({ name }, index) => index < logIndex || name === Routes.break);
       return [...kept, { ...log, params: { ...log.params, visit } }];
     });
 }

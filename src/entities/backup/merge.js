@@ -1,9 +1,9 @@
 // Works out what restoring a backup changes. It adds and updates, and never removes an episode, an exercise or a tag.
 import { KINDS } from "../episode/tag";
+import { byId } from "../list";
 import { withChange } from "../settings";
 import { LINKS, relink } from "./links";
 import { mergeTags } from "./mergeTags";
-import { byId } from "./recordIndex";
 
 const TAG_LINKS = LINKS.filter(({ list }) => KINDS.includes(list));
 

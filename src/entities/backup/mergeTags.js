@@ -1,7 +1,7 @@
 // Matches a backup's tags of one kind to those that are here: by id, which a rename keeps, and otherwise by name.
 import { NAME_LIMIT, nameKey } from "../episode/tag";
+import { byId } from "../list";
 import { firstCharacters } from "../text/shorten";
-import { byId } from "./recordIndex";
 
 // "Boss 2", or the next number that is free.
 function numberedName(name, isTaken) {

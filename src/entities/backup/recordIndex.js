@@ -1,10 +1,9 @@
 // The records that have passed their checks so far, as a map by id for each list.
 import { linkedIds } from "../episode/tag";
 import { techniques } from "../exercise/technique";
+import { byId } from "../list";
 import { LINKS } from "./links";
 import { LISTS } from "./records";
-
-export const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
 export const newIndex = () => ({
   ...Object.fromEntries(LISTS.map((list) => [list, new Map()])),

@@ -1,4 +1,5 @@
 import { answersAsNotes } from "../exercise/answers";
+import { byId } from "../list";
 import { isSameMoment } from "../time/moment";
 import { KINDS, TAG_KINDS, tagIdsIn } from "./tag";
 
@@ -31,7 +32,7 @@ export function withExercises(draft, exercises) {
   return {
     ...draft,
     techniques: { ...used, ...draft.techniques },
-    sessions: [...new Map(sessions.map((session) => [session.id, session])).values()],
+    sessions: [...byId(sessions).values()],
     notes: [draft.notes, answersAsNotes(exercises)].filter(Boolean).join("\n\n"),
   };
 }
